@@ -1,0 +1,1 @@
+"""Recipe import and recipe generation for the Pennypot app."""
