@@ -1,0 +1,90 @@
+import {
+  NAME_ADJECTIVE,
+  NOTE_OPENER,
+  PREPARATION_ADVERB,
+  PREPARATION_VERB,
+  PREPARED_PRODUCT,
+  SIZE_WORD,
+  UNMEASURED_AMOUNT,
+} from './vocabulary'
+
+export interface Description {
+  name: string
+  /** The size that preceded the name, such as "large". */
+  size: string | null
+  /** Preparation and remarks, in the order of the line. */
+  notes: string[]
+}
+
+const PREPARATION = `(?:(?:${PREPARATION_ADVERB}[ -])*${PREPARATION_VERB}|(?:${PREPARATION_ADVERB}[ -])+(?:ground|cracked|milled)|fresh[ -](?:ground|cracked|squeezed|grated)|room[ -]temperature)`
+const PREPARATIONS = `${PREPARATION}(?:(?:,? (?:and|or|&) |, | )${PREPARATION}| or ground)*`
+const LEADING_PREPARATION_PATTERN = new RegExp(
+  `^(${PREPARATIONS}|${UNMEASURED_AMOUNT}),? (?:of )?(?=\\S)`,
+  'i'
+)
+const LEADING_SIZE_PATTERN = new RegExp(
+  `^(${SIZE_WORD}(?:(?:[ -](?:or|to)[ -]|[/-])${SIZE_WORD})?|heaping|heaped|scant|level),? (?!gem|neck)`,
+  'i'
+)
+const LEADING_ADJECTIVE_PATTERN = new RegExp(`^${NAME_ADJECTIVE},? `, 'i')
+const PREPARED_PRODUCT_PATTERN = new RegExp(`^${PREPARED_PRODUCT}`, 'i')
+const NOTE_START_PATTERN = new RegExp(
+  `,(?!\\d)|;|、| - |\\. (?=[A-Z][a-z]+ [a-z])| ?\\(| \\[| (?=${NOTE_OPENER}(?:[ ,]|$)|${UNMEASURED_AMOUNT}$|${PREPARATIONS}(?:$|[,(]| (?:\\(|in|into|and|with|to|for|on|fine\\w*|thin\\w*)\\b)|or (?:[\\d¼-¾⅐-⅞]|(?:to|as|more|less|a|an|other|any|use|substitute) ))`,
+  'i'
+)
+const INNER_PARENTHESES_PATTERN = new RegExp(
+  `^ ?(\\([^()]*\\)) (?!${NOTE_OPENER} |or |and |${PREPARATIONS}\\b)(?=\\p{L})`,
+  'iu'
+)
+
+function trimPunctuation(text: string): string {
+  return text.replace(/^[ ,;:、*-]+|[ ,;:*-]+$/g, '')
+}
+
+/** Moves sizes and preparation words from the start of `text` into notes. */
+function readLeadingWords(text: string, isPackaged: boolean): Description {
+  const notes: string[] = []
+  let size: string | null = null
+  let adjectives = ''
+  let rest = text
+  for (;;) {
+    const sizeMatch: RegExpExecArray | null =
+      size === null ? LEADING_SIZE_PATTERN.exec(rest) : null
+    const noteMatch =
+      /^(\([^()]*\)),? (?=\S)/.exec(rest) ??
+      // A packaged food is bought already prepared: "1 can diced tomatoes".
+      (isPackaged || PREPARED_PRODUCT_PATTERN.test(rest)
+        ? null
+        : LEADING_PREPARATION_PATTERN.exec(rest))
+    const match = sizeMatch ?? noteMatch ?? LEADING_ADJECTIVE_PATTERN.exec(rest)
+    if (!match) return { name: adjectives + rest, size, notes }
+
+    if (sizeMatch) size = sizeMatch[1] ?? null
+    else if (noteMatch) notes.push(noteMatch[1] ?? '')
+    else adjectives += match[0].replace(',', '')
+    rest = rest.slice(match[0].length)
+  }
+}
+
+/** Splits the text that follows an amount into a name and notes. */
+export function splitDescription(
+  text: string,
+  isPackaged: boolean
+): Description {
+  const { name: remainder, size, notes } = readLeadingWords(text, isPackaged)
+  let nameEndIndex = 0
+  for (;;) {
+    const noteIndex = remainder.slice(nameEndIndex).search(NOTE_START_PATTERN)
+    nameEndIndex = noteIndex < 0 ? remainder.length : nameEndIndex + noteIndex
+    // Parentheses between two words belong to the name: "roma (plum) tomato".
+    const inner = INNER_PARENTHESES_PATTERN.exec(remainder.slice(nameEndIndex))
+    if (!inner) break
+    nameEndIndex += inner[0].length
+  }
+  const note = trimPunctuation(remainder.slice(nameEndIndex))
+  return {
+    name: trimPunctuation(remainder.slice(0, nameEndIndex)).replace(/\.$/, ''),
+    size,
+    notes: note ? [...notes, note] : notes,
+  }
+}

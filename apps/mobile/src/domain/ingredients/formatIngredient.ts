@@ -1,0 +1,41 @@
+import { formatAmount, type FormattableAmount } from './formatAmount'
+import type { ParsedIngredient } from './ingredient'
+import { isCountUnit } from './units'
+import { SIZE_WORD, UNIT_ADJECTIVE } from './vocabulary'
+
+export { formatAmount, formatQuantity } from './formatAmount'
+
+const LEADING_ADJECTIVE_PATTERN = new RegExp(
+  `^(?:(${SIZE_WORD})|${UNIT_ADJECTIVE})(?=$|,| \\()`,
+  'i'
+)
+
+/** Joins notes with commas, except before a note in parentheses. */
+export function joinNotes(notes: readonly (string | null)[]): string {
+  return notes.reduce<string>((text, note) => {
+    if (!text || !note) return text || (note ?? '')
+    return `${text}${note.startsWith('(') ? '' : ','} ${note}`
+  }, '')
+}
+
+/** Formats a whole line, such as "2 large cloves garlic, minced". */
+export function formatIngredientLine(
+  ingredient: FormattableAmount &
+    Pick<ParsedIngredient, 'name'> &
+    Partial<Pick<ParsedIngredient, 'preparation'>>
+): string {
+  const preparation = ingredient.preparation ?? ''
+  const [adjective = '', size] =
+    LEADING_ADJECTIVE_PATTERN.exec(preparation) ?? []
+  // "1 lb small potatoes", but "1 small bunch mint" and "1 heaped tbsp flour".
+  const describesName = size !== undefined && !isCountUnit(ingredient.unit)
+  const amountAndName = [
+    formatAmount(ingredient, describesName ? '' : adjective),
+    describesName && adjective,
+    ingredient.name,
+  ]
+    .filter(Boolean)
+    .join(' ')
+  const note = preparation.slice(adjective.length).replace(/^,? /, '')
+  return joinNotes([amountAndName, note])
+}

@@ -1,0 +1,69 @@
+import { readPackageSize } from './amount'
+import { splitDescription } from './description'
+import type { ParsedIngredient } from './ingredient'
+import { normalizeLine } from './normalizeLine'
+
+const IRREGULAR_SINGULARS = new Map([
+  ['leaves', 'leaf'],
+  ['loaves', 'loaf'],
+  ['halves', 'half'],
+  ['chilies', 'chili'],
+  ['chillies', 'chili'],
+  ['chilli', 'chili'],
+])
+const TAP_WATER_PATTERN =
+  /^(?:(?:very|cold|cool|warm|lukewarm|tepid|hot|boiling|boiled|ice|iced|filtered|tap|pasta|cooking|kaltes|warmes) )*(?:water|wasser|eau|agua|acqua|vatten|vand|vann|woda|voda|viz|su|вода|水)$/
+
+/** Maps the singular and the plural of an English word to the same stem. */
+function stemWord(word: string): string {
+  return (
+    IRREGULAR_SINGULARS.get(word) ??
+    word
+      .replace(/(ch|sh|ss|x|o)es$/, '$1')
+      .replace(/([^su])s$/, '$1')
+      // "berrie(s)" meets "berry", "cookie(s)" itself, and "quich(es)" "quiche".
+      .replace(/ie$/, 'y')
+      .replace(/(ch|ss|o)e$/, '$1')
+  )
+}
+
+function splitWords(text: string): string[] {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .toLowerCase()
+    .split(/[^\p{L}\p{M}\p{N}%]+/u)
+    .filter(Boolean)
+}
+
+/** A name typed into its own field may still end with a preparation note. */
+function splitNameWords(name: string): string[] {
+  const text = normalizeLine(name)
+  return splitWords(splitDescription(text, true).name || text)
+}
+
+/**
+ * Identifies what is bought. Case, accents, English plural endings and notes
+ * do not change the key; words such as "dried" and the package size do.
+ */
+export function getIngredientKey({
+  name,
+  packageSize = null,
+}: {
+  name: string
+  packageSize?: string | null
+}): string {
+  const nameKey = splitNameWords(name).map(stemWord).join(' ') || name.trim()
+  if (!packageSize) return nameKey
+  const size = normalizeLine(packageSize).toLowerCase()
+  return `${nameKey}|${readPackageSize(size)?.value ?? size}`
+}
+
+/** Tap water and lines without a quantity cost nothing. */
+export function needsPrice({
+  name,
+  quantity,
+}: Pick<ParsedIngredient, 'name' | 'quantity'>): boolean {
+  if (quantity === null) return false
+  return !TAP_WATER_PATTERN.test(splitNameWords(name).join(' '))
+}

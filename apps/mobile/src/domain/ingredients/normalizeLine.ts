@@ -1,0 +1,24 @@
+const LIST_MARKER_PATTERN =
+  /^(?:[-–—*+＊•·・‣⁃\u2190-\u21ff\u25a0-\u27bf\ufe0f]|\p{Extended_Pictographic}|\[[ x]?\]|\s)+/u
+
+/** Removes leading bullets, check boxes and emoji. */
+export function removeListMarker(line: string): string {
+  return line.replace(LIST_MARKER_PATTERN, '')
+}
+
+/** Maps the digits, punctuation and spaces of any keyboard to ASCII. */
+export function normalizeLine(line: string): string {
+  return (
+    line
+      .normalize('NFC')
+      .replace(/[\uff01-\uff5e]/g, (character) => character.normalize('NFKC'))
+      // Both Arabic-Indic digit blocks start at a multiple of 16.
+      .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+      .replace(/٫/g, '.')
+      .replace(/[⁄∕]/g, '/')
+      .replace(/[‐-―−]/g, '-')
+      .replace(/[\u00ad\u200b\u200e\u200f\u2060]/g, '')
+      .replace(/\s+/g, ' ')
+      .trim()
+  )
+}

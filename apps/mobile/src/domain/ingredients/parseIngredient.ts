@@ -1,0 +1,127 @@
+import {
+  type AmountWithNotes,
+  NO_AMOUNT,
+  readLeadingAmount,
+  readPackageSize,
+} from './amount'
+import { type Description, splitDescription } from './description'
+import { joinNotes } from './formatIngredient'
+import { readGroupHeading } from './groupHeading'
+import type { GroupedIngredient, ParsedIngredient } from './ingredient'
+import { normalizeLine, removeListMarker } from './normalizeLine'
+import { findTrailingAmount } from './trailingAmount'
+import { canonicalizeUnit, isContainerUnit, isCountUnit } from './units'
+
+/** A longer line is prose. It becomes the name, which bounds parsing time. */
+const MAX_PARSED_LINE_LENGTH = 500
+
+const CONNECTOR_PATTERN = /^(?:(?:of|de|di) (?:an? |the )?|d['’]|[,:.-] ?)/i
+const UNIT_AFTER_NAME_PATTERN =
+  /^(.*\b(?:garlic(?= clove)|celery|lemon ?grass|bread(?= loa| slice)|bacon|(?:thyme|rosemary|parsley|mint|dill|coriander|cilantro|basil|oregano|tarragon|sage)(?= sprig))) (cloves?|sticks?|stalks?|ribs?|sprigs?|loaf|loaves|slices?|rashers?|strips?)$/i
+const CITRUS_PART_PATTERN =
+  /^((?:(?:finely|freshly) )?(?:grated |squeezed )?(?:juice|zest|rind|peel)(?: (?:and|&) (?:finely )?(?:grated )?(?:juice|zest|rind))?)(?: only)? (?:of|from) /i
+
+type LineParts = Description & { amount: AmountWithNotes }
+
+function describeAmount(amount: AmountWithNotes, text: string): LineParts {
+  const description = text.replace(CONNECTOR_PATTERN, '').trim()
+  return {
+    amount,
+    ...splitDescription(description, isContainerUnit(amount.unit)),
+  }
+}
+
+function splitLine(text: string): LineParts {
+  // "Juice of 2 limes" buys limes, so the part used becomes a note.
+  const citrusPart = CITRUS_PART_PATTERN.exec(text)
+  const amountText = text.slice(citrusPart?.[0].length)
+  const leading = readLeadingAmount(amountText)
+  if (!leading) {
+    const trailing = findTrailingAmount(text)
+    return describeAmount(
+      trailing?.amount ?? NO_AMOUNT,
+      trailing?.description ?? text
+    )
+  }
+
+  const parts = describeAmount(leading.value, leading.rest)
+  if (citrusPart?.[1]) parts.notes.unshift(citrusPart[1].toLowerCase())
+  if (parts.name !== '' || !isCountUnit(parts.amount.unit)) return parts
+  // In "4 cloves" the count unit is the ingredient.
+  const { quantity, quantityMax } = parts.amount
+  return describeAmount(
+    { ...NO_AMOUNT, quantity, quantityMax },
+    amountText.replace(/^[^\p{L}]+/u, '')
+  )
+}
+
+/** Reads "2 garlic cloves" like "2 cloves garlic", so that the two merge. */
+function moveUnitFromName(parts: LineParts): LineParts {
+  const [, name, unit] = UNIT_AFTER_NAME_PATTERN.exec(parts.name) ?? []
+  if (!name || !unit || parts.amount.unit !== '') return parts
+  const amount = { ...parts.amount, unit: canonicalizeUnit(unit) }
+  return { ...parts, name, amount }
+}
+
+/** Reads "2 cans tomatoes (400 g)" and "4 fillets (6 oz each)". */
+function movePackageSizeFromNotes(parts: LineParts): LineParts {
+  const { amount, notes } = parts
+  const note = notes.at(-1) ?? ''
+  const isSizeOfOneItem =
+    isContainerUnit(amount.unit) || /^\([^()]* each\)/.test(note)
+  const size =
+    isSizeOfOneItem && amount.packageSize === null && note.startsWith('(')
+      ? readPackageSize(note)
+      : null
+  if (!size) return parts
+  return {
+    ...parts,
+    amount: { ...amount, packageSize: size.value },
+    notes: [...notes.slice(0, -1), size.rest.replace(/^, ?/, '')],
+  }
+}
+
+/** Parses one ingredient line in any language. It never throws. */
+export function parseIngredientLine(line: string): ParsedIngredient {
+  const text = normalizeLine(removeListMarker(line))
+  const unparsed: LineParts = {
+    amount: NO_AMOUNT,
+    name: text,
+    size: null,
+    notes: [],
+  }
+  const parsed =
+    text.length > MAX_PARSED_LINE_LENGTH
+      ? unparsed
+      : movePackageSizeFromNotes(moveUnitFromName(splitLine(text)))
+  const { amount, name, size, notes } = parsed.name ? parsed : unparsed
+  const equivalent = amount.equivalent && `(${amount.equivalent})`
+  // Some sites publish 0 for "to taste".
+  const quantity = amount.quantity || null
+  return {
+    originalLine: line,
+    quantity,
+    quantityMax: quantity && amount.quantityMax,
+    unit: amount.unit,
+    name: name || line.trim(),
+    packageSize: amount.packageSize,
+    preparation:
+      joinNotes([amount.unitAdjective, size, equivalent, ...notes]) || null,
+  }
+}
+
+/** Parses one ingredient a line. A heading names the group of those below it. */
+export function parseIngredientLines(text: string): GroupedIngredient[] {
+  const lines = text
+    .split(/[\r\n\u2028\u2029]+/)
+    .map((line) => line.trim())
+    .filter((line) => /[\p{L}\p{N}]/u.test(line))
+  const ingredients: GroupedIngredient[] = []
+  let group: string | null = null
+  lines.forEach((line, index) => {
+    const heading = readGroupHeading(line, lines[index + 1])
+    if (heading !== null) group = heading
+    else ingredients.push({ ...parseIngredientLine(line), group })
+  })
+  return ingredients
+}

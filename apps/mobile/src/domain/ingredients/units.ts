@@ -1,0 +1,92 @@
+import { ENGLISH_UNITS } from './englishUnits'
+import type { Match } from './ingredient'
+import { INTERNATIONAL_UNITS } from './internationalUnits'
+import type { UnitDefinition } from './unitDefinition'
+
+const MAX_UNIT_WORD_COUNT = 3
+const UNIT_WORD_PATTERN =
+  /^ ?(?:\p{L}+(?:\((?:s|n|e|en)\))?\.?|\(\p{L}{3,4}\))/u
+
+function toLookupKey(spelling: string): string {
+  return spelling
+    .toLowerCase()
+    .replace(/\((?:s|n|e|en)\)/g, '')
+    .replace(/[.\s]+/g, ' ')
+    .trim()
+}
+
+function indexDefinitions(): Map<string, UnitDefinition> {
+  const definitions = [...ENGLISH_UNITS, ...INTERNATIONAL_UNITS]
+  const index = new Map<string, UnitDefinition>()
+  // Exact spellings are indexed last, so they replace a generated plural.
+  for (const suffix of ['s', '']) {
+    for (const definition of definitions) {
+      for (const spelling of definition.spellings) {
+        index.set(toLookupKey(spelling) + suffix, definition)
+      }
+    }
+  }
+  return index
+}
+
+const DEFINITIONS_BY_SPELLING = indexDefinitions()
+
+function findDefinition(spelling: string): UnitDefinition | undefined {
+  const key = toLookupKey(spelling)
+  // "T" and "t" are the only spellings that differ by case alone.
+  if (key === 't') {
+    return DEFINITIONS_BY_SPELLING.get(spelling.includes('T') ? 'tbsp' : 'tsp')
+  }
+  return DEFINITIONS_BY_SPELLING.get(key)
+}
+
+/** Returns the canonical unit. An unknown spelling is kept, in lower case. */
+export function canonicalizeUnit(spelling: string): string {
+  return findDefinition(spelling)?.spellings[0] ?? spelling.trim().toLowerCase()
+}
+
+export function getPluralUnit(unit: string): string {
+  return findDefinition(unit)?.spellings[1] ?? unit
+}
+
+/** True for every unit that is neither a weight nor a volume, including ''. */
+export function isCountUnit(unit: string): boolean {
+  const kind = findDefinition(unit)?.kind
+  return kind !== 'weight' && kind !== 'volume'
+}
+
+export function isContainerUnit(unit: string): boolean {
+  return findDefinition(unit)?.kind === 'container'
+}
+
+/**
+ * Returns 'weight', 'volume', or the canonical count unit itself. Quantities
+ * convert into each other only when their dimensions are equal.
+ */
+export function getUnitDimension(unit: string): string {
+  const kind = findDefinition(unit)?.kind
+  return kind === 'weight' || kind === 'volume' ? kind : canonicalizeUnit(unit)
+}
+
+/** Returns grams for a weight, millilitres for a volume, or the same count. */
+export function convertToBaseQuantity(quantity: number, unit: string): number {
+  return quantity * (findDefinition(unit)?.baseQuantity ?? 1)
+}
+
+/** Reads the longest known unit at the start of `text`. */
+export function readUnit(text: string): Match<string> | null {
+  let longestMatch: Match<string> | null = null
+  let endIndex = 0
+  for (let wordCount = 0; wordCount < MAX_UNIT_WORD_COUNT; wordCount += 1) {
+    const word = UNIT_WORD_PATTERN.exec(text.slice(endIndex))
+    if (!word) break
+    endIndex += word[0].length
+    const definition = findDefinition(text.slice(0, endIndex))
+    const rest = text.slice(endIndex)
+    // "T-bone" and "l'huile" only start like a unit.
+    if (definition && !/^[-'’]\p{L}/u.test(rest)) {
+      longestMatch = { value: definition.spellings[0], rest: rest.trimStart() }
+    }
+  }
+  return longestMatch
+}

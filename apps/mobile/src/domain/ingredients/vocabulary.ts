@@ -1,0 +1,69 @@
+/** Turns space-separated words into a regular expression alternation. */
+function joinAlternatives(words: string): string {
+  return `(?:${words.trim().split(/\s+/).join('|')})`
+}
+
+export const APPROXIMATION = String.raw`(?:(?:about|approximately|approx|around|roughly|at least|up to|circa|ca|etwa|environ|plm|ongeveer)\b\.? ?|[~約约] ?)`
+
+/** Describes the size of an item or how full a measure is. */
+export const SIZE_WORD = `(?:(?:very |extra[- ])?${joinAlternatives(`
+  small medium large big jumbo little tiny huge sm med lg lge
+`)}(?:[- ]sized?)?\\.?)`
+
+/** Describes a unit, and is part of the name anywhere else ("thick cream"). */
+export const UNIT_ADJECTIVE = joinAlternatives(`
+  heaped heaping level rounded scant generous good healthy hefty full whole
+  thick thin fat plump long packed fresh (?:thumb|walnut|good)[-\\s]sized?
+  gestr\\.? geh\\.? gehäufter? gestrichener? púpozott
+`)
+
+export const PREPARATION_ADVERB = joinAlternatives(`
+  very finely thinly thickly roughly coarsely freshly lightly loosely firmly
+  tightly well gently slightly fully preferably
+`)
+
+/** Work that the cook does, so it does not change what is bought. */
+export const PREPARATION_VERB = joinAlternatives(`
+  beaten blanched chilled chopped cleaned cored crumbled crushed cubed deseeded
+  deveined diced drained grated halved hulled juiced julienned mashed melted
+  minced packed peeled picked pitted pureed puréed quartered rinsed scrubbed
+  seeded shaved shelled shredded shucked sieved sifted sliced slivered smashed
+  snipped soaked softened squeezed steamed stemmed strained thawed toasted torn
+  trimmed warmed washed whisked zested
+`)
+
+/** Products whose name starts with a preparation verb. */
+export const PREPARED_PRODUCT = joinAlternatives(String.raw`
+  minced\s(?:beef|pork|lamb|turkey|chicken|veal|meat|steak)
+  crushed\s(?:red\s(?:pepper|chil)|chill?i|tomato|pineapple|ice)
+  toasted\ssesame\soil
+  (?:sliced|slivered|blanched)\salmond
+  shredded\s(?:coconut|wheat|suet)
+  sliced\s(?:white\s)?bread
+  mashed\spotato
+`)
+
+/** Words that cannot end a name, so a comma after one does not start a note. */
+export const NAME_ADJECTIVE = joinAlternatives(`
+  boneless skinless seedless bone-in skin-on fresh ripe firm soft hard cold
+  warm hot raw cooked uncooked dried dry frozen whole lean thick thin plain
+  sweet unsalted unsweetened unbleached organic free-range good-quality
+  low[-\\s]fat low[-\\s]sodium fat-free full-fat non-?fat fine coarse light dark
+  crusty stale day-old crisp tart natural smooth creamy mild young
+`)
+
+/** Starts a note even when no comma precedes it. */
+export const NOTE_OPENER = joinAlternatives(String.raw`
+  for to\s(?:taste|serve|garnish|decorate|finish|dust|coat|cover|drizzle|top|glaze|season|sprinkle|line|grease|fry|make)
+  as\s(?:needed|required|desired|necessary) if at\sroom such\sas like plus
+  preferably optional divided cut\s(?:in|into|up) that which about
+  made\s(?:with|from) mixed\swith dissolved\sin from\s(?:\d|a\s|about|the)\S*
+  nach\s(?:geschmack|belieben) zum naar\ssmaak efter\ssmag etter\ssmak
+  al\sgusto a\sgosto q\.?b\.? ízlés\sszerint selon pour
+`)
+
+/** Stands in for a quantity, before or after the name. */
+export const UNMEASURED_AMOUNT = joinAlternatives(String.raw`
+  q\.b\. etwas some (?:a\s)?few several a\slittle a\scouple\sof beetje
+  ízlés\sszerint 適量 適宜 少々 适量 少许
+`)
