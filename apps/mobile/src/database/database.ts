@@ -1,0 +1,52 @@
+import { DrizzleQueryError } from 'drizzle-orm'
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy'
+import { runAtomically, type SqlConnection } from './connection'
+import { applyMigrations } from './migrate'
+import migrationScripts from './migrations/scripts.json'
+
+/** The query builder, valid only inside the task that received it. */
+export type Transaction = Omit<SqliteRemoteDatabase, 'transaction'>
+
+export interface Database {
+  /**
+   * Runs `task` atomically, after every earlier task. A nested call deadlocks:
+   * pass `transaction` on instead.
+   */
+  runTransaction<Result>(
+    task: (transaction: Transaction) => Promise<Result>
+  ): Promise<Result>
+}
+
+/** Drizzle's wrapper lists the query's parameters, which hold users' text. */
+const removeQueryParameters = (error: unknown): never => {
+  throw error instanceof DrizzleQueryError ? error.cause : error
+}
+
+export const openDatabase = async (
+  connection: SqlConnection
+): Promise<Database> => {
+  await applyMigrations(connection, migrationScripts)
+
+  const queryBuilder = drizzle(
+    async (sql, parameters, method) => {
+      const rows = await connection.executeStatement(sql, parameters)
+      // Drizzle's `get` takes the row itself, undefined when there is none.
+      return { rows: method === 'get' ? (rows[0] as unknown[]) : rows }
+    },
+    // The proxy driver reads `casing` only from its third argument.
+    undefined,
+    { casing: 'snake_case' }
+  )
+
+  // One connection has one transaction at a time, so tasks form a queue.
+  let previousTask: Promise<unknown> = Promise.resolve()
+  return {
+    runTransaction: (task) => {
+      const result = previousTask
+        .then(() => runAtomically(connection, () => task(queryBuilder)))
+        .catch(removeQueryParameters)
+      previousTask = result.catch(() => undefined)
+      return result
+    },
+  }
+}

@@ -1,0 +1,111 @@
+CREATE TABLE `plan_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL,
+	`slot` text NOT NULL,
+	`recipe_id` text,
+	`free_text` text,
+	`servings` integer NOT NULL,
+	`is_skipped` integer NOT NULL,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`recipe_id`) REFERENCES `recipes`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `plan_entries_date` ON `plan_entries` (`date`);--> statement-breakpoint
+CREATE INDEX `plan_entries_recipe` ON `plan_entries` (`recipe_id`);--> statement-breakpoint
+CREATE TABLE `ingredients` (
+	`id` text PRIMARY KEY NOT NULL,
+	`recipe_id` text NOT NULL,
+	`position` integer NOT NULL,
+	`original_line` text NOT NULL,
+	`group` text,
+	`quantity` real,
+	`quantity_max` real,
+	`unit` text NOT NULL,
+	`name` text NOT NULL,
+	`package_size` text,
+	`preparation` text,
+	`cost` integer,
+	FOREIGN KEY (`recipe_id`) REFERENCES `recipes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `ingredients_recipe` ON `ingredients` (`recipe_id`,`position`);--> statement-breakpoint
+CREATE TABLE `recipes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`servings` integer NOT NULL,
+	`source` text NOT NULL,
+	`source_url` text,
+	`image_url` text,
+	`language` text,
+	`total_minutes` integer,
+	`cost_estimate` integer,
+	`dietary_tags` text NOT NULL,
+	`skill` text,
+	`notes` text NOT NULL,
+	`is_favorite` integer NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `steps` (
+	`id` text PRIMARY KEY NOT NULL,
+	`recipe_id` text NOT NULL,
+	`position` integer NOT NULL,
+	`text` text NOT NULL,
+	FOREIGN KEY (`recipe_id`) REFERENCES `recipes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `steps_recipe` ON `steps` (`recipe_id`,`position`);--> statement-breakpoint
+CREATE TABLE `restored_preferences` (
+	`preferences` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `meals` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`name_key` text NOT NULL,
+	`recipe_id` text,
+	`plan_entry_id` text,
+	`cooked_at` text NOT NULL,
+	`day` text NOT NULL,
+	`servings` integer NOT NULL,
+	`home_cost` integer NOT NULL,
+	`outside_price` integer NOT NULL,
+	`comparison` text NOT NULL,
+	`savings` integer NOT NULL,
+	`note` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	FOREIGN KEY (`recipe_id`) REFERENCES `recipes`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`plan_entry_id`) REFERENCES `plan_entries`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `meals_day` ON `meals` (`day`,`cooked_at`,`id`,`savings`);--> statement-breakpoint
+CREATE INDEX `meals_name` ON `meals` (`name_key`,`cooked_at`);--> statement-breakpoint
+CREATE INDEX `meals_recipe` ON `meals` (`recipe_id`,`cooked_at`,`savings`);--> statement-breakpoint
+CREATE INDEX `meals_plan_entry` ON `meals` (`plan_entry_id`);--> statement-breakpoint
+CREATE TABLE `stamp_books` (
+	`id` text PRIMARY KEY NOT NULL,
+	`size` integer NOT NULL,
+	`treat_name` text NOT NULL,
+	`state` text NOT NULL,
+	`started_at` text NOT NULL,
+	`redeemed_at` text,
+	`savings` integer
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `stamp_books_one_unredeemed` ON `stamp_books` ((redeemed_at IS NULL)) WHERE redeemed_at IS NULL;--> statement-breakpoint
+CREATE INDEX `stamp_books_redeemed` ON `stamp_books` (`redeemed_at`);--> statement-breakpoint
+CREATE TABLE `stamps` (
+	`id` text PRIMARY KEY NOT NULL,
+	`book_id` text,
+	`meal_id` text NOT NULL,
+	`day` text NOT NULL,
+	`glyph` text NOT NULL,
+	`awarded_at` text NOT NULL,
+	FOREIGN KEY (`book_id`) REFERENCES `stamp_books`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `stamps_mealId_unique` ON `stamps` (`meal_id`);--> statement-breakpoint
+CREATE INDEX `stamps_book` ON `stamps` (`book_id`,`awarded_at`);--> statement-breakpoint
+CREATE INDEX `stamps_day` ON `stamps` (`day`);

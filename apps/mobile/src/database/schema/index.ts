@@ -1,0 +1,4 @@
+export * from './planner'
+export * from './recipes'
+export * from './restoredPreferences'
+export * from './savings'
