@@ -1,23 +1,21 @@
-import { formatAmount, formatQuantityRange } from './formatAmount'
 import type { Amount, Match, QuantityRange } from './ingredient'
-import { readQuantity, readUpperBound } from './quantity'
 import {
-  convertToBaseQuantity,
-  getUnitDimension,
-  isContainerUnit,
-  isCountUnit,
-  readUnit,
-} from './units'
+  type Measure,
+  readEquivalent,
+  readLength,
+  readMeasure,
+  readPackageSize,
+  removeApproximation,
+} from './measure'
+import { readQuantity } from './quantity'
+import { isContainerUnit, readUnit } from './units'
 import {
-  APPROXIMATION,
   PREPARATION_ADVERB,
   PREPARATION_VERB,
   SIZE_WORD,
   UNIT_ADJECTIVE,
+  UNMEASURED_AMOUNT,
 } from './vocabulary'
-
-/** A weight or a volume. */
-export type Measure = QuantityRange & { unit: string }
 
 export interface AmountWithNotes extends Amount {
   /** Words that describe the unit, such as "heaped". */
@@ -35,100 +33,23 @@ export const NO_AMOUNT: AmountWithNotes = {
   equivalent: null,
 }
 
-const APPROXIMATION_PATTERN = new RegExp(`^${APPROXIMATION}`, 'i')
 const UNIT_ADJECTIVES_PATTERN = new RegExp(
-  `^(?:(?:${SIZE_WORD}|${UNIT_ADJECTIVE}|${PREPARATION_ADVERB}|${PREPARATION_VERB}),?[ -]){1,4}`,
+  `^(?:(?:${SIZE_WORD}|${UNIT_ADJECTIVE}|${PREPARATION_ADVERB}|${PREPARATION_VERB}|${UNMEASURED_AMOUNT}),?[ -]){1,4}`,
   'i'
 )
-const LENGTH_UNIT_PATTERN =
-  /^[ -]{0,2}(?:(cm|mm)\b|inch(?:es)?\b|in\b\.?|["”″]|'')(?:-(?:long|thick|wide))?/i
-/** Foods whose name starts with a count unit. */
+const ADJECTIVE_BEFORE_NUMBER_PATTERN = new RegExp(
+  `^(?:an? )?(${UNIT_ADJECTIVE}) (?=[\\d¼-¾⅐-⅞])`,
+  'i'
+)
+/** Foods whose name starts with a unit. */
 const UNIT_LIKE_NAME_PATTERN =
-  /^(?:rib (?:eye|roast|chop|steak)|(?:strip|cube) (?:steak|loin)|stem ginger|leaf (?:lettuce|gelatin)|pound cake|sheet (?:pan|cake)|st\.? louis)/i
-
-function readMeasureUnit(text: string): Match<string> | null {
-  const unit = readUnit(text.replace(/^ ?-? ?/, ''))
-  return unit && !isCountUnit(unit.value) ? unit : null
-}
-
-/** Adds a smaller part ("1 lb 2 oz") or an upper bound ("450g-500g"). */
-function extendMeasure({ value, rest }: Match<Measure>): Match<Measure> {
-  const upperBound = readUpperBound(rest)
-  const addend = readQuantity(rest.replace(/^(?:plus|and|\+) ?/i, ''))
-  const quantity = upperBound?.value ?? addend?.value.quantity
-  const unit = readMeasureUnit((upperBound ?? addend)?.rest ?? '')
-  if (
-    quantity === undefined ||
-    value.quantityMax !== null ||
-    !unit ||
-    getUnitDimension(unit.value) !== getUnitDimension(value.unit)
-  ) {
-    return { value, rest }
-  }
-  const unitRatio =
-    convertToBaseQuantity(1, unit.value) / convertToBaseQuantity(1, value.unit)
-  const converted = quantity * unitRatio
-  if (upperBound && converted > value.quantity) {
-    return { value: { ...value, quantityMax: converted }, rest: unit.rest }
-  }
-  // A part as large as the whole is an equivalent, as in "1 cup 240 ml".
-  if (!upperBound && unitRatio < 1 && converted < value.quantity * 0.95) {
-    const sum = value.quantity + converted
-    return { value: { ...value, quantity: sum }, rest: unit.rest }
-  }
-  return { value, rest }
-}
-
-/** Reads a quantity with a weight or volume unit from the start of `text`. */
-export function readMeasure(text: string): Match<Measure> | null {
-  const quantity = readQuantity(text.replace(APPROXIMATION_PATTERN, ''))
-  const unit = quantity && readMeasureUnit(quantity.rest)
-  if (!quantity || !unit) return null
-  return extendMeasure({
-    value: { ...quantity.value, unit: unit.value },
-    rest: unit.rest,
-  })
-}
-
-function readLength(text: string): Match<string> | null {
-  const quantity = readQuantity(text)
-  const unit = quantity && LENGTH_UNIT_PATTERN.exec(quantity.rest)
-  if (!quantity || !unit) return null
-  const unitName = unit[1]?.toLowerCase() ?? 'inch'
-  return {
-    value: `${formatQuantityRange(quantity.value, unitName)} ${unitName}`,
-    rest: quantity.rest.slice(unit[0].length).trimStart(),
-  }
-}
-
-/** Reads a weight, volume or length, and formats it in its canonical form. */
-function readSize(text: string): Match<string> | null {
-  const measure = readMeasure(text)
-  if (!measure) return readLength(text)
-  return { value: formatAmount(measure.value), rest: measure.rest }
-}
-
-/** Reads "/4oz" or "(120 g)", which repeats an amount in other units. */
-function readEquivalent(text: string): Match<string> | null {
-  const bracketed = /^[([] ?([^()[\]]+?) ?[)\]] ?/.exec(text)
-  if (bracketed?.[1] && readSize(bracketed[1])) {
-    return { value: bracketed[1], rest: text.slice(bracketed[0].length) }
-  }
-  const afterSeparator = text.replace(/^(?:[/|]|or ) ?/, '')
-  const size = readSize(afterSeparator)
-  if (!size) return null
-  const length = afterSeparator.length - size.rest.length
-  return { value: afterSeparator.slice(0, length).trim(), rest: size.rest }
-}
-
-/** Reads "14-ounce", "(14 oz)" or "400g/14oz" as the size of one item. */
-export function readPackageSize(text: string): Match<string> | null {
-  const bracketed = /^[([] ?([^()[\]]+)[)\]] ?/.exec(text)
-  const size = readSize(bracketed?.[1] ?? text)
-  if (!size) return null
-  const rest = bracketed ? text.slice(bracketed[0].length) : size.rest
-  return { value: size.value, rest: readEquivalent(rest)?.rest ?? rest }
-}
+  /^(?:rib (?:eye|roast|chop|steak)|(?:strip|cube) (?:steak|loin)|stem ginger|leaf (?:lettuce|gelatin)|pound cake|sheet (?:pan|cake)|st\.? louis|glass noodle|bar sugar|brick pastry)/i
+/** Follows a number that is part of a name: "2% milk", "7-Up", "five spice". */
+const NUMBER_IN_NAME_PATTERN = /^(?: ?%|-\p{L}|:\d| (?:and|&) half| spice)/iu
+const COUNT_SUFFIX_PATTERN =
+  /^ ?(?:[x×*](?=[ \d])|[,-] |(?:of )?an? |(?:of|de|each) )? ?/i
+/** A wider range before a container is a count and a size: "2-14 oz cans". */
+const MAX_SIZE_RANGE_RATIO = 2
 
 function readDescribedUnit(
   text: string
@@ -148,49 +69,59 @@ function readAfterCount(
   count: Partial<QuantityRange>,
   text: string
 ): Match<AmountWithNotes> {
-  const size = readPackageSize(text)
-  const unit = readDescribedUnit(size?.rest ?? text)
-  const value = { ...NO_AMOUNT, ...count, ...unit?.value }
-  const rest = unit?.rest ?? size?.rest ?? text
-  const packageSize =
-    size?.value ??
-    (isContainerUnit(value.unit) ? readPackageSize(rest)?.value : null)
-  const equivalent = unit && readEquivalent(rest)
+  const sizeBeforeUnit = readPackageSize(text)
+  const unit = readDescribedUnit(sizeBeforeUnit?.rest ?? text)
+  const amount = { ...NO_AMOUNT, ...count, ...unit?.value }
+  const rest = (unit ?? sizeBeforeUnit)?.rest ?? text
+  const sizeAfterUnit = isContainerUnit(amount.unit)
+    ? readPackageSize(rest)
+    : null
+  const packageSize = (sizeBeforeUnit ?? sizeAfterUnit)?.value
+  if (packageSize) {
+    return {
+      value: { ...amount, packageSize },
+      rest: sizeAfterUnit?.rest ?? rest,
+    }
+  }
+  return unit ? addEquivalent({ value: amount, rest }) : { value: amount, rest }
+}
+
+function addEquivalent(amount: Match<AmountWithNotes>): Match<AmountWithNotes> {
+  const equivalent = readEquivalent(amount.rest)
+  if (!equivalent) return amount
   return {
-    value: {
-      ...value,
-      packageSize: packageSize ?? null,
-      equivalent: packageSize ? null : (equivalent?.value ?? null),
-    },
-    rest: equivalent?.rest ?? rest,
+    value: { ...amount.value, equivalent: equivalent.value },
+    rest: equivalent.rest,
   }
 }
 
-function readNumberedAmount(text: string): Match<AmountWithNotes> | null {
-  const measure = readMeasure(text)
-  if (measure) {
-    const equivalent = readEquivalent(measure.rest)
-    const rest = equivalent?.rest ?? measure.rest
-    // "400g tin" is one tin of that size.
-    const container = readUnit(rest)
-    if (container && isContainerUnit(container.value)) {
-      return readAfterCount({ quantity: 1 }, text)
-    }
-    const value = { ...NO_AMOUNT, ...measure.value }
-    return { value: { ...value, equivalent: equivalent?.value ?? null }, rest }
+function readMeasuredAmount(
+  measure: Match<Measure>,
+  text: string
+): Match<AmountWithNotes> {
+  const amount = addEquivalent({
+    value: { ...NO_AMOUNT, ...measure.value },
+    rest: measure.rest,
+  })
+  const nextUnit = readUnit(amount.rest)
+  // Some sites repeat the unit in the name: "500 g g tomatoes".
+  if (nextUnit?.value === measure.value.unit) {
+    return { value: amount.value, rest: nextUnit.rest }
   }
-  if (readLength(text)) {
-    const amount = readAfterCount({}, text)
-    const quantity = amount.value.unit ? 1 : null
-    return { value: { ...amount.value, quantity }, rest: amount.rest }
-  }
+  if (!nextUnit || !isContainerUnit(nextUnit.value)) return amount
 
-  const count = readQuantity(text)
-  // "2% milk", "7-Up", "00 flour" and "half and half" start with no quantity.
-  if (!count || /^(?: ?%|-\p{L}| (?:and|&) half| spice)/iu.test(count.rest)) {
-    return null
+  const { quantity, quantityMax } = measure.value
+  if (quantityMax !== null && quantityMax > quantity * MAX_SIZE_RANGE_RATIO) {
+    return readAfterCount({ quantity }, text.replace(/^\d+ ?- ?/, ''))
   }
-  if (text.startsWith('00')) return null
+  // "400g tin" is one tin of that size.
+  return readAfterCount({ quantity: 1 }, text)
+}
+
+function readCountedAmount(text: string): Match<AmountWithNotes> | null {
+  const count = readQuantity(text)
+  if (!count || NUMBER_IN_NAME_PATTERN.test(count.rest)) return null
+  if (text.startsWith('00 ')) return null
   const dozen = /^ (?:a )?dozen\b/i.exec(count.rest)?.[0] ?? ''
   const factor = dozen ? 12 : 1
   const { quantity, quantityMax } = count.value
@@ -199,28 +130,49 @@ function readNumberedAmount(text: string): Match<AmountWithNotes> | null {
       quantity: quantity * factor,
       quantityMax: quantityMax && quantityMax * factor,
     },
-    count.rest
-      .slice(dozen.length)
-      .replace(/^ ?(?:[x×*](?=[ \d])|- |(?:of )?an? |(?:of|de) )? ?/i, '')
+    count.rest.slice(dozen.length).replace(COUNT_SUFFIX_PATTERN, '')
   )
+}
+
+function readNumberedAmount(text: string): Match<AmountWithNotes> | null {
+  const measure = readMeasure(text)
+  if (measure) return readMeasuredAmount(measure, text)
+  // "2 x 5cm pieces" is a count, while "9x13 inch" is one size.
+  if (!readLength(text) || /^\d+ [x×] /.test(text)) {
+    return readCountedAmount(text)
+  }
+  const { value, rest } = readAfterCount({}, text)
+  return { value: { ...value, quantity: value.unit ? 1 : null }, rest }
+}
+
+/** Reads "pinch of salt" or "small bunch mint", which have no quantity. */
+function readUnitOnlyAmount(text: string): Match<AmountWithNotes> | null {
+  const amount = readAfterCount({}, text)
+  // Without a number, short spellings such as "el" and "c" are ordinary words.
+  const isShortSpelling = /^\p{L}{1,2}(?!\p{L})(?! few| couple)/u.test(text)
+  const precedesQuantity = /^[\d¼-¾⅐-⅞]/.test(amount.rest)
+  return amount.value.unit && !isShortSpelling && !precedesQuantity
+    ? amount
+    : null
 }
 
 /** Reads the amount at the start of normalised `text`. */
 export function readLeadingAmount(text: string): Match<AmountWithNotes> | null {
-  const exactText = text.replace(APPROXIMATION_PATTERN, '')
-  const article = /^an? (?!few|little|couple|bit)/i.exec(exactText)?.[0]
+  const exactText = removeApproximation(text)
+
+  const adjective = ADJECTIVE_BEFORE_NUMBER_PATTERN.exec(exactText)
+  const describedAmount =
+    adjective && readNumberedAmount(exactText.slice(adjective[0].length))
+  if (describedAmount) {
+    const unitAdjective = adjective[1]?.toLowerCase() ?? null
+    const value = { ...describedAmount.value, unitAdjective }
+    return { value, rest: describedAmount.rest }
+  }
+
+  const article = /^an? (?!few|little|couple|bit|gosto)/i.exec(exactText)?.[0]
   if (article) {
     const rest = exactText.slice(article.length)
-    return /^(?:half|dozen) /i.test(rest)
-      ? readNumberedAmount(rest.replace(/^dozen/i, '12'))
-      : readAfterCount({ quantity: 1 }, rest)
+    return readCountedAmount(/^half /i.test(rest) ? rest : `one ${rest}`)
   }
-  const numberedAmount = readNumberedAmount(exactText)
-  if (numberedAmount) return numberedAmount
-
-  // Without a number, short spellings such as "el" and "c" are ordinary words.
-  const amount = readAfterCount({}, text)
-  const { unit } = amount.value
-  const isUnitWord = text.length - amount.rest.length > 'tsp'.length
-  return unit.length >= 3 && isUnitWord ? amount : null
+  return readNumberedAmount(exactText) ?? readUnitOnlyAmount(text)
 }

@@ -4,6 +4,7 @@ import {
   PREPARATION_ADVERB,
   PREPARATION_VERB,
   PREPARED_PRODUCT,
+  PRODUCT_STATE,
   SIZE_WORD,
   UNMEASURED_AMOUNT,
 } from './vocabulary'
@@ -16,25 +17,35 @@ export interface Description {
   notes: string[]
 }
 
-const PREPARATION = `(?:(?:${PREPARATION_ADVERB}[ -])*${PREPARATION_VERB}|(?:${PREPARATION_ADVERB}[ -])+(?:ground|cracked|milled)|fresh[ -](?:ground|cracked|squeezed|grated)|room[ -]temperature)`
+/** Longer text is prose. It is kept whole, which bounds parsing time. */
+export const MAX_PARSED_LENGTH = 500
+
+const PREPARATION = `(?:(?:${PREPARATION_ADVERB}[ -])*${PREPARATION_VERB}|(?:${PREPARATION_ADVERB}[ -])+(?:ground|cracked|milled|cut)|fresh[ -](?:ground|cracked|squeezed|grated)|room[ -]temperature|[\\d¼-¾/.]+[ -]?(?:inch|cm|")(?:-thick)? (?:cubes|pieces|chunks|slices|dice))`
 const PREPARATIONS = `${PREPARATION}(?:(?:,? (?:and|or|&) |, | )${PREPARATION}| or ground)*`
 const LEADING_PREPARATION_PATTERN = new RegExp(
-  `^(${PREPARATIONS}|${UNMEASURED_AMOUNT}),? (?:of )?(?=\\S)`,
+  `^(${PREPARATIONS}|${UNMEASURED_AMOUNT}),? (?:of |and )?(?=\\S)`,
   'i'
 )
 const LEADING_SIZE_PATTERN = new RegExp(
   `^(${SIZE_WORD}(?:(?:[ -](?:or|to)[ -]|[/-])${SIZE_WORD})?|heaping|heaped|scant|level),? (?!gem|neck)`,
   'i'
 )
+const LEADING_REMARK_PATTERN =
+  /^(\([^()]*\)|(?:plus|\+) (?:[\d¼-¾/. ]+ )?[\p{L}.]+),? (?=\S)/u
 const LEADING_ADJECTIVE_PATTERN = new RegExp(`^${NAME_ADJECTIVE},? `, 'i')
 const PREPARED_PRODUCT_PATTERN = new RegExp(`^${PREPARED_PRODUCT}`, 'i')
 const NOTE_START_PATTERN = new RegExp(
-  `,(?!\\d)|;|、| - |\\. (?=[A-Z][a-z]+ [a-z])| ?\\(| \\[| (?=${NOTE_OPENER}(?:[ ,]|$)|${UNMEASURED_AMOUNT}$|${PREPARATIONS}(?:$|[,(]| (?:\\(|in|into|and|with|to|for|on|fine\\w*|thin\\w*)\\b)|or (?:[\\d¼-¾⅐-⅞]|(?:to|as|more|less|a|an|other|any|use|substitute) ))`,
+  `,(?!\\d)|;|、| [-+] | ?\\(| \\[| (?=${NOTE_OPENER}(?:[ ,]|$)|${UNMEASURED_AMOUNT}$|${PREPARATIONS}(?:$|[,(]| (?:\\(|in|into|and|with|to|for|on|fine\\w*|thin\\w*)\\b)|or (?:[\\d¼-¾⅐-⅞]|(?:to|as|more|less|a|an|other|any|use|substitute) ))`,
   'i'
 )
 const INNER_PARENTHESES_PATTERN = new RegExp(
   `^ ?(\\([^()]*\\)) (?!${NOTE_OPENER} |or |and |${PREPARATIONS}\\b)(?=\\p{L})`,
   'iu'
+)
+
+const TRAILING_STATE_PATTERN = new RegExp(
+  `^(?:, ${PRODUCT_STATE}(?=$|,| \\()| \\(${PRODUCT_STATE}\\))`,
+  'i'
 )
 
 function trimPunctuation(text: string): string {
@@ -51,7 +62,7 @@ function readLeadingWords(text: string, isPackaged: boolean): Description {
     const sizeMatch: RegExpExecArray | null =
       size === null ? LEADING_SIZE_PATTERN.exec(rest) : null
     const noteMatch =
-      /^(\([^()]*\)),? (?=\S)/.exec(rest) ??
+      LEADING_REMARK_PATTERN.exec(rest) ??
       // A packaged food is bought already prepared: "1 can diced tomatoes".
       (isPackaged || PREPARED_PRODUCT_PATTERN.test(rest)
         ? null
@@ -71,6 +82,8 @@ export function splitDescription(
   text: string,
   isPackaged: boolean
 ): Description {
+  if (text.length > MAX_PARSED_LENGTH)
+    return { name: text, size: null, notes: [] }
   const { name: remainder, size, notes } = readLeadingWords(text, isPackaged)
   let nameEndIndex = 0
   for (;;) {
@@ -81,6 +94,8 @@ export function splitDescription(
     if (!inner) break
     nameEndIndex += inner[0].length
   }
+  nameEndIndex +=
+    TRAILING_STATE_PATTERN.exec(remainder.slice(nameEndIndex))?.[0].length ?? 0
   const note = trimPunctuation(remainder.slice(nameEndIndex))
   return {
     name: trimPunctuation(remainder.slice(0, nameEndIndex)).replace(/\.$/, ''),

@@ -50,7 +50,10 @@ export function formatAmount(
   unitAdjective = ''
 ): string {
   if (quantity === null) {
-    return [packageSize, unitAdjective, unit].filter(Boolean).join(' ')
+    const isSeveral = /few|several|couple/i.test(unitAdjective)
+    return [packageSize, unitAdjective, isSeveral ? getPluralUnit(unit) : unit]
+      .filter(Boolean)
+      .join(' ')
   }
   const range = formatQuantityRange({ quantity, quantityMax }, unit)
   if (UNITS_BEFORE_QUANTITY.has(unit)) return unit + range

@@ -1,12 +1,13 @@
 import { formatAmount, type FormattableAmount } from './formatAmount'
+import { inflectName } from './inflectName'
 import type { ParsedIngredient } from './ingredient'
 import { isCountUnit } from './units'
-import { SIZE_WORD, UNIT_ADJECTIVE } from './vocabulary'
+import { SIZE_WORD, UNIT_ADJECTIVE, UNMEASURED_AMOUNT } from './vocabulary'
 
 export { formatAmount, formatQuantity } from './formatAmount'
 
 const LEADING_ADJECTIVE_PATTERN = new RegExp(
-  `^(?:(${SIZE_WORD})|${UNIT_ADJECTIVE})(?=$|,| \\()`,
+  `^(?:(${SIZE_WORD})|${UNIT_ADJECTIVE}|${UNMEASURED_AMOUNT})(?=$|,| \\()`,
   'i'
 )
 
@@ -24,15 +25,17 @@ export function formatIngredientLine(
     Pick<ParsedIngredient, 'name'> &
     Partial<Pick<ParsedIngredient, 'preparation'>>
 ): string {
+  const { name, unit } = ingredient
+  const count = ingredient.quantityMax ?? ingredient.quantity
   const preparation = ingredient.preparation ?? ''
   const [adjective = '', size] =
     LEADING_ADJECTIVE_PATTERN.exec(preparation) ?? []
   // "1 lb small potatoes", but "1 small bunch mint" and "1 heaped tbsp flour".
-  const describesName = size !== undefined && !isCountUnit(ingredient.unit)
+  const describesName = size !== undefined && !isCountUnit(unit)
   const amountAndName = [
     formatAmount(ingredient, describesName ? '' : adjective),
     describesName && adjective,
-    ingredient.name,
+    unit === '' && count !== null ? inflectName(name, count) : name,
   ]
     .filter(Boolean)
     .join(' ')

@@ -1,7 +1,8 @@
-import { readPackageSize } from './amount'
 import { splitDescription } from './description'
 import type { ParsedIngredient } from './ingredient'
+import { readPackageSize } from './measure'
 import { normalizeLine } from './normalizeLine'
+import { PRODUCT_STATE } from './vocabulary'
 
 const IRREGULAR_SINGULARS = new Map([
   ['leaves', 'leaf'],
@@ -10,7 +11,9 @@ const IRREGULAR_SINGULARS = new Map([
   ['chilies', 'chili'],
   ['chillies', 'chili'],
   ['chilli', 'chili'],
+  ['chillis', 'chili'],
 ])
+const PRODUCT_STATE_PATTERN = new RegExp(`^${PRODUCT_STATE}$`)
 const TAP_WATER_PATTERN =
   /^(?:(?:very|cold|cool|warm|lukewarm|tepid|hot|boiling|boiled|ice|iced|filtered|tap|pasta|cooking|kaltes|warmes) )*(?:water|wasser|eau|agua|acqua|vatten|vand|vann|woda|voda|viz|su|вода|水)$/
 
@@ -39,7 +42,12 @@ function splitWords(text: string): string[] {
 /** A name typed into its own field may still end with a preparation note. */
 function splitNameWords(name: string): string[] {
   const text = normalizeLine(name)
-  return splitWords(splitDescription(text, true).name || text)
+  const words = splitWords(splitDescription(text, true).name || text)
+  // "chickpeas (canned)" is "canned chickpeas".
+  const lastWord = words.at(-1) ?? ''
+  return PRODUCT_STATE_PATTERN.test(lastWord)
+    ? [lastWord, ...words.slice(0, -1)]
+    : words
 }
 
 /**

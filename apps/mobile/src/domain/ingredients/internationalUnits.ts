@@ -33,6 +33,7 @@ export const INTERNATIONAL_UNITS: readonly UnitDefinition[] = [
   defineCount('takje', 'takjes'),
   defineCount('snufje', 'snufjes', 'snuf'),
   defineCount('bosje', 'bosjes', 'bos'),
+  defineCount('scheutje', 'scheutjes', 'scheut'),
   defineCount('plakje', 'plakjes'),
   defineCount('stuk', 'stuks'),
   defineContainer('blik', 'blikken', 'blikje'),
@@ -108,6 +109,7 @@ export const INTERNATIONAL_UNITS: readonly UnitDefinition[] = [
     'xícaras de chá'
   ),
   defineCount('colher', 'colheres'),
+  defineCount('cubo', 'cubos'),
   defineCount('pizca', 'pizcas'),
   defineCount('pitada', 'pitadas'),
   defineCount('diente', 'dientes'),
@@ -160,6 +162,7 @@ export const INTERNATIONAL_UNITS: readonly UnitDefinition[] = [
   defineVolume(15, 'ek', 'ek', 'evőkanál'),
   defineVolume(5, 'tk', 'tk', 'teáskanál'),
   defineCount('mk', 'mk', 'mokkáskanál'),
+  defineCount('plátek', 'plátky', 'plát'),
   defineCount('ks', 'ks'),
   defineCount('špetka', 'špetky', 'štipka'),
   defineCount('stroužek', 'stroužky'),

@@ -1,25 +1,28 @@
+import { type AmountWithNotes, NO_AMOUNT, readLeadingAmount } from './amount'
 import {
-  type AmountWithNotes,
-  NO_AMOUNT,
-  readLeadingAmount,
-  readPackageSize,
-} from './amount'
-import { type Description, splitDescription } from './description'
+  type Description,
+  MAX_PARSED_LENGTH,
+  splitDescription,
+} from './description'
 import { joinNotes } from './formatIngredient'
 import { readGroupHeading } from './groupHeading'
 import type { GroupedIngredient, ParsedIngredient } from './ingredient'
+import { readPackageSize, removeApproximation } from './measure'
 import { normalizeLine, removeListMarker } from './normalizeLine'
+import { readQuantity } from './quantity'
 import { findTrailingAmount } from './trailingAmount'
 import { canonicalizeUnit, isContainerUnit, isCountUnit } from './units'
 
-/** A longer line is prose. It becomes the name, which bounds parsing time. */
-const MAX_PARSED_LINE_LENGTH = 500
-
 const CONNECTOR_PATTERN = /^(?:(?:of|de|di) (?:an? |the )?|d['’]|[,:.-] ?)/i
 const UNIT_AFTER_NAME_PATTERN =
-  /^(.*\b(?:garlic(?= clove)|celery|lemon ?grass|bread(?= loa| slice)|bacon|(?:thyme|rosemary|parsley|mint|dill|coriander|cilantro|basil|oregano|tarragon|sage)(?= sprig))) (cloves?|sticks?|stalks?|ribs?|sprigs?|loaf|loaves|slices?|rashers?|strips?)$/i
-const CITRUS_PART_PATTERN =
-  /^((?:(?:finely|freshly) )?(?:grated |squeezed )?(?:juice|zest|rind|peel)(?: (?:and|&) (?:finely )?(?:grated )?(?:juice|zest|rind))?)(?: only)? (?:of|from) /i
+  /^((?:\S+ ){0,2}(?:garlic(?= clove)|celery|lemon ?grass|fennel(?= bulb)|asparagus|bread(?= loa| slice)|bacon|\w+(?= sprig))) (cloves?|bulbs?|spears?|sticks?|stalks?|ribs?|sprigs?|loaf|loaves|slices?|rashers?|strips?)$/i
+const CITRUS_PART =
+  '(?:finely |freshly )?(?:grated |squeezed )?(?:juice|zest|rind|peel)'
+/** "Juice of 2 limes" buys limes, so what precedes the amount is a note. */
+const NOTE_BEFORE_AMOUNT_PATTERN = new RegExp(
+  `^(?:(?:the )?(${CITRUS_PART}(?: (?:and|&) ${CITRUS_PART})?)(?: only)? (?:of|from) |(optional|garnish|to serve|for serving): ?)`,
+  'i'
+)
 
 type LineParts = Description & { amount: AmountWithNotes }
 
@@ -32,9 +35,8 @@ function describeAmount(amount: AmountWithNotes, text: string): LineParts {
 }
 
 function splitLine(text: string): LineParts {
-  // "Juice of 2 limes" buys limes, so the part used becomes a note.
-  const citrusPart = CITRUS_PART_PATTERN.exec(text)
-  const amountText = text.slice(citrusPart?.[0].length)
+  const prefix = NOTE_BEFORE_AMOUNT_PATTERN.exec(text)
+  const amountText = text.slice(prefix?.[0].length)
   const leading = readLeadingAmount(amountText)
   if (!leading) {
     const trailing = findTrailingAmount(text)
@@ -45,13 +47,13 @@ function splitLine(text: string): LineParts {
   }
 
   const parts = describeAmount(leading.value, leading.rest)
-  if (citrusPart?.[1]) parts.notes.unshift(citrusPart[1].toLowerCase())
+  if (prefix) parts.notes.unshift(prefix.slice(1).join('').toLowerCase())
   if (parts.name !== '' || !isCountUnit(parts.amount.unit)) return parts
   // In "4 cloves" the count unit is the ingredient.
   const { quantity, quantityMax } = parts.amount
   return describeAmount(
     { ...NO_AMOUNT, quantity, quantityMax },
-    amountText.replace(/^[^\p{L}]+/u, '')
+    readQuantity(removeApproximation(amountText))?.rest ?? amountText
   )
 }
 
@@ -81,9 +83,14 @@ function movePackageSizeFromNotes(parts: LineParts): LineParts {
   }
 }
 
+/** Recipe plugins wrap notes that already have parentheses or a comma. */
+function tidyParentheses(text: string): string {
+  return text.replace(/\(\(([^()]*)\) ?\)/g, '($1)').replace(/\(, /g, '(')
+}
+
 /** Parses one ingredient line in any language. It never throws. */
 export function parseIngredientLine(line: string): ParsedIngredient {
-  const text = normalizeLine(removeListMarker(line))
+  const text = tidyParentheses(normalizeLine(removeListMarker(line)))
   const unparsed: LineParts = {
     amount: NO_AMOUNT,
     name: text,
@@ -91,7 +98,7 @@ export function parseIngredientLine(line: string): ParsedIngredient {
     notes: [],
   }
   const parsed =
-    text.length > MAX_PARSED_LINE_LENGTH
+    text.length > MAX_PARSED_LENGTH
       ? unparsed
       : movePackageSizeFromNotes(moveUnitFromName(splitLine(text)))
   const { amount, name, size, notes } = parsed.name ? parsed : unparsed
@@ -102,7 +109,7 @@ export function parseIngredientLine(line: string): ParsedIngredient {
     originalLine: line,
     quantity,
     quantityMax: quantity && amount.quantityMax,
-    unit: amount.unit,
+    unit: amount.quantity === 0 ? '' : amount.unit,
     name: name || line.trim(),
     packageSize: amount.packageSize,
     preparation:

@@ -53,6 +53,16 @@ function readNumber(text: string): Match<number> | null {
   return createMatch(matchedText, half ? wordValue + 0.5 : wordValue)
 }
 
+/** Reads a number, or a sum such as "2/3 + 1/4". */
+function readSum(text: string): Match<number> | null {
+  const first = readNumber(text)
+  const operator = first && /^ ?\+ ?/.exec(first.rest)
+  const second = operator && readNumber(first.rest.slice(operator[0].length))
+  return second
+    ? { value: first.value + second.value, rest: second.rest }
+    : first
+}
+
 /** Reads a range separator and an upper bound from the start of `text`. */
 export function readUpperBound(text: string): Match<number> | null {
   const separator = RANGE_SEPARATOR_PATTERN.exec(text)
@@ -61,7 +71,7 @@ export function readUpperBound(text: string): Match<number> | null {
 
 /** Reads a number or an ascending range from the start of normalised `text`. */
 export function readQuantity(text: string): Match<QuantityRange> | null {
-  const lowerBound = readNumber(text)
+  const lowerBound = readSum(text)
   if (!lowerBound) return null
   const upperBound = readUpperBound(lowerBound.rest)
   const isRange = upperBound !== null && upperBound.value > lowerBound.value

@@ -1,9 +1,11 @@
-import { readMeasure } from './amount'
+import { readMeasure } from './measure'
 import { formatAmount } from './formatAmount'
 import type { ParsedIngredient } from './ingredient'
 
 type Scalable = Pick<ParsedIngredient, 'quantity' | 'quantityMax'> &
   Partial<Pick<ParsedIngredient, 'preparation'>>
+
+const NOTE_SEPARATOR_PATTERN = /([()]|[;,] | or | for | ?(?<=\D)\/ ?)/
 
 function scaleQuantities<Value extends Scalable>(
   value: Value,
@@ -16,16 +18,16 @@ function scaleQuantities<Value extends Scalable>(
   }
 }
 
-/** Scales "120 g" or "about 1 cup"; returns any other `text` unchanged. */
-function scaleEquivalent(text: string, factor: number): string {
-  const measure = readMeasure(text)
+/** Scales "120 g", "about 1 cup" or "plus 2 tbsp"; returns any other `text` unchanged. */
+function scaleMeasureText(text: string, factor: number): string {
+  const measure = readMeasure(text.replace(/^(?:plus|or|\+) /, ''))
   if (!measure || !/^(?:total)?$/.test(measure.rest)) return text
-  const approximation = /^[^\d¼-¾⅐-⅞]*(?=[\d¼-¾⅐-⅞])/.exec(text)?.[0] ?? ''
-  return approximation + formatAmount(scaleQuantities(measure.value, factor))
+  const prefix = /^[^\d¼-¾⅐-⅞]*(?=[\d¼-¾⅐-⅞])/.exec(text)?.[0] ?? ''
+  return prefix + formatAmount(scaleQuantities(measure.value, factor))
 }
 
 /**
- * Multiplies the quantity and any equivalent in the note, such as the "(120 g)"
+ * Multiplies the quantity and any measure in the note, such as the "(120 g)"
  * of "1 cup flour (120 g)". A package size stays as it is.
  */
 export function scaleIngredient<Ingredient extends Scalable>(
@@ -35,11 +37,9 @@ export function scaleIngredient<Ingredient extends Scalable>(
   if (factor === 1 || ingredient.quantity === null) return ingredient
   const scaled = scaleQuantities(ingredient, factor)
   if (!ingredient.preparation) return scaled
-  const preparation = ingredient.preparation.replace(/\([^()]*\)/g, (note) =>
-    note
-      .split(/([()]|[;,] | or | ?(?<=\D)\/ ?)/)
-      .map((part) => scaleEquivalent(part, factor))
-      .join('')
-  )
+  const preparation = ingredient.preparation
+    .split(NOTE_SEPARATOR_PATTERN)
+    .map((part) => scaleMeasureText(part, factor))
+    .join('')
   return { ...scaled, preparation }
 }

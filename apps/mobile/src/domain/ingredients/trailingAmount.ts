@@ -1,6 +1,7 @@
 import { type AmountWithNotes, NO_AMOUNT, readLeadingAmount } from './amount'
 import { readQuantity } from './quantity'
 import { readUnit } from './units'
+import { SIZE_WORD } from './vocabulary'
 
 export interface TrailingAmount {
   amount: AmountWithNotes
@@ -14,6 +15,7 @@ const UNIT_FIRST_PATTERN = /(大さじ|小さじ|大匙|小匙|カップ) ?(?=[\
 /** A number after one of these words describes the ingredient. */
 const PREPOSITION_PATTERN =
   /(?:\b(?:of|from|for|in|into|to|or|and|with|plus|by|at|least|type|typ|tipo|no|number|size|note|notes|step|page|de|en|di|x)\.?|[+#]) ?$/i
+const SIZE_PATTERN = new RegExp(`^${SIZE_WORD}`, 'i')
 const MAX_BARE_COUNT = 50
 
 /** Reads the Japanese order, in which a spoon precedes its quantity. */
@@ -23,10 +25,11 @@ function findUnitFirstAmount(text: string): TrailingAmount | null {
   const unit = readUnit(match[0])?.value ?? ''
   const quantity = readQuantity(text.slice(match.index + match[0].length))
   if (!quantity) return null
-  const note = quantity.rest.trim()
+  const name = text.slice(0, match.index)
+  const rest = quantity.rest.trim()
   return {
     amount: { ...NO_AMOUNT, ...quantity.value, unit },
-    description: text.slice(0, match.index) + (note && `, ${note}`),
+    description: name && rest ? `${name}, ${rest}` : name + rest,
   }
 }
 
@@ -48,8 +51,10 @@ export function findTrailingAmount(text: string): TrailingAmount | null {
     const rest = amount.rest.replace(/^\) ?/, '')
     const { quantity, unit, packageSize } = amount.value
     const isCount = Number(quantity) <= MAX_BARE_COUNT && packageSize === null
-    if (/^(?:$|[,(+])/.test(rest) && (unit !== '' || isCount)) {
-      return { amount: amount.value, description: `${name} ${rest}` }
+    const size = SIZE_PATTERN.exec(rest)?.[0] ?? ''
+    const note = rest.slice(size.length)
+    if (/^(?:$| ?[,(+])/.test(note) && (unit !== '' || isCount)) {
+      return { amount: amount.value, description: `${size} ${name} ${note}` }
     }
   }
   return null

@@ -7,7 +7,7 @@ export const APPROXIMATION = String.raw`(?:(?:about|approximately|approx|around|
 
 /** Describes the size of an item or how full a measure is. */
 export const SIZE_WORD = `(?:(?:very |extra[- ])?${joinAlternatives(`
-  small medium large big jumbo little tiny huge sm med lg lge
+  small medium large big jumbo little tiny huge sm md med lg lge xl
 `)}(?:[- ]sized?)?\\.?)`
 
 /** Describes a unit, and is part of the name anywhere else ("thick cream"). */
@@ -19,7 +19,7 @@ export const UNIT_ADJECTIVE = joinAlternatives(`
 
 export const PREPARATION_ADVERB = joinAlternatives(`
   very finely thinly thickly roughly coarsely freshly lightly loosely firmly
-  tightly well gently slightly fully preferably
+  tightly tight diagonally well gently slightly fully preferably
 `)
 
 /** Work that the cook does, so it does not change what is bought. */
@@ -32,12 +32,17 @@ export const PREPARATION_VERB = joinAlternatives(`
   trimmed warmed washed whisked zested
 `)
 
+/** Changes what is bought, so it stays in the name wherever it stands. */
+export const PRODUCT_STATE = joinAlternatives(`
+  canned tinned cooked dried frozen ground smoked salted unsalted
+`)
+
 /** Products whose name starts with a preparation verb. */
 export const PREPARED_PRODUCT = joinAlternatives(String.raw`
   minced\s(?:beef|pork|lamb|turkey|chicken|veal|meat|steak)
   crushed\s(?:red\s(?:pepper|chil)|chill?i|tomato|pineapple|ice)
   toasted\ssesame\soil
-  (?:sliced|slivered|blanched)\salmond
+  (?:slivered|blanched)\salmond
   shredded\s(?:coconut|wheat|suet)
   sliced\s(?:white\s)?bread
   mashed\spotato
@@ -49,7 +54,7 @@ export const NAME_ADJECTIVE = joinAlternatives(`
   warm hot raw cooked uncooked dried dry frozen whole lean thick thin plain
   sweet unsalted unsweetened unbleached organic free-range good-quality
   low[-\\s]fat low[-\\s]sodium fat-free full-fat non-?fat fine coarse light dark
-  crusty stale day-old crisp tart natural smooth creamy mild young
+  roasted smoked crusty stale day-old crisp tart natural smooth creamy mild young
 `)
 
 /** Starts a note even when no comma precedes it. */
@@ -57,13 +62,13 @@ export const NOTE_OPENER = joinAlternatives(String.raw`
   for to\s(?:taste|serve|garnish|decorate|finish|dust|coat|cover|drizzle|top|glaze|season|sprinkle|line|grease|fry|make)
   as\s(?:needed|required|desired|necessary) if at\sroom such\sas like plus
   preferably optional divided cut\s(?:in|into|up) that which about
-  made\s(?:with|from) mixed\swith dissolved\sin from\s(?:\d|a\s|about|the)\S*
+  made\s(?:with|from) mixed\swith dissolved\sin from\s(?:\d\S*|about)
   nach\s(?:geschmack|belieben) zum naar\ssmaak efter\ssmag etter\ssmak
-  al\sgusto a\sgosto q\.?b\.? ízlés\sszerint selon pour
+  al\sgusto a\sgosto q\.?b\.? ízlés\sszerint selon pour til\s(?:stegning|steking|servering|pynt) till\s(?:stekning|servering)
 `)
 
 /** Stands in for a quantity, before or after the name. */
 export const UNMEASURED_AMOUNT = joinAlternatives(String.raw`
-  q\.b\. etwas some (?:a\s)?few several a\slittle a\scouple\sof beetje
+  q\.b\. etwas some (?:a\s)?few several additional extra(?![-\s](?:virgin|firm|lean|large|sharp|thick|strong|fine|hot|dry|wide|mature)) a\slittle (?:a\s)?couple(?:\sof)? beetje
   ízlés\sszerint 適量 適宜 少々 适量 少许
 `)
