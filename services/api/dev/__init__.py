@@ -1,0 +1,1 @@
+"""The development entry point and its stand-ins. Production code never imports this."""
