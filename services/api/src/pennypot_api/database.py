@@ -38,8 +38,8 @@ class Database:
 
     async def execute(self, statement: Executable) -> Any:
         """Run `statement` in its own transaction and return its first value, or None."""
-        # Cancelling a query waits for the server's confirmation, which a stalled server never
-        # sends. The shield lets the caller leave at the timeout while the task cleans up.
+        # Cancelling a query on a stalled server takes seconds more. The shield lets the caller
+        # leave at the timeout while the task discards the connection.
         task = asyncio.create_task(self._run_statement(statement))
         try:
             return await asyncio.wait_for(asyncio.shield(task), self._timeout_seconds)

@@ -10,7 +10,9 @@ from pennypot_api.recipe_generation.schemas import GeneratedRecipe
 
 # A qualifier or negation before a term applies only within the same clause.
 CLAUSE_BOUNDARY = re.compile(r"[,;:.()]|\b(?:and|with|plus|then)\b")
-NEGATION = re.compile(r"\b(?:no|not|without|instead of|in place of|like|resembles?|size of)\b")
+NEGATION = re.compile(
+    r"\b(?:no|not|(?:without|instead of|in place of|looks? like|resembles?|size of)(?: \w+){0,2}) $"
+)
 ABSENCE_SUFFIX = re.compile(r" (?:free|sized?|like|substitute|alternative)\b")
 # "Pasta (gluten free)" is qualified. "Butter (or vegan butter)" and "walnuts (omit if nut
 # free)" still put the food in the recipe.

@@ -7,6 +7,7 @@ import httpx
 from pennypot_api.errors import ApiError, ImportErrorCode
 
 MAX_URL_LENGTH = 4096
+HOST_NAME_OR_ADDRESS = re.compile(r"[\w.:-]+")
 TRACKING_PARAMETER = re.compile(rb"(utm_\w+|fbclid|gclid|igshid|mc_cid|mc_eid)=")
 
 
@@ -20,7 +21,8 @@ def parse_page_url(text: str, base_url: httpx.URL | None = None) -> httpx.URL:
         raise ApiError(ImportErrorCode.INVALID_URL, "length exceeds MAX_URL_LENGTH")
     try:
         url = base_url.join(text.strip()) if base_url else httpx.URL(text.strip())
-        if url.scheme not in ("http", "https") or not url.host or url.userinfo:
+        has_valid_host = HOST_NAME_OR_ADDRESS.fullmatch(url.raw_host.decode("ascii"))
+        if url.scheme not in ("http", "https") or not has_valid_host or url.userinfo:
             raise ApiError(ImportErrorCode.INVALID_URL, "unsupported scheme or authority")
         parameters = [part for part in url.query.split(b"&") if not TRACKING_PARAMETER.match(part)]
         return url.copy_with(query=b"&".join(parameters) or None, fragment=None)
