@@ -1,11 +1,11 @@
 const expoPreset = require('jest-expo/jest-preset')
 
-// These packages resolve to ES modules under the React Native export condition.
-const ES_MODULE_PACKAGES =
-  '@reduxjs/toolkit|immer|react-redux|react-error-boundary|nanoid|fflate'
+// Babel must process these: they ship ES modules or Reanimated worklets.
+const TRANSFORMED_PACKAGES =
+  '@reduxjs/toolkit|immer|react-redux|react-error-boundary|nanoid|fflate|@gorhom'
 
 const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map(
-  (pattern) => pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`)
+  (pattern) => pattern.replace('(?!(', `(?!(${TRANSFORMED_PACKAGES}|`)
 )
 
 const createPlatformProject = (platform) => ({
@@ -16,6 +16,9 @@ const createPlatformProject = (platform) => ({
     '<rootDir>/test/setup/hermesIntl.ts',
     '<rootDir>/test/setup/nativeModules.ts',
   ],
+  // Metro takes this package's source; Jest would take its CommonJS build,
+  // whose worklets cannot be compiled.
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   setupFilesAfterEnv: ['<rootDir>/test/setup/screenTests.ts'],
   transformIgnorePatterns,
 })

@@ -31,7 +31,7 @@ test('an error holds no query parameter', async () => {
   const database = await openTestDatabase()
   database.connection.failWriteAfter(0)
   await expect(database.runTransaction(startBook)).rejects.toThrow(
-    /^database or disk is full$/
+    /^disk I\/O error$/
   )
 })
 

@@ -1,4 +1,6 @@
 export * from './planner'
+export * from './prices'
 export * from './recipes'
 export * from './restoredPreferences'
 export * from './savings'
+export * from './shopping'

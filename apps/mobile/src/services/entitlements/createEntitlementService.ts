@@ -1,0 +1,3 @@
+import type { EntitlementService } from '.'
+
+export const createEntitlementService = (): EntitlementService => ({})

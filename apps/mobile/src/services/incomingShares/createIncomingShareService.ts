@@ -1,0 +1,3 @@
+import type { IncomingShareService } from '.'
+
+export const createIncomingShareService = (): IncomingShareService => ({})

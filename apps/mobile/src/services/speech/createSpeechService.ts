@@ -1,0 +1,3 @@
+import type { SpeechService } from '.'
+
+export const createSpeechService = (): SpeechService => ({})

@@ -1,0 +1,3 @@
+import type { TimerAlertService } from '.'
+
+export const createTimerAlertService = (): TimerAlertService => ({})

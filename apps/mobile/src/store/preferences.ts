@@ -1,0 +1,33 @@
+import { createAction, createReducer } from '@reduxjs/toolkit'
+import type { Weekday } from '../domain/calendar'
+import { DEFAULT_PREFERENCES, type Preferences } from '../domain/preferences'
+import { useAppSelector } from './hooks'
+import type { RootState } from './store'
+
+export const preferencesChanged = createAction<Partial<Preferences>>(
+  'preferences/changed'
+)
+
+export const createPreferencesSlice = (deviceCurrency: string | null) => ({
+  name: 'preferences',
+  reducer: createReducer(
+    {
+      ...DEFAULT_PREFERENCES,
+      currency: deviceCurrency ?? DEFAULT_PREFERENCES.currency,
+    },
+    (builder) =>
+      builder.addCase(preferencesChanged, (state, { payload }) => ({
+        ...state,
+        ...payload,
+      }))
+  ),
+})
+
+export const usePreferences = (): Preferences =>
+  useAppSelector((state) => state.preferences)
+
+const selectFirstWeekday = (state: RootState): Weekday =>
+  state.preferences.firstWeekday ?? state.device.locale.firstWeekday
+
+/** The one definition of the week for Home, Planner and Shopping. */
+export const useFirstWeekday = (): Weekday => useAppSelector(selectFirstWeekday)
