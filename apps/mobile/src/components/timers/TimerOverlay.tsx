@@ -1,0 +1,3 @@
+const TimerOverlay = () => null
+
+export default TimerOverlay
