@@ -1,0 +1,47 @@
+import { PortalProvider } from '@gorhom/portal'
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { useMemo, type ReactNode } from 'react'
+import TimerOverlay from '../components/timers/TimerOverlay'
+import { useDeviceRefresh } from '../hooks/useDeviceRefresh'
+import { useEntitlementRefresh } from '../hooks/useEntitlementRefresh'
+import { useTheme } from '../theme/theme'
+import { linking } from './linking'
+import StackNavigator from './StackNavigator'
+
+const Navigation = ({ children }: { children?: ReactNode }) => {
+  const { scheme, colors } = useTheme()
+  useDeviceRefresh()
+  useEntitlementRefresh()
+
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: {
+        primary: colors.accent,
+        background: colors.background,
+        card: colors.surface,
+        text: colors.text,
+        border: colors.separator,
+        notification: colors.accent,
+      },
+    }),
+    [scheme, colors]
+  )
+
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+    >
+      <PortalProvider>
+        <StackNavigator />
+        {children}
+      </PortalProvider>
+      <TimerOverlay />
+    </NavigationContainer>
+  )
+}
+
+export default Navigation

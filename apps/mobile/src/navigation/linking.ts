@@ -1,0 +1,4 @@
+import type { LinkingOptions } from '@react-navigation/native'
+import type { StackParamList } from './routes'
+
+export const linking: LinkingOptions<StackParamList> | undefined = undefined
