@@ -1,0 +1,12 @@
+const { name, slug, version, scheme, userInterfaceStyle } =
+  require('../app.json').expo
+
+module.exports = {
+  name,
+  slug,
+  version,
+  scheme,
+  userInterfaceStyle,
+  platforms: ['ios', 'android', 'web'],
+  extra: { apiPort: process.env.API_PORT },
+}

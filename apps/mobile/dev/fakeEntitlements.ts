@@ -1,0 +1,3 @@
+import type { EntitlementService } from '../src/services/entitlements'
+
+export const createFakeEntitlements = (): EntitlementService => ({})

@@ -1,0 +1,3 @@
+import type { IncomingShareService } from '../src/services/incomingShares'
+
+export const createFakeIncomingShares = (): IncomingShareService => ({})

@@ -1,0 +1,3 @@
+import type { SpeechService } from '../src/services/speech'
+
+export const createFakeSpeech = (): SpeechService => ({})

@@ -1,0 +1,3 @@
+import type { TimerAlertService } from '../src/services/timerAlerts'
+
+export const createFakeTimerAlerts = (): TimerAlertService => ({})

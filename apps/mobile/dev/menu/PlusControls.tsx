@@ -1,0 +1,3 @@
+const PlusControls = (_props: { onDone: () => void }) => null
+
+export default PlusControls

@@ -1,0 +1,3 @@
+const VoiceControls = (_props: { onDone: () => void }) => null
+
+export default VoiceControls

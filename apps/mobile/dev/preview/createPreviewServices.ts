@@ -1,0 +1,38 @@
+import { TextInput } from 'react-native'
+import type { Services } from '../../src/services/services'
+import { devOptions } from '../devOptions'
+import { browserFilePicker, browserSharing } from './browserFiles'
+import PreviewDatePicker from './PreviewDatePicker'
+import { previewDatabaseFile } from './previewDatabaseFile'
+import { previewDialogs } from './PreviewDialogHost'
+
+/** Replaces the services that a browser cannot provide. */
+export const createPreviewServices = (services: Services): Services => {
+  // BottomSheetTextInput calls this on blur; react-native-web lacks it.
+  TextInput.State.currentlyFocusedInput ??= () =>
+    TextInput.State.currentlyFocusedField() as never
+
+  // Fields draw their own focus ring, as on a phone.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>input, textarea { outline: none }</style>'
+  )
+
+  return {
+    ...services,
+    databaseFile: previewDatabaseFile,
+    DatePicker: PreviewDatePicker,
+    dialogs: previewDialogs,
+    filePicker: browserFilePicker,
+    haptics: { play: () => undefined },
+    locale: {
+      getLocale: () => ({
+        ...services.locale.getLocale(),
+        ...devOptions.locale,
+      }),
+    },
+    sharing: browserSharing,
+    systemAppearance: { apply: () => undefined },
+    temporaryFiles: { deleteAll: async () => undefined },
+  }
+}

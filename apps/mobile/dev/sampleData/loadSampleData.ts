@@ -1,0 +1,35 @@
+import { deleteAllRecords } from '../../src/database/deleteAllRecords'
+import { startStampBook } from '../../src/database/setup'
+import { DATABASE_TAGS, databaseApi } from '../../src/store/databaseApi'
+import { preferencesChanged } from '../../src/store/preferences'
+import type { AppThunk } from '../../src/store/store'
+import type { SampleSet } from './sampleContext'
+import { insertSampleMeals } from './sampleMeals'
+import { insertSamplePlan } from './samplePlan'
+import { insertSampleRecipes } from './sampleRecipes'
+
+const TREAT_NAMES: Record<SampleSet, string> = {
+  typical: 'Coffee',
+  long: 'A long weekend by the sea with friends',
+}
+
+/** Replaces every record with a sample set. */
+export const loadSampleData =
+  (sampleSet: SampleSet): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { database, services }) => {
+    const treatName = TREAT_NAMES[sampleSet]
+    dispatch(preferencesChanged({ treatName }))
+    const { preferences, device } = getState()
+    const now = services.clock.getNow()
+    const context = { sampleSet, preferences, now, today: device.today }
+
+    await database.runTransaction(async (transaction) => {
+      await deleteAllRecords(transaction)
+      const size = preferences.defaultBookSize
+      await startStampBook(transaction, { size, treatName }, now)
+      await insertSampleRecipes(transaction, context)
+      await insertSamplePlan(transaction, context)
+      await insertSampleMeals(transaction, context)
+    })
+    dispatch(databaseApi.util.invalidateTags([...DATABASE_TAGS]))
+  }

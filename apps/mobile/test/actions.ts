@@ -1,0 +1,35 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native'
+
+const CONTROL_ROLE = /^(button|radio|checkbox|tab|link)$/
+
+/** Finds the last matching control, which is the topmost one on screen. */
+export const findControl = async (name) =>
+  (await screen.findAllByRole(CONTROL_ROLE, { name })).at(-1)
+
+export const press = async (name) => {
+  const control = await findControl(name)
+  await act(async () => fireEvent.press(control))
+}
+
+/** Presses twice before the app can react to the first press. */
+export const pressTwice = async (name) => {
+  const control = await findControl(name)
+  await act(async () => {
+    fireEvent.press(control)
+    fireEvent.press(control)
+  })
+}
+
+export const pressInAlert = async (name) => {
+  const alert = within(await screen.findByTestId('alert'))
+  await act(async () => fireEvent.press(alert.getByRole('button', { name })))
+}
+
+/** Replaces the text of the field with `label`, then leaves the field. */
+export const fillField = async (label, text) => {
+  const field = (await screen.findAllByLabelText(label)).at(-1)
+  const event = { nativeEvent: {} }
+  await act(async () => fireEvent(field, 'focus', event))
+  await act(async () => fireEvent.changeText(field, text))
+  await act(async () => fireEvent(field, 'blur', event))
+}

@@ -1,0 +1,10 @@
+/** An in-memory replacement for AsyncStorage. */
+export const createMemoryStorage = () => {
+  const items = new Map()
+  return {
+    items,
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async (key) => void items.delete(key),
+  }
+}
