@@ -1,54 +1,128 @@
-"""The entry point of extraction."""
+"""The order in which sources are read, and the rules that combine them."""
 
-import json
-import re
-from collections.abc import Iterator
+from .displayed_recipe import read_displayed_recipe
+from .document import Document
+from .ingredient_groups import find_groups
+from .ingredients import has_quantity
+from .json_ld import read_json_ld
+from .microdata import read_microdata
+from .page_metadata import read_meta_content, read_page_language, read_page_title, resolve_image_url
+from .recipe import ExtractedIngredient, ExtractedRecipe, RecipeFields
+from .servings import parse_servings
+from .site_scrapers import read_supported_site
+from .text import get_words
 
-from .document import decode_html, parse_html
-from .recipe import ExtractedIngredient, ExtractedRecipe
-from .text import clean_text
+# Structured data with fewer steps or quantities than this is compared with the displayed text.
+MIN_TRUSTED_COUNT = 3
 
 
 def extract_recipe(body: bytes, url: str, charset: str | None) -> ExtractedRecipe | None:
-    """Return the recipe in the JSON-LD of the page `body`, or None if it has none."""
-    root = parse_html(decode_html(body, charset))
-    for script in root.iterfind(".//script[@type='application/ld+json']"):
-        try:
-            nodes = list(_iterate_nodes(json.loads(script.text or "", strict=False)))
-        except (ValueError, RecursionError):
-            continue
-        for node in nodes:
-            title = " ".join(_get_texts(node.get("name")))
-            lines = _get_texts(node.get("recipeIngredient"))
-            if title and lines:
-                yield_text = " ".join(_get_texts(node.get("recipeYield")))
-                servings = re.search(r"(?<![\d.,])[1-9]\d{0,2}(?![\d.,])", yield_text)
-                return ExtractedRecipe(
-                    title=title,
-                    servings=int(servings[0]) if servings else None,
-                    total_minutes=None,
-                    language=clean_text(root.get("lang", "")) or None,
-                    image_url=None,
-                    dietary_tags=[],
-                    ingredients=[ExtractedIngredient(line, None) for line in lines],
-                    steps=_get_texts(node.get("recipeInstructions")),
-                )
-    return None
+    """Return the recipe in the page `body` from `url`, or None if the page has none.
+
+    `charset` is the parameter of the Content-Type header. The call is CPU-bound.
+    """
+    document = Document(body, charset)
+    fields = _read_page(document)
+    if scraped := read_supported_site(document.html, url):
+        # recipe-scrapers takes the upper bound of a range and counts "2 litres" as 2 items.
+        scraped.yield_texts = fields.yield_texts or scraped.yield_texts
+        scraped.dietary_tags = list(dict.fromkeys(fields.dietary_tags + scraped.dietary_tags))
+        scraped.image_urls += fields.image_urls
+        scraped.fill_from(fields)
+        fields = scraped
+    return _build_recipe(fields, document, url)
 
 
-def _iterate_nodes(value: object) -> Iterator[dict[str, object]]:
-    if isinstance(value, dict):
-        yield value
-        value = list(value.values())
-    if isinstance(value, list):
-        for item in value:
-            yield from _iterate_nodes(item)
+def extract_generic_recipe(body: bytes, url: str, charset: str | None) -> ExtractedRecipe | None:
+    """Like `extract_recipe`, but treat every site as one that recipe-scrapers does not support."""
+    document = Document(body, charset)
+    return _build_recipe(_read_page(document), document, url)
 
 
-def _get_texts(value: object) -> list[str]:
-    if isinstance(value, dict):
-        return _get_texts(value.get("itemListElement") or value.get("text"))
-    if isinstance(value, list):
-        return [text for item in value for text in _get_texts(item)]
-    text = clean_text(str(value)) if isinstance(value, str | int) else ""
-    return [text] if text else []
+def _read_page(document: Document) -> RecipeFields:
+    """Read JSON-LD, then microdata, then displayed text, until the recipe is complete."""
+    fields = _select_candidate(read_json_ld(document.html), document)
+    if not (fields.ingredients and fields.steps):
+        fields.fill_from(_select_candidate(read_microdata(document.root), document))
+    if not _is_complete(fields):
+        displayed = read_displayed_recipe(
+            document.root, is_declared=bool(fields.title or fields.ingredients)
+        )
+        # Without a declaration, a list with no steps is not evidence of a recipe.
+        if fields.title or fields.ingredients or displayed.steps:
+            if _is_more_detailed(displayed.ingredients, fields.ingredients):
+                fields.ingredients = displayed.ingredients
+            if _is_truncated(fields.steps, displayed.steps):
+                fields.steps = displayed.steps
+            fields.fill_from(displayed)
+    return fields
+
+
+def _select_candidate(candidates: list[RecipeFields], document: Document) -> RecipeFields:
+    """Return the fullest candidate; among equals, the one named most like the page."""
+    if len(candidates) < 2:
+        return candidates[0] if candidates else RecipeFields()
+    title_words = get_words(read_page_title(document.root))
+    best = max(
+        candidates,
+        key=lambda candidate: (
+            bool(candidate.ingredients),
+            bool(candidate.steps),
+            len(get_words(candidate.title) & title_words),
+        ),
+    )
+    # The teasers on a category page have different titles and no steps.
+    is_teaser = not best.steps and len({item.title for item in candidates if item.title}) > 1
+    if is_teaser and get_words(best.title) != title_words:
+        return RecipeFields()
+    for candidate in candidates:
+        if candidate.title == best.title:
+            best.fill_from(candidate)
+    return best
+
+
+def _is_complete(fields: RecipeFields) -> bool:
+    return (
+        len(fields.steps) >= MIN_TRUSTED_COUNT
+        and _count_quantities(fields.ingredients) >= MIN_TRUSTED_COUNT
+        and bool(fields.yield_texts)
+    )
+
+
+def _is_truncated(declared: list[str], displayed: list[str]) -> bool:
+    """Return whether the `declared` steps are only a summary or the start of the `displayed`."""
+    is_shorter = 2 * sum(map(len, declared)) < sum(map(len, displayed))
+    return is_shorter and len(declared) < MIN_TRUSTED_COUNT <= len(displayed)
+
+
+def _is_more_detailed(
+    displayed: list[ExtractedIngredient], declared: list[ExtractedIngredient]
+) -> bool:
+    """Return whether `declared` omits the quantities that `displayed` has, or joins its lines."""
+    declared_count = _count_quantities(declared)
+    return (
+        declared_count < MIN_TRUSTED_COUNT and _count_quantities(displayed) > 2 * declared_count + 1
+    )
+
+
+def _count_quantities(ingredients: list[ExtractedIngredient]) -> int:
+    return sum(has_quantity(ingredient.line) for ingredient in ingredients)
+
+
+def _build_recipe(fields: RecipeFields, document: Document, url: str) -> ExtractedRecipe | None:
+    if not fields.ingredients or (fields.is_paywalled and not fields.steps):
+        return None
+    title = fields.title or read_page_title(document.root)
+    if not title:
+        return None
+    return ExtractedRecipe(
+        title=title,
+        servings=parse_servings(fields.yield_texts),
+        total_minutes=fields.total_minutes,
+        language=fields.language or read_page_language(document),
+        image_url=resolve_image_url(fields.image_urls, url)
+        or resolve_image_url([read_meta_content(document.root, "og:image")], url),
+        dietary_tags=fields.dietary_tags,
+        ingredients=find_groups(fields.ingredients, document.html),
+        steps=fields.steps,
+    )
