@@ -14,6 +14,8 @@ from .pages import (
     get_content,
 )
 
+pytestmark = pytest.mark.filterwarnings("ignore:.*doesn't seem to support")
+
 PAGE = build_page(head=build_script(build_node(recipeYield="4-6", inLanguage="en")))
 
 
@@ -93,3 +95,8 @@ def test_no_installed_scraper_uses_the_network(monkeypatch):
     for host in SCRAPERS:
         extract_html(PAGE, f"https://{host}/soup")
     assert calls == []
+
+
+def test_article_has_no_recipe_on_any_supported_site():
+    article = build_page("<h1>The market</h1><p>It opens before dawn.</p>")
+    assert [host for host in SCRAPERS if extract_html(article, f"https://{host}/news")] == []
