@@ -5,7 +5,6 @@ import TimerOverlay from '../components/timers/TimerOverlay'
 import { useDeviceRefresh } from '../hooks/useDeviceRefresh'
 import { useEntitlementRefresh } from '../hooks/useEntitlementRefresh'
 import { useTheme } from '../theme/theme'
-import { linking } from './linking'
 import StackNavigator from './StackNavigator'
 
 const Navigation = ({ children }: { children?: ReactNode }) => {
@@ -32,7 +31,6 @@ const Navigation = ({ children }: { children?: ReactNode }) => {
   return (
     <NavigationContainer
       theme={navigationTheme}
-      linking={linking}
       documentTitle={{ enabled: false }}
     >
       <PortalProvider>

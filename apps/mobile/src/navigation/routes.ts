@@ -30,7 +30,7 @@ export type StackParamList = {
   RecipeDetail: { recipeId: string }
   /** `recipeId` edits a recipe; `draft` prefills a new one. */
   RecipeEditor: { recipeId?: string; draft?: RecipeDraft } | undefined
-  PasteRecipe: { sourceUrl?: string } | undefined
+  PasteRecipe: { sourceUrl?: string; text?: string } | undefined
   ImportRecipe: { url?: string } | undefined
   CollectionImport: undefined
   IngredientPrices: undefined
