@@ -108,4 +108,30 @@ CREATE TABLE `stamps` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `stamps_mealId_unique` ON `stamps` (`meal_id`);--> statement-breakpoint
 CREATE INDEX `stamps_book` ON `stamps` (`book_id`,`awarded_at`);--> statement-breakpoint
-CREATE INDEX `stamps_day` ON `stamps` (`day`);
+CREATE INDEX `stamps_day` ON `stamps` (`day`);--> statement-breakpoint
+CREATE TABLE `aisle_corrections` (
+	`name_key` text PRIMARY KEY NOT NULL,
+	`aisle` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `manual_shopping_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL,
+	`line` text NOT NULL,
+	`is_checked` integer NOT NULL,
+	`created_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `manual_shopping_items_date` ON `manual_shopping_items` (`date`);--> statement-breakpoint
+CREATE TABLE `shopping_checks` (
+	`date` text NOT NULL,
+	`ingredient_key` text NOT NULL,
+	`unit` text NOT NULL,
+	`quantity` real,
+	PRIMARY KEY(`date`, `ingredient_key`, `unit`)
+);
+--> statement-breakpoint
+CREATE TABLE `staples` (
+	`name_key` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL
+);

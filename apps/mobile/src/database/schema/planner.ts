@@ -1,4 +1,5 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
+import { MEAL_SLOTS } from '../../domain/planner/planEntry'
 import { recipes } from './recipes'
 
 export const planEntries = sqliteTable(
@@ -6,8 +7,9 @@ export const planEntries = sqliteTable(
   {
     id: text().primaryKey(),
     date: text().notNull(),
-    slot: text({ enum: ['breakfast', 'lunch', 'dinner'] }).notNull(),
+    slot: text({ enum: MEAL_SLOTS }).notNull(),
     recipeId: text().references(() => recipes.id),
+    /** Set exactly when `recipeId` is null. */
     freeText: text(),
     servings: integer().notNull(),
     isSkipped: integer({ mode: 'boolean' }).notNull(),

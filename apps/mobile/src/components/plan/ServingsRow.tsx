@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next'
+import { MAX_PLANNED_SERVINGS } from '../../domain/planner/planEntry'
+import Row from '../Row'
+import Stepper from '../Stepper'
+
+interface Props {
+  servings: number
+  subtitle?: string
+  onChange: (servings: number) => void
+}
+
+const ServingsRow = ({ servings, subtitle, onChange }: Props) => {
+  const { t } = useTranslation()
+  const label = t('common.servings')
+  return (
+    <Row
+      title={label}
+      subtitle={subtitle}
+      trailing={
+        <Stepper
+          label={label}
+          value={servings}
+          min={1}
+          max={MAX_PLANNED_SERVINGS}
+          onChange={onChange}
+        />
+      }
+    />
+  )
+}
+
+export default ServingsRow

@@ -1,0 +1,49 @@
+import type { CalendarDay } from '../calendar'
+
+/** In the order of the day. */
+export const MEAL_SLOTS = ['breakfast', 'lunch', 'dinner'] as const
+
+export type MealSlot = (typeof MEAL_SLOTS)[number]
+
+export const MAX_FREE_TEXT_LENGTH = 80
+export const MAX_PLANNED_SERVINGS = 99
+export const DEFAULT_FREE_TEXT_SERVINGS = 2
+
+export interface PlanPosition {
+  date: CalendarDay
+  slot: MealSlot
+}
+
+/** Exactly one of `recipeId` and `freeText` is set. */
+export interface NewPlanEntry extends PlanPosition {
+  id: string
+  recipeId: string | null
+  freeText: string | null
+  servings: number
+}
+
+export interface PlanEntry extends NewPlanEntry {
+  isSkipped: boolean
+  createdAt: string
+}
+
+/** A plan entry joined with its recipe, logged meal and known prices. */
+export interface PlannedMeal extends PlanEntry {
+  title: string
+  imageUrl: string | null
+  loggedMeal: { id: string; homeCost: number; savings: number } | null
+  /** Null when no complete price is known. */
+  expectedCost: number | null
+  /** Null unless both the cost and the eating-out price are known. */
+  expectedSavings: number | null
+}
+
+export const isOpenEntry = (entry: PlannedMeal): boolean =>
+  entry.loggedMeal === null && !entry.isSkipped
+
+export const comparePositions = (a: PlanPosition, b: PlanPosition): number =>
+  Date.parse(a.date) - Date.parse(b.date) ||
+  MEAL_SLOTS.indexOf(a.slot) - MEAL_SLOTS.indexOf(b.slot)
+
+export const isSamePosition = (a: PlanPosition, b: PlanPosition): boolean =>
+  a.date === b.date && a.slot === b.slot
