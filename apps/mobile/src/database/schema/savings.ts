@@ -7,6 +7,7 @@ import {
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core'
 import type { DishGlyph } from '../../domain/dishGlyph'
+import { COMPARISONS } from '../../domain/savings/meal'
 import { planEntries } from './planner'
 import { recipes } from './recipes'
 
@@ -15,7 +16,7 @@ export const meals = sqliteTable(
   {
     id: text().primaryKey(),
     name: text().notNull(),
-    /** `foldText(name)`, for search and for grouping meals by dish. */
+    /** Derived: `deriveMealColumns`. For search and for grouping by dish. */
     nameKey: text().notNull(),
     recipeId: text().references(() => recipes.id, { onDelete: 'set null' }),
     planEntryId: text().references(() => planEntries.id, {
@@ -27,14 +28,22 @@ export const meals = sqliteTable(
     servings: integer().notNull(),
     homeCost: integer().notNull(),
     outsidePrice: integer().notNull(),
-    comparison: text({ enum: ['restaurant', 'delivery'] }).notNull(),
+    comparison: text({ enum: COMPARISONS }).notNull(),
+    /** Derived: `deriveMealColumns`. */
     savings: integer().notNull(),
     note: text().notNull(),
     createdAt: text().notNull(),
     updatedAt: text().notNull(),
   },
   (table) => [
-    index('meals_day').on(table.day, table.cookedAt, table.id, table.savings),
+    // Covers the order, the search and the sums of the history.
+    index('meals_day').on(
+      table.day,
+      table.cookedAt,
+      table.id,
+      table.savings,
+      table.nameKey
+    ),
     index('meals_name').on(table.nameKey, table.cookedAt),
     index('meals_recipe').on(table.recipeId, table.cookedAt, table.savings),
     index('meals_plan_entry').on(table.planEntryId),
@@ -57,7 +66,7 @@ export const stampBooks = sqliteTable(
     uniqueIndex('stamp_books_one_unredeemed')
       .on(sql`(redeemed_at IS NULL)`)
       .where(sql`redeemed_at IS NULL`),
-    index('stamp_books_redeemed').on(table.redeemedAt),
+    index('stamp_books_redeemed').on(table.redeemedAt, table.id),
   ]
 )
 

@@ -1,0 +1,137 @@
+import { and, between, desc, eq, sql, type SQL } from 'drizzle-orm'
+import {
+  getMonth,
+  getMonthEnd,
+  getMonthStart,
+  type CalendarMonth,
+} from '../../domain/calendar'
+import type { Meal, MealSummary, RecentDish } from '../../domain/savings/meal'
+import { foldText } from '../../domain/text'
+import type { Transaction } from '../database'
+import { meals } from '../schema'
+import { TOTAL_COLUMNS } from './totals'
+
+export const HISTORY_PAGE_SIZE = 40
+
+/** The number of latest meals among which recent dishes are sought. */
+const DISH_SEARCH_DEPTH = 100
+
+export type MealCursor = Pick<Meal, 'day' | 'cookedAt' | 'id'>
+
+export interface HistoryPage {
+  meals: MealSummary[]
+  /** The savings of all matching meals in each month that the page touches. */
+  monthSavings: Record<CalendarMonth, number>
+}
+
+const NEWEST_FIRST = [desc(meals.day), desc(meals.cookedAt), desc(meals.id)]
+
+/** Matches names that contain every word of `search`. */
+const matchName = (search: string): SQL | undefined =>
+  and(
+    ...foldText(search)
+      .split(' ')
+      .filter((word) => word !== '')
+      .map((word) => sql`instr(${meals.nameKey}, ${word})`)
+  )
+
+/** Returns up to `limit` meals that satisfy `filter`, newest first. */
+export const listMeals = (
+  transaction: Transaction,
+  limit: number,
+  filter?: SQL
+): Promise<MealSummary[]> =>
+  transaction
+    .select({
+      id: meals.id,
+      day: meals.day,
+      cookedAt: meals.cookedAt,
+      name: meals.name,
+      savings: meals.savings,
+      comparison: meals.comparison,
+    })
+    .from(meals)
+    .where(filter)
+    .orderBy(...NEWEST_FIRST)
+    .limit(limit)
+
+export const getHistoryPage = async (
+  transaction: Transaction,
+  search: string,
+  cursor: MealCursor | null
+): Promise<HistoryPage> => {
+  const isAfterCursor = cursor
+    ? sql`(day, cooked_at, id) < (${cursor.day}, ${cursor.cookedAt}, ${cursor.id})`
+    : undefined
+  const pageMeals = await listMeals(
+    transaction,
+    HISTORY_PAGE_SIZE,
+    and(isAfterCursor, matchName(search))
+  )
+  const newest = pageMeals.at(0)
+  const oldest = pageMeals.at(-1)
+  if (!newest || !oldest) return { meals: [], monthSavings: {} }
+
+  const month = sql<CalendarMonth>`substr(${meals.day}, 1, 7)`
+  const from = getMonthStart(getMonth(oldest.day))
+  const to = getMonthEnd(getMonth(newest.day))
+  const totals = await transaction
+    .select({ month, savings: TOTAL_COLUMNS.savings })
+    .from(meals)
+    .where(and(between(meals.day, from, to), matchName(search)))
+    .groupBy(month)
+  return {
+    meals: pageMeals,
+    monthSavings: Object.fromEntries(
+      totals.map((total) => [total.month, total.savings])
+    ),
+  }
+}
+
+/** Returns the latest meal of each recent dish that matches `search`. */
+export const listRecentDishes = async (
+  transaction: Transaction,
+  search: string,
+  limit: number
+): Promise<RecentDish[]> => {
+  const rows = await transaction
+    .select({
+      id: meals.id,
+      name: meals.name,
+      nameKey: meals.nameKey,
+      recipeId: meals.recipeId,
+    })
+    .from(meals)
+    .where(matchName(search))
+    .orderBy(...NEWEST_FIRST)
+    .limit(DISH_SEARCH_DEPTH)
+  const nameKeys = rows.map(({ nameKey }) => nameKey)
+  return rows
+    .filter(({ nameKey }, index) => nameKeys.indexOf(nameKey) === index)
+    .slice(0, limit)
+}
+
+/** Returns the latest meal of a recipe, else the latest with the same name. */
+export const findLatestMeal = async (
+  transaction: Transaction,
+  dish: Pick<Meal, 'name' | 'recipeId'>
+): Promise<Meal | null> => {
+  const findLatest = (filter: SQL): Promise<Meal | undefined> =>
+    transaction
+      .select()
+      .from(meals)
+      .where(filter)
+      .orderBy(desc(meals.cookedAt))
+      .limit(1)
+      .get()
+
+  const recipeMeal =
+    dish.recipeId === null
+      ? undefined
+      : await findLatest(eq(meals.recipeId, dish.recipeId))
+  return (
+    recipeMeal ??
+    (await findLatest(eq(meals.nameKey, foldText(dish.name)))) ??
+    null
+  )
+}
