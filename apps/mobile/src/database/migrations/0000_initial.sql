@@ -80,7 +80,7 @@ CREATE TABLE `meals` (
 	FOREIGN KEY (`plan_entry_id`) REFERENCES `plan_entries`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
-CREATE INDEX `meals_day` ON `meals` (`day`,`cooked_at`,`id`,`savings`);--> statement-breakpoint
+CREATE INDEX `meals_day` ON `meals` (`day`,`cooked_at`,`id`,`savings`,`name_key`);--> statement-breakpoint
 CREATE INDEX `meals_name` ON `meals` (`name_key`,`cooked_at`);--> statement-breakpoint
 CREATE INDEX `meals_recipe` ON `meals` (`recipe_id`,`cooked_at`,`savings`);--> statement-breakpoint
 CREATE INDEX `meals_plan_entry` ON `meals` (`plan_entry_id`);--> statement-breakpoint
@@ -95,7 +95,7 @@ CREATE TABLE `stamp_books` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `stamp_books_one_unredeemed` ON `stamp_books` ((redeemed_at IS NULL)) WHERE redeemed_at IS NULL;--> statement-breakpoint
-CREATE INDEX `stamp_books_redeemed` ON `stamp_books` (`redeemed_at`);--> statement-breakpoint
+CREATE INDEX `stamp_books_redeemed` ON `stamp_books` (`redeemed_at`,`id`);--> statement-breakpoint
 CREATE TABLE `stamps` (
 	`id` text PRIMARY KEY NOT NULL,
 	`book_id` text,
