@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { usePlanStatus } from '../../store/entitlement'
+import Row from '../Row'
+import RowGroup from '../RowGroup'
+
+/** The Plan and Preferences rows of Settings. */
+const PlusSettingsGroup = () => {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const status = usePlanStatus()
+
+  return (
+    <RowGroup title={t('plus.name')}>
+      <Row
+        title={t('plus.settings.plan')}
+        value={
+          status.state === 'active'
+            ? t(`plus.tiers.${status.tier}.name`)
+            : t(`plus.settings.states.${status.state}`)
+        }
+        onPress={() => navigation.navigate('Paywall')}
+      />
+      <Row
+        title={t('plus.preferences.title')}
+        subtitle={t('plus.settings.preferencesHint')}
+        onPress={() => navigation.navigate('Preferences')}
+      />
+    </RowGroup>
+  )
+}
+
+export default PlusSettingsGroup
