@@ -12,6 +12,23 @@ CREATE TABLE `plan_entries` (
 --> statement-breakpoint
 CREATE INDEX `plan_entries_date` ON `plan_entries` (`date`);--> statement-breakpoint
 CREATE INDEX `plan_entries_recipe` ON `plan_entries` (`recipe_id`);--> statement-breakpoint
+CREATE TABLE `changed_prices` (
+	`key` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `ingredient_prices` (
+	`key` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`name_key` text NOT NULL,
+	`package_size` text,
+	`quantity` real NOT NULL,
+	`unit` text NOT NULL,
+	`base_quantity` real NOT NULL,
+	`price` integer NOT NULL,
+	`updated_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `ingredient_prices_name` ON `ingredient_prices` (`name_key`,`key`);--> statement-breakpoint
 CREATE TABLE `ingredients` (
 	`id` text PRIMARY KEY NOT NULL,
 	`recipe_id` text NOT NULL,
@@ -25,28 +42,43 @@ CREATE TABLE `ingredients` (
 	`package_size` text,
 	`preparation` text,
 	`cost` integer,
+	`price_key` text,
+	`base_quantity` real NOT NULL,
 	FOREIGN KEY (`recipe_id`) REFERENCES `recipes`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE INDEX `ingredients_recipe` ON `ingredients` (`recipe_id`,`position`);--> statement-breakpoint
+CREATE INDEX `ingredients_price` ON `ingredients` (`price_key`,`recipe_id`);--> statement-breakpoint
 CREATE TABLE `recipes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`title` text NOT NULL,
+	`title_key` text NOT NULL,
+	`search_text` text NOT NULL,
 	`servings` integer NOT NULL,
 	`source` text NOT NULL,
 	`source_url` text,
+	`source_url_key` text,
 	`image_url` text,
 	`language` text,
 	`total_minutes` integer,
 	`cost_estimate` integer,
+	`cost_sort_key` real,
+	`cook_count` integer DEFAULT 0 NOT NULL,
 	`dietary_tags` text NOT NULL,
 	`skill` text,
-	`notes` text NOT NULL,
 	`is_favorite` integer NOT NULL,
 	`created_at` text NOT NULL,
-	`updated_at` text NOT NULL
+	`updated_at` text NOT NULL,
+	`notes` text NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `recipes_recent` ON `recipes` (`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `recipes_most_cooked` ON `recipes` (`cook_count`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `recipes_cheapest` ON `recipes` (`cost_sort_key`,`id`);--> statement-breakpoint
+CREATE INDEX `recipes_favorite` ON `recipes` (`is_favorite`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `recipes_title` ON `recipes` (`title_key`);--> statement-breakpoint
+CREATE INDEX `recipes_source_url` ON `recipes` (`source_url_key`);--> statement-breakpoint
+CREATE INDEX `recipes_tags` ON `recipes` (`dietary_tags`);--> statement-breakpoint
 CREATE TABLE `steps` (
 	`id` text PRIMARY KEY NOT NULL,
 	`recipe_id` text NOT NULL,

@@ -7,23 +7,45 @@ import {
 } from 'drizzle-orm/sqlite-core'
 import { RECIPE_SOURCES, SKILL_LEVELS } from '../../domain/recipes/recipe'
 
-export const recipes = sqliteTable('recipes', {
-  id: text().primaryKey(),
-  title: text().notNull(),
-  servings: integer().notNull(),
-  source: text({ enum: RECIPE_SOURCES }).notNull(),
-  sourceUrl: text(),
-  imageUrl: text(),
-  language: text(),
-  totalMinutes: integer(),
-  costEstimate: integer(),
-  dietaryTags: text({ mode: 'json' }).$type<string[]>().notNull(),
-  skill: text({ enum: SKILL_LEVELS }),
-  notes: text().notNull(),
-  isFavorite: integer({ mode: 'boolean' }).notNull(),
-  createdAt: text().notNull(),
-  updatedAt: text().notNull(),
-})
+export const recipes = sqliteTable(
+  'recipes',
+  {
+    id: text().primaryKey(),
+    title: text().notNull(),
+    /** Derived: `deriveRecipeColumns`. The folded title. */
+    titleKey: text().notNull(),
+    /** Derived: `deriveRecipeColumns`. The folded title and ingredient names. */
+    searchText: text().notNull(),
+    servings: integer().notNull(),
+    source: text({ enum: RECIPE_SOURCES }).notNull(),
+    sourceUrl: text(),
+    /** Derived: `deriveRecipeColumns`. */
+    sourceUrlKey: text(),
+    imageUrl: text(),
+    language: text(),
+    totalMinutes: integer(),
+    costEstimate: integer(),
+    /** Derived: `refreshCostSortKeys`. The cost of a serving, for sorting only. */
+    costSortKey: real(),
+    /** Derived: `refreshCookCounts`. The number of linked meals. */
+    cookCount: integer().notNull().default(0),
+    dietaryTags: text({ mode: 'json' }).$type<string[]>().notNull(),
+    skill: text({ enum: SKILL_LEVELS }),
+    isFavorite: integer({ mode: 'boolean' }).notNull(),
+    createdAt: text().notNull(),
+    updatedAt: text().notNull(),
+    notes: text().notNull(),
+  },
+  (table) => [
+    index('recipes_recent').on(table.createdAt, table.id),
+    index('recipes_most_cooked').on(table.cookCount, table.createdAt, table.id),
+    index('recipes_cheapest').on(table.costSortKey, table.id),
+    index('recipes_favorite').on(table.isFavorite, table.createdAt, table.id),
+    index('recipes_title').on(table.titleKey),
+    index('recipes_source_url').on(table.sourceUrlKey),
+    index('recipes_tags').on(table.dietaryTags),
+  ]
+)
 
 export const ingredients = sqliteTable(
   'ingredients',
@@ -42,8 +64,15 @@ export const ingredients = sqliteTable(
     packageSize: text(),
     preparation: text(),
     cost: integer(),
+    /** Derived: `deriveIngredientColumns`. Null when it needs no price. */
+    priceKey: text(),
+    /** Derived: `deriveIngredientColumns`. */
+    baseQuantity: real().notNull(),
   },
-  (table) => [index('ingredients_recipe').on(table.recipeId, table.position)]
+  (table) => [
+    index('ingredients_recipe').on(table.recipeId, table.position),
+    index('ingredients_price').on(table.priceKey, table.recipeId),
+  ]
 )
 
 export const steps = sqliteTable(

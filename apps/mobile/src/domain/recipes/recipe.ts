@@ -1,4 +1,5 @@
 import type { ParsedIngredient } from '../ingredients/ingredient'
+import type { RecipeCost } from './recipeCost'
 
 export const RECIPE_SOURCES = ['manual', 'import', 'ai'] as const
 export const SKILL_LEVELS = ['beginner', 'intermediate', 'advanced'] as const
@@ -10,6 +11,8 @@ export const DIETARY_TAGS = [
   'nut-free',
   'halal',
 ] as const
+
+export const MAX_RECIPE_SERVINGS = 999
 
 export type RecipeSource = (typeof RECIPE_SOURCES)[number]
 export type SkillLevel = (typeof SKILL_LEVELS)[number]
@@ -39,6 +42,54 @@ export interface RecipeDraft {
   isFavorite: boolean
   ingredients: IngredientDraft[]
   steps: string[]
+}
+
+export interface Ingredient extends IngredientDraft {
+  /** The typed cost, else the cost at the remembered price, else null. */
+  knownCost: number | null
+}
+
+export interface Recipe extends RecipeDraft {
+  id: string
+  servings: number
+  ingredients: Ingredient[]
+  cost: RecipeCost
+  createdAt: string
+  updatedAt: string
+}
+
+/** What a list shows of a recipe. */
+export interface RecipeSummary extends Pick<
+  Recipe,
+  | 'id'
+  | 'title'
+  | 'servings'
+  | 'source'
+  | 'imageUrl'
+  | 'totalMinutes'
+  | 'isFavorite'
+  | 'cost'
+> {
+  cookCount: number
+}
+
+export const RECIPE_SORTS = ['recent', 'mostCooked', 'cheapest'] as const
+
+export type RecipeSort = (typeof RECIPE_SORTS)[number]
+
+export interface RecipeFilter {
+  searchText: string
+  sort: RecipeSort
+  isFavoritesOnly: boolean
+  /** A recipe must have all of these. */
+  tags: string[]
+}
+
+export const DEFAULT_RECIPE_FILTER: RecipeFilter = {
+  searchText: '',
+  sort: 'recent',
+  isFavoritesOnly: false,
+  tags: [],
 }
 
 export const EMPTY_RECIPE_DRAFT: RecipeDraft = {
