@@ -5,8 +5,9 @@ import { isAnyOf } from '../conditions'
 import type { Transaction } from '../database'
 import { generateId } from '../generateId'
 import { insertRows } from '../insertRows'
+import { convertRecipeEntriesToFreeText } from '../planner/planEntries'
 import { learnPrices } from '../prices/prices'
-import { ingredients, planEntries, recipes, steps } from '../schema'
+import { ingredients, recipes, steps } from '../schema'
 import { refreshCostSortKeys } from './recipeCosts'
 import {
   createIngredientRows,
@@ -109,9 +110,6 @@ export const deleteRecipe = async (
     .where(eq(recipes.id, id))
     .get()
   if (recipe === undefined) return
-  await transaction
-    .update(planEntries)
-    .set({ recipeId: null, freeText: recipe.title })
-    .where(eq(planEntries.recipeId, id))
+  await convertRecipeEntriesToFreeText(transaction, id, recipe.title)
   await transaction.delete(recipes).where(eq(recipes.id, id))
 }

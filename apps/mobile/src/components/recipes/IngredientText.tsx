@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native'
+import {
+  formatAmount,
+  formatIngredientLine,
+} from '../../domain/ingredients/formatIngredient'
+import type { ParsedIngredient } from '../../domain/ingredients/ingredient'
+import Text from '../Text'
+
+/** An ingredient's line with its amount in bold. */
+const IngredientText = ({ ingredient }: { ingredient: ParsedIngredient }) => {
+  const line = formatIngredientLine(ingredient)
+  // In "2 large cloves garlic" a word parts the quantity from its unit.
+  const amount =
+    [ingredient, { ...ingredient, unit: '' }]
+      .map((candidate) => formatAmount(candidate))
+      .find((text) => line.startsWith(text)) ?? ''
+  return (
+    <Text style={styles.line}>
+      <Text variant="bodyStrong">{amount}</Text>
+      {line.slice(amount.length)}
+    </Text>
+  )
+}
+
+export default IngredientText
+
+const styles = StyleSheet.create({ line: { flex: 1 } })

@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native'
+import { SPACING } from '../../theme/metrics'
+import RowGroup from '../RowGroup'
+import StepText from './StepText'
+
+/** Read-only numbered steps. */
+const StepList = ({ steps }: { steps: readonly string[] }) => (
+  <RowGroup>
+    {steps.map((text, index) => (
+      <View key={index} accessible style={styles.row}>
+        <StepText number={index + 1} text={text} />
+      </View>
+    ))}
+  </RowGroup>
+)
+
+export default StepList
+
+const styles = StyleSheet.create({
+  row: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    flexDirection: 'row',
+  },
+})
