@@ -52,6 +52,7 @@ export const createTestServices = async ({
   now = '2027-01-13T19:20:00',
   locale = US_LOCALE,
 } = {}) => {
+  const clock = createClock(now)
   const openConnection = async () =>
     createFaultyConnection(await openSqlJsConnection())
 
@@ -72,12 +73,12 @@ export const createTestServices = async ({
       privacyUrl: 'https://example.com/privacy',
       termsUrl: 'https://example.com/terms',
     },
-    clock: createClock(now),
+    clock,
     crashReports: { reportRenderError: jest.fn() },
     databaseFile,
     DatePicker: PreviewDatePicker,
     dialogs: previewDialogs,
-    entitlements: createFakeEntitlements(),
+    entitlements: createFakeEntitlements({ clock }),
     filePicker: { pickFile: jest.fn(async () => null) },
     haptics: { play: jest.fn() },
     incomingShares: createFakeIncomingShares(),

@@ -8,11 +8,12 @@ const ROWS_PER_STATEMENT = 250
 export const insertRows = async <Table extends SQLiteTable>(
   transaction: Transaction,
   table: Table,
-  rows: Table['$inferInsert'][]
+  rows: Table['$inferInsert'][],
+  onBatchInserted?: (rowCount: number) => void
 ): Promise<void> => {
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    await transaction
-      .insert(table)
-      .values(rows.slice(start, start + ROWS_PER_STATEMENT))
+    const batch = rows.slice(start, start + ROWS_PER_STATEMENT)
+    await transaction.insert(table).values(batch)
+    onBatchInserted?.(batch.length)
   }
 }

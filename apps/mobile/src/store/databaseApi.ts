@@ -7,6 +7,8 @@ import type { Services } from '../services/services'
 export interface StoreDependencies {
   database: Database
   services: Services
+  /** Resolves once the persisted slices have been written. */
+  flushPersistedState(): Promise<void>
 }
 
 export interface TaskContext {

@@ -1,26 +1,23 @@
-import type { Persistor } from 'redux-persist'
-import type { SqlConnection } from '../database/connection'
 import { openDatabase } from '../database/database'
 import type { Services } from '../services/services'
+import { finishRestore } from './backup'
 import { createStore, rehydrateStore, type AppStore } from './store'
-
-export interface OpenedStore {
-  store: AppStore
-  persistor: Persistor
-  connection: SqlConnection
-}
 
 /**
  * Opens and migrates the database, then reads the persisted state. On failure
- * it closes the file and changes nothing in it.
+ * it closes the file and deletes nothing.
  */
-export const openStore = async (services: Services): Promise<OpenedStore> => {
+export const openStore = async (services: Services): Promise<AppStore> => {
   const connection = await services.databaseFile.open()
   try {
-    const database = await openDatabase(connection)
-    const store = createStore({ database, services })
+    const store = createStore({
+      services,
+      database: await openDatabase(connection),
+      flushPersistedState: (): Promise<void> => persistor.flush(),
+    })
     const persistor = await rehydrateStore(store)
-    return { store, persistor, connection }
+    await store.dispatch(finishRestore())
+    return store
   } catch (error) {
     await connection.close()
     throw error

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Button from '../../components/Button'
 import Logo from '../../components/Logo'
+import ProgressOverlay from '../../components/ProgressOverlay'
 import Row from '../../components/Row'
 import RowGroup from '../../components/RowGroup'
 import Screen from '../../components/Screen'
@@ -15,6 +16,8 @@ import TreatNameField, {
 } from '../../components/settings/TreatNameField'
 import Text from '../../components/Text'
 import { awaitWrite } from '../../components/toast/showToast'
+import { useBackupRestore } from '../../hooks/useBackupRestore'
+import { restoreBackup } from '../../store/backup'
 import { useAppDispatch } from '../../store/hooks'
 import { preferencesChanged, usePreferences } from '../../store/preferences'
 import { useStartFirstBookMutation } from '../../store/setup'
@@ -31,6 +34,10 @@ const OnboardingScreen = () => {
     defaultValues: { treatName },
   })
 
+  const { startRestore, progress } = useBackupRestore((backup, onProgress) =>
+    dispatch(restoreBackup(backup, onProgress))
+  )
+
   const completeOnboarding = handleSubmit(async (values) => {
     dispatch(preferencesChanged(values))
     await awaitWrite(startFirstBook({ ...values, size: defaultBookSize }))
@@ -39,7 +46,14 @@ const OnboardingScreen = () => {
   return (
     <Screen
       footer={
-        <Button label={t('onboarding.start')} onPress={completeOnboarding} />
+        <>
+          <Button label={t('onboarding.start')} onPress={completeOnboarding} />
+          <Button
+            variant="plain"
+            label={t('backup.restore')}
+            onPress={startRestore}
+          />
+        </>
       }
     >
       <View style={styles.hero}>
@@ -68,6 +82,7 @@ const OnboardingScreen = () => {
       <Text variant="caption" color="textMuted" align="center">
         {t('onboarding.privacy')}
       </Text>
+      <ProgressOverlay title={t('backup.restoring')} progress={progress} />
       {isChoosingCurrency && (
         <CurrencySheet
           currency={currency}

@@ -1,0 +1,41 @@
+import { Portal } from '@gorhom/portal'
+import { StyleSheet, View } from 'react-native'
+import { SPACING } from '../theme/metrics'
+import Card from './Card'
+import ProgressBar from './ProgressBar'
+import Text from './Text'
+
+interface Props {
+  title: string
+  /** From 0 to 1, or null to show nothing. */
+  progress: number | null
+}
+
+/** Blocks the screen while bulk work that cannot be cancelled runs. */
+const ProgressOverlay = ({ title, progress }: Props) =>
+  progress !== null && (
+    <Portal>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
+      >
+        <Card style={styles.card}>
+          <Text variant="headline">{title}</Text>
+          <ProgressBar label={title} progress={progress} />
+        </Card>
+      </View>
+    </Portal>
+  )
+
+export default ProgressOverlay
+
+const styles = StyleSheet.create({
+  backdrop: {
+    padding: SPACING.xxl,
+    justifyContent: 'center',
+    backgroundColor: 'rgba(0, 0, 0, 0.5)',
+  },
+  card: { padding: SPACING.xl, gap: SPACING.lg },
+})

@@ -1,0 +1,74 @@
+import type { ProgressListener } from '../database/backup/backupFormat'
+import { createBackup } from '../database/backup/createBackup'
+import type { Backup } from '../database/backup/parseBackup'
+import {
+  deleteRestoredPreferences,
+  getRestoredPreferences,
+  writeBackup,
+} from '../database/backup/writeBackup'
+import { openDatabase } from '../database/database'
+import type { Services } from '../services/services'
+import { databaseApi } from './databaseApi'
+import { backupRestored } from './lifecycle'
+import { preferencesChanged } from './preferences'
+import type { AppThunk } from './store'
+
+export const shareBackup =
+  (onProgress: ProgressListener): AppThunk<Promise<void>> =>
+  async (_dispatch, getState, { database, services }) => {
+    const { preferences, device } = getState()
+    const context = { preferences, now: services.clock.getNow() }
+    const text = await database.runTransaction((transaction) =>
+      createBackup(transaction, context, onProgress)
+    )
+    const name = `pennypot-backup-${device.today}.json`
+    await services.sharing.shareFile({ name, type: 'json', text })
+  }
+
+/**
+ * Applies the preferences of a backup whose records are committed. It runs
+ * after a restore, and at each launch in case the app was killed in between.
+ */
+export const finishRestore =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { database, flushPersistedState }) => {
+    const preferences = await database.runTransaction(getRestoredPreferences)
+    if (!preferences) return
+
+    dispatch(preferencesChanged(preferences))
+    dispatch(backupRestored())
+    await flushPersistedState()
+    // If this fails the row stays, and the next launch applies it again.
+    await database
+      .runTransaction(deleteRestoredPreferences)
+      .catch(() => undefined)
+  }
+
+/** Replaces all data with `backup`. If the write fails, nothing changes. */
+export const restoreBackup =
+  (backup: Backup, onProgress: ProgressListener): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { database }) => {
+    await database.runTransaction((transaction) =>
+      writeBackup(transaction, backup, onProgress)
+    )
+    await dispatch(finishRestore())
+    dispatch(databaseApi.util.resetApiState())
+  }
+
+/** Archives a database that cannot be opened and restores into a new one. */
+export const restoreIntoNewDatabase = async (
+  { databaseFile }: Services,
+  backup: Backup,
+  onProgress: ProgressListener
+): Promise<void> => {
+  await databaseFile.archive()
+  const connection = await databaseFile.open()
+  try {
+    const database = await openDatabase(connection)
+    await database.runTransaction((transaction) =>
+      writeBackup(transaction, backup, onProgress)
+    )
+  } finally {
+    await connection.close()
+  }
+}
