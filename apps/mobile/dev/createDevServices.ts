@@ -25,11 +25,14 @@ const loadNativeServices = async (): Promise<Partial<Services>> => {
 
 /** Uses a stand-in for whatever the current runtime cannot do. */
 export const createDevServices = async (): Promise<Services> => {
+  const standardServices = createStandardServices()
   const services: Services = {
-    ...createStandardServices(),
+    ...standardServices,
     config: devConfig,
     crashReports: { reportRenderError: () => undefined },
-    entitlements: createFakeEntitlements(),
+    entitlements: createFakeEntitlements({
+      storage: standardServices.keyValueStorage,
+    }),
     incomingShares: createFakeIncomingShares(),
     speech: createFakeSpeech(),
     timerAlerts: createFakeTimerAlerts(),

@@ -37,7 +37,8 @@ export type StackParamList = {
   CookMode: { recipeId: string; servings?: number; planEntryId?: string }
   AiRecipe: undefined
   Preferences: undefined
-  Paywall: undefined
+  /** `next` opens after a purchase. */
+  Paywall: { next?: 'AiRecipe' } | undefined
 }
 
 export type StackScreenProps<Name extends keyof StackParamList> =
