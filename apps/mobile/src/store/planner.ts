@@ -21,7 +21,7 @@ import { databaseApi } from './databaseApi'
 
 const PLANNED_MEAL_TAGS = ['Plan', 'Recipes', 'Prices', 'Meals'] as const
 
-export const plannerApi = databaseApi.injectEndpoints({
+const plannerApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
     getWeekPlan: build.query<PlannedMeal[], CalendarDay>({
       query: (weekStart) => (transaction) =>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { MAX_PLANNED_SERVINGS } from '../../domain/planner/planEntry'
+import { MAX_RECIPE_SERVINGS } from '../../domain/recipes/recipe'
 import Row from '../Row'
 import Stepper from '../Stepper'
 
@@ -21,7 +21,7 @@ const ServingsRow = ({ servings, subtitle, onChange }: Props) => {
           label={label}
           value={servings}
           min={1}
-          max={MAX_PLANNED_SERVINGS}
+          max={MAX_RECIPE_SERVINGS}
           onChange={onChange}
         />
       }

@@ -12,11 +12,7 @@ export const useEntryNavigation = (): EntryNavigation => {
   return {
     openCookMode: ({ id, servings }, recipeId) =>
       navigation.navigate('CookMode', { recipeId, servings, planEntryId: id }),
-    openLogMeal: ({ id, recipeId, servings }) =>
-      navigation.navigate('LogMeal', {
-        planEntryId: id,
-        recipeId: recipeId ?? undefined,
-        servings,
-      }),
+    openLogMeal: ({ id }) =>
+      navigation.navigate('LogMeal', { planEntryId: id }),
   }
 }

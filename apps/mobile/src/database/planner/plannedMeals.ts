@@ -9,6 +9,7 @@ import {
 } from '../../domain/planner/planEntry'
 import { foldText } from '../../domain/text'
 import type { Transaction } from '../database'
+import { getRecipeCosts } from '../recipes/recipeCosts'
 import { meals, planEntries, recipes } from '../schema'
 
 /** Within this many days, a weekday's name identifies one date. */
@@ -69,7 +70,6 @@ const selectPlannedMeals = async (
         title: recipes.title,
         imageUrl: recipes.imageUrl,
         servings: recipes.servings,
-        costEstimate: recipes.costEstimate,
       },
     })
     .from(planEntries)
@@ -86,14 +86,17 @@ const selectPlannedMeals = async (
   const entryIds = rows.map(({ entry }) => entry.id)
   const loggedMeals = await listLoggedMeals(transaction, entryIds)
   const latestMeals = await listLatestMeals(transaction, dishes)
+  const recipeCosts = await getRecipeCosts(
+    transaction,
+    dishes.flatMap(({ recipeId }) => recipeId ?? [])
+  )
 
   return dishes
     .map(({ entry, recipe, title, nameKey, recipeId }) => {
-      const pastMeal = latestMeals.find(
-        (meal) =>
-          meal.nameKey === nameKey || (recipeId && meal.recipeId === recipeId)
-      )
-      const cost = recipe?.costEstimate ?? null
+      const pastMeal =
+        latestMeals.find((meal) => recipeId && meal.recipeId === recipeId) ??
+        latestMeals.find((meal) => meal.nameKey === nameKey)
+      const cost = recipeCosts.get(recipeId ?? '')?.total ?? null
       return {
         ...entry,
         title,

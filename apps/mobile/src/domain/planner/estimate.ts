@@ -1,3 +1,4 @@
+import { calculateSavings } from '../savings/meal'
 import type { PlannedMeal } from './planEntry'
 
 export interface PastMeal {
@@ -30,7 +31,7 @@ export const estimatePlannedMeal = (
   const outsidePrice = scaleAmount(pastMeal.outsidePrice, pastMeal.servings)
   return {
     expectedCost,
-    expectedSavings: Math.max(0, outsidePrice - expectedCost),
+    expectedSavings: calculateSavings(expectedCost, outsidePrice),
   }
 }
 

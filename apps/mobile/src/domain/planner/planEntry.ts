@@ -5,8 +5,6 @@ export const MEAL_SLOTS = ['breakfast', 'lunch', 'dinner'] as const
 
 export type MealSlot = (typeof MEAL_SLOTS)[number]
 
-export const MAX_FREE_TEXT_LENGTH = 80
-export const MAX_PLANNED_SERVINGS = 99
 export const DEFAULT_FREE_TEXT_SERVINGS = 2
 
 export interface PlanPosition {
@@ -15,11 +13,14 @@ export interface PlanPosition {
 }
 
 /** Exactly one of `recipeId` and `freeText` is set. */
-export interface NewPlanEntry extends PlanPosition {
-  id: string
+export interface PlannedDish {
   recipeId: string | null
   freeText: string | null
   servings: number
+}
+
+export interface NewPlanEntry extends PlanPosition, PlannedDish {
+  id: string
 }
 
 export interface PlanEntry extends NewPlanEntry {

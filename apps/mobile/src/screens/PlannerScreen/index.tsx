@@ -1,5 +1,49 @@
-import Screen from '../../components/Screen'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import IconButton from '../../components/IconButton'
+import { useWeekSelection } from '../../components/plan/useWeekSelection'
+import WeekScreen from '../../components/plan/WeekScreen'
+import type { CalendarDay } from '../../domain/calendar'
+import PlannerSheet, { type OpenSheet } from './PlannerSheet'
+import WeekPage from './WeekPage'
+import WeekPager from './WeekPager'
 
-const PlannerScreen = () => <Screen>{null}</Screen>
+const PlannerScreen = () => {
+  const { t } = useTranslation()
+  const [storedWeekStart, storeWeekStart] = useState<CalendarDay>()
+  const selection = useWeekSelection(storedWeekStart, storeWeekStart)
+  const [sheet, setSheet] = useState<OpenSheet | null>(null)
+  const { weekStart } = selection
+
+  return (
+    <WeekScreen
+      title={t('common.tabs.planner')}
+      selection={selection}
+      actions={
+        <IconButton
+          isFilled
+          icon="options-outline"
+          label={t('planner.options.title')}
+          onPress={() => setSheet({ name: 'options' })}
+        />
+      }
+    >
+      <WeekPager
+        weekStart={weekStart}
+        onChange={selection.selectWeek}
+        renderWeek={(pageStart) => (
+          <WeekPage
+            weekStart={pageStart}
+            isVisible={pageStart === weekStart}
+            onOpenSheet={setSheet}
+          />
+        )}
+      />
+      {sheet && (
+        <PlannerSheet sheet={sheet} weekStart={weekStart} onChange={setSheet} />
+      )}
+    </WeekScreen>
+  )
+}
 
 export default PlannerScreen

@@ -1,0 +1,22 @@
+import Icon, { type IconName } from '../Icon'
+import Row from '../Row'
+
+interface Props {
+  icon: IconName
+  title: string
+  subtitle?: string
+  isDestructive?: boolean
+  onPress: () => unknown
+}
+
+/** One action in the sheet of a plan entry or a shopping item. */
+const ActionRow = ({ icon, isDestructive, ...rowProps }: Props) => (
+  <Row
+    leading={<Icon name={icon} color={isDestructive ? 'danger' : 'accent'} />}
+    titleColor={isDestructive ? 'danger' : undefined}
+    trailing={null}
+    {...rowProps}
+  />
+)
+
+export default ActionRow

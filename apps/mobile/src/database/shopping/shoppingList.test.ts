@@ -1,0 +1,370 @@
+import fc from 'fast-check'
+import {
+  createDraft,
+  insertPrices,
+} from '../../../dev/sampleData/sampleRecipes'
+import { getTestNow, logTestMeal } from '../../../test/mealFixtures'
+import {
+  addTestItem,
+  insertTestRecipe,
+  planTestMeal,
+  planTestRecipe,
+  TEST_WEEK_START,
+} from '../../../test/planFixtures'
+import { openTestDatabase } from '../../../test/testDatabase'
+import { getWeekStart, WEEKDAYS } from '../../domain/calendar'
+import { tallyItemCosts } from '../../domain/shopping/itemCost'
+import { getManualItemDate } from '../../domain/shopping/manualItems'
+import { groupItems } from '../../domain/shopping/sections'
+import { formatItem } from '../../domain/shopping/shoppingItem'
+import { deletePlanEntries, updatePlanEntry } from '../planner/planEntries'
+import { deleteRecipe, saveRecipe } from '../recipes/writeRecipes'
+import { startStampBook } from '../setup'
+import {
+  addStaple,
+  deleteStaple,
+  saveAisleCorrection,
+  setItemChecked,
+} from './shoppingChanges'
+import { getShoppingList } from './shoppingList'
+
+let database
+beforeEach(async () => {
+  database = await openTestDatabase()
+  await run(startStampBook, { size: 10, treatName: 'Coffee' }, getTestNow())
+})
+
+/** Calls a repository function in a transaction of its own. */
+const run = (operation, ...args) =>
+  database.runTransaction((transaction) => operation(transaction, ...args))
+
+const planLines = (ingredients, entryFields) =>
+  run(planTestRecipe, { ingredients }, entryFields)
+
+const getItems = async (weekStart = TEST_WEEK_START) =>
+  (await run(getShoppingList, weekStart)).items
+
+const getLines = async (weekStart) =>
+  (await getItems(weekStart)).map((item) => formatItem(item))
+
+const checkFirstItem = async (isChecked = true) => {
+  const [item] = await getItems()
+  await run(setItemChecked, { weekStart: TEST_WEEK_START, item, isChecked })
+}
+
+describe('merging', () => {
+  test.each([
+    ['200 g rice', '200 g rice', 'rice 400 g'],
+    ['3 carrots', '1 carrot', 'carrots 4'],
+    ['100 grams Rice', '50 g rice', 'Rice 150 g'],
+    ['1 jalapeño', '2 jalapenos', 'jalapeño 3'],
+    ['1 onion, diced', '1 onion, sliced', 'onion 2'],
+    ['2 garlic cloves', '1 clove garlic', 'garlic 3 cloves'],
+    ['salt', 'salt', 'salt'],
+    ['lemons', '2 lemons', 'lemons 2'],
+    ['1-2 limes', '2-3 limes', 'limes 5'],
+    ['1/2 onion', '1/2 onion', 'onion 1'],
+    ['1/2 onion', '1 onion', 'onion 2'],
+    ['1/2 tsp cumin', '1/4 tsp cumin', 'cumin ¾ tsp'],
+  ])('"%s" and "%s" give "%s"', async (first, second, expected) => {
+    await planLines([first], { date: '2027-01-12' })
+    await planLines([second])
+    expect(await getLines()).toEqual([expected])
+  })
+
+  test.each([
+    ['200 g rice', '1 cup rice'],
+    ['200 g rice', '200 g cooked rice'],
+    ['1 tsp thyme', '1 tsp dried thyme'],
+    ['1 (14 oz) can tomatoes', '1 (28 oz) can tomatoes'],
+  ])('"%s" and "%s" stay separate', async (first, second) => {
+    await planLines([first, second])
+    expect(await getItems()).toHaveLength(2)
+  })
+
+  test('different units of one name are adjacent', async () => {
+    await planLines(['1 can tomatoes', '1 onion', '100 g oats', '3 tomatoes'])
+    const names = groupItems(await getItems()).flatMap(({ items }) =>
+      items.map(({ name }) => name)
+    )
+    expect(names.lastIndexOf('tomatoes') - names.indexOf('tomatoes')).toBe(1)
+  })
+
+  test('every entry adds its quantity scaled once by its servings', () =>
+    fc.assert(
+      fc.asyncProperty(
+        fc.integer({ min: 1, max: 12 }),
+        fc.array(fc.integer({ min: 1, max: 12 }), { minLength: 1 }),
+        async (recipeServings, plannedServings) => {
+          database = await openTestDatabase()
+          const recipeId = await run(insertTestRecipe, {
+            servings: recipeServings,
+            ingredients: [`${recipeServings} potatoes`, 'salt'],
+          })
+          for (const servings of plannedServings) {
+            await run(planTestMeal, { recipeId, servings })
+          }
+          const total = plannedServings.reduce((sum, count) => sum + count)
+          expect(await getLines()).toEqual([`potatoes ${total}`, 'salt'])
+        }
+      ),
+      { seed: 11, numRuns: 20 }
+    ))
+
+  test('fractions of an item add up to one item', async () => {
+    const recipe = { servings: 9, ingredients: ['1 cabbage'] }
+    const recipeId = await run(insertTestRecipe, recipe)
+    for (let count = 0; count < 9; count += 1) {
+      await run(planTestMeal, { recipeId, servings: 1 })
+    }
+    expect(await getLines()).toEqual(['cabbage 1'])
+  })
+
+  test('an item names each of its recipes once', async () => {
+    const ingredients = ['1 onion']
+    const { recipeId } = await run(planTestRecipe, {
+      title: 'Dal',
+      ingredients,
+    })
+    await run(planTestMeal, { recipeId, date: '2027-01-14' })
+    await run(
+      planTestRecipe,
+      { title: 'Stew', ingredients },
+      { date: '2027-01-15' }
+    )
+    expect(await getItems()).toMatchObject([
+      { recipes: [{ title: 'Dal' }, { title: 'Stew' }] },
+    ])
+  })
+
+  test('tap water is left out', async () => {
+    await planLines(['200 ml warm water', 'water', '200 ml coconut water'])
+    expect(await getLines()).toEqual(['coconut water 200 ml'])
+  })
+})
+
+describe('following the plan', () => {
+  test('only the seven days of the week count', async () => {
+    for (const day of ['10', '11', '17', '18']) {
+      await planLines([`${day} g rice`], { date: `2027-01-${day}` })
+    }
+    expect(await getLines()).toEqual(['rice 28 g'])
+  })
+
+  test.each([
+    ['500 g flour', ['flour 500 g']],
+    ['2 cups flour', ['flour 2 cups']],
+    ['250 g semolina', ['semolina 250 g']],
+  ])('editing the recipe to "%s" changes the list', async (line, expected) => {
+    const { recipeId } = await planLines(['250 g flour'])
+    await getItems()
+    const draft = createDraft({ servings: 2, ingredients: [line] })
+    await run(saveRecipe, { id: recipeId, draft }, getTestNow())
+    expect(await getLines()).toEqual(expected)
+  })
+
+  test('a skipped entry adds nothing', async () => {
+    const { entryId } = await planLines(['1 onion'])
+    await run(updatePlanEntry, entryId, { isSkipped: true })
+    expect(await getLines()).toEqual([])
+  })
+
+  test('a cooked entry keeps its items', async () => {
+    const { entryId } = await planLines(['1 onion'])
+    await run(logTestMeal, { planEntryId: entryId })
+    expect(await getLines()).toEqual(['onion 1'])
+  })
+
+  test('a deleted recipe takes its items with it', async () => {
+    const { recipeId } = await planLines(['1 onion'])
+    await run(deleteRecipe, recipeId)
+    expect(await getLines()).toEqual([])
+  })
+
+  test('the plan does not alter a manual item of the same name', async () => {
+    await run(addTestItem, '1/2 onion')
+    await planLines(['2 onions'])
+    expect(await getLines()).toEqual(['onions 2', 'onion ½'])
+  })
+})
+
+describe('checks', () => {
+  test.each([
+    ['is unchanged', async () => {}],
+    ['gains another dish', () => planLines(['1 egg'], { date: '2027-01-17' })],
+    ['needs less', (id) => run(updatePlanEntry, id, { servings: 1 })],
+    [
+      'moves the meal',
+      (id) => run(updatePlanEntry, id, { date: '2027-01-16' }),
+    ],
+    [
+      'replaces the meal',
+      async (id) => {
+        await run(deletePlanEntries, [id])
+        await planLines(['4 Lemons'])
+      },
+    ],
+  ])('a check stays when the plan %s', async (_name, changePlan) => {
+    const { entryId } = await planLines(['4 lemons'])
+    await checkFirstItem()
+    await changePlan(entryId)
+    expect((await getItems())[0]).toMatchObject({ isChecked: true })
+  })
+
+  test('an item with no quantity stays checked for more meals', async () => {
+    await planLines(['salt'])
+    await checkFirstItem()
+    await planLines(['salt'], { date: '2027-01-15' })
+    expect(await getItems()).toMatchObject([{ isChecked: true }])
+  })
+
+  test('a greater need unchecks the item and gives the difference', async () => {
+    await planLines(['200 g rice'])
+    await checkFirstItem()
+    await planLines(['150 g rice'], { date: '2027-01-15' })
+    expect(await getItems()).toMatchObject([
+      { quantity: 350, isChecked: false, extraQuantity: 150 },
+    ])
+  })
+
+  test('the check returns when the greater need goes', async () => {
+    await planLines(['200 g rice'])
+    await checkFirstItem()
+    const { entryId } = await planLines(['150 g rice'])
+    await run(deletePlanEntries, [entryId])
+    expect(await getItems()).toMatchObject([{ isChecked: true }])
+  })
+
+  test('the rest of a rounded-up item covers a later need', async () => {
+    await planLines(['1/2 onion'])
+    await checkFirstItem()
+    await planLines(['1/2 onion'], { date: '2027-01-15' })
+    expect(await getItems()).toMatchObject([{ isChecked: true }])
+  })
+
+  test('unchecking forgets the checked amount', async () => {
+    await planLines(['200 g rice'])
+    await checkFirstItem()
+    await checkFirstItem(false)
+    expect(await getItems()).toMatchObject([
+      { isChecked: false, extraQuantity: null },
+    ])
+  })
+
+  test('a check does not reach the next week', async () => {
+    await planLines(['200 g rice'])
+    await planLines(['200 g rice'], { date: '2027-01-20' })
+    await checkFirstItem()
+    expect(await getItems('2027-01-18')).toMatchObject([{ isChecked: false }])
+  })
+
+  test('a write that fails part-way keeps the earlier check', async () => {
+    await planLines(['200 g rice'])
+    await checkFirstItem()
+    await planLines(['150 g rice'])
+    database.connection.failWriteAfter(1)
+    await expect(checkFirstItem()).rejects.toThrow('disk I/O error')
+    expect(await getItems()).toMatchObject([{ extraQuantity: 150 }])
+  })
+})
+
+describe.each(WEEKDAYS)('after the first weekday changes to %i', (weekday) => {
+  test('the items of every checked meal are still checked', async () => {
+    const dates = ['2027-01-11', '2027-01-14', '2027-01-17']
+    for (const date of dates) await planLines(['200 g rice'], { date })
+    await checkFirstItem()
+    for (const date of dates) {
+      expect(await getItems(getWeekStart(date, weekday))).toMatchObject([
+        { isChecked: true },
+      ])
+    }
+  })
+
+  test("this week's manual item is still in this week", async () => {
+    const today = '2027-01-17'
+    const date = getManualItemDate(TEST_WEEK_START, today)
+    await run(addTestItem, 'soap', { date })
+    expect(await getLines(getWeekStart(today, weekday))).toEqual(['soap'])
+  })
+})
+
+describe('aisles and staples', () => {
+  test('a corrected aisle holds in other weeks and spellings', async () => {
+    await run(saveAisleCorrection, { nameKey: 'egg', aisle: 'bakery' })
+    await run(saveAisleCorrection, { nameKey: 'egg', aisle: 'pantry' })
+    await planLines(['6 Eggs'], { date: '2027-01-20' })
+    expect(await getItems('2027-01-18')).toMatchObject([{ aisle: 'pantry' }])
+  })
+
+  test('a staple is left out in every unit', async () => {
+    await planLines(['1 tsp salt', 'Salt', '1 onion'])
+    await run(addStaple, { nameKey: 'salt', name: 'salt' })
+    expect(await getLines()).toEqual(['onion 1'])
+  })
+
+  test('a staple that is added by hand is listed', async () => {
+    await run(addStaple, { nameKey: 'salt', name: 'salt' })
+    await run(addTestItem, 'salt')
+    expect(await getLines()).toEqual(['salt'])
+  })
+
+  test('a former staple returns to the list', async () => {
+    await planLines(['salt'])
+    await run(addStaple, { nameKey: 'salt', name: 'salt' })
+    await run(deleteStaple, 'salt')
+    expect(await getLines()).toEqual(['salt'])
+  })
+})
+
+describe('expected total', () => {
+  const getTally = async () => tallyItemCosts(await getItems())
+
+  const planTypedCost = async (line, cost, servings = 2) => {
+    const draft = createDraft({ servings: 2, ingredients: [line] })
+    draft.ingredients[0].cost = cost
+    await run(saveRecipe, { id: 'typed', draft }, getTestNow())
+    await run(planTestMeal, { recipeId: 'typed', servings })
+  }
+
+  test('a count is priced after rounding up', async () => {
+    await run(insertPrices, { '1 onion': 40 }, getTestNow())
+    await planLines(['1/2 onion', 'salt'])
+    expect(await getTally()).toEqual({
+      knownSum: 40,
+      pricedCount: 1,
+      lineCount: 1,
+    })
+  })
+
+  test('a price by weight does not price a volume', async () => {
+    await run(insertPrices, { '1 kg rice': 300 }, getTestNow())
+    await planLines(['200 g rice', '1 cup rice'])
+    expect(await getTally()).toEqual({
+      knownSum: 60,
+      pricedCount: 1,
+      lineCount: 2,
+    })
+  })
+
+  test('a typed cost is scaled and wins over a remembered price', async () => {
+    await planTypedCost('200 g rice', 100, 4)
+    await run(insertPrices, { '1 kg rice': 300 }, getTestNow())
+    expect(await getTally()).toMatchObject({ knownSum: 200 })
+  })
+
+  test('a remembered price covers the lines without a typed cost', async () => {
+    await planTypedCost('200 g rice', 100)
+    await run(insertPrices, { '1 kg rice': 300 }, getTestNow())
+    await planLines(['100 g rice'])
+    expect(await getTally()).toMatchObject({ knownSum: 130 })
+  })
+
+  test('a manual item with no quantity needs a price', async () => {
+    await run(addTestItem, 'soap')
+    expect(await getTally()).toEqual({
+      knownSum: 0,
+      pricedCount: 0,
+      lineCount: 1,
+    })
+  })
+})

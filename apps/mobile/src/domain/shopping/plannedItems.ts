@@ -1,0 +1,128 @@
+import type { CalendarDay } from '../calendar'
+import type { Amount } from '../ingredients/ingredient'
+import { getIngredientKey, needsPrice } from '../ingredients/ingredientKey'
+import { canonicalizeUnit, isCountUnit } from '../ingredients/units'
+import type { DailyQuantity, PlannedItem } from './shoppingItem'
+
+/** One ingredient of one plan entry, unscaled. */
+export interface PlannedLine extends Amount {
+  name: string
+  /** The cost typed in the recipe. */
+  cost: number | null
+  date: CalendarDay
+  plannedServings: number
+  recipeId: string
+  recipeTitle: string
+  recipeServings: number
+}
+
+export interface ShoppingCheck extends DailyQuantity {
+  ingredientKey: string
+  unit: string
+}
+
+/** Absorbs floating-point error, so that three thirds stay 1. */
+const QUANTITY_TOLERANCE = 1e-6
+
+const getItemId = (item: { ingredientKey: string; unit: string }): string =>
+  `${item.ingredientKey}#${item.unit}`
+
+const addQuantities = (a: number | null, b: number | null): number | null =>
+  a === null && b === null ? null : (a ?? 0) + (b ?? 0)
+
+/** Sums `parts` to the quantity that is bought: a count rounds up. */
+const getPurchaseQuantity = (
+  parts: DailyQuantity[],
+  unit: string
+): number | null => {
+  const sum = parts.map(({ quantity }) => quantity).reduce(addQuantities, null)
+  return sum !== null && isCountUnit(unit)
+    ? Math.ceil(sum - QUANTITY_TOLERANCE)
+    : sum
+}
+
+const createItem = (line: PlannedLine): PlannedItem => {
+  const { name, packageSize } = line
+  const ingredientKey = getIngredientKey(line)
+  const unit = canonicalizeUnit(line.unit)
+  return {
+    source: 'plan',
+    id: getItemId({ ingredientKey, unit }),
+    name,
+    nameKey: packageSize ? getIngredientKey({ name }) : ingredientKey,
+    ingredientKey,
+    quantity: null,
+    quantityMax: null,
+    unit,
+    packageSize,
+    isChecked: false,
+    recipes: [],
+    dailyQuantities: [],
+    extraQuantity: null,
+    typed: { quantity: 0, cost: 0, isComplete: true },
+  }
+}
+
+const addLine = (item: PlannedItem, line: PlannedLine): void => {
+  const factor = line.plannedServings / line.recipeServings
+  const upperBound = line.quantityMax ?? line.quantity
+  const quantity = upperBound === null ? null : upperBound * factor
+
+  const daily = item.dailyQuantities.find(({ date }) => date === line.date)
+  if (daily) daily.quantity = addQuantities(daily.quantity, quantity)
+  else item.dailyQuantities.push({ date: line.date, quantity })
+
+  if (!item.recipes.some(({ id }) => id === line.recipeId)) {
+    item.recipes.push({ id: line.recipeId, title: line.recipeTitle })
+  }
+
+  if (line.cost === null) {
+    item.typed.isComplete = false
+  } else {
+    item.typed.quantity += quantity ?? 0
+    item.typed.cost += Math.round(line.cost * factor)
+  }
+}
+
+const applyChecks = (
+  item: PlannedItem,
+  checks: ShoppingCheck[]
+): PlannedItem => {
+  const quantity = getPurchaseQuantity(item.dailyQuantities, item.unit)
+  const checkedQuantity = getPurchaseQuantity(checks, item.unit)
+  const shortfall = (quantity ?? 0) - (checkedQuantity ?? 0)
+  const isCovered = shortfall < QUANTITY_TOLERANCE
+  return {
+    ...item,
+    quantity,
+    isChecked: checks.length > 0 && isCovered,
+    extraQuantity: checkedQuantity !== null && !isCovered ? shortfall : null,
+  }
+}
+
+const isTapWater = ({ name }: PlannedItem): boolean =>
+  !needsPrice({ name, quantity: 1 })
+
+/** Scales `lines` to their entries' servings and merges them by name and unit. */
+export const mergePlannedLines = (
+  lines: PlannedLine[],
+  checks: ShoppingCheck[]
+): PlannedItem[] => {
+  const itemsById = new Map<string, PlannedItem>()
+  for (const line of lines) {
+    const newItem = createItem(line)
+    const item = itemsById.get(newItem.id) ?? newItem
+    itemsById.set(item.id, item)
+    addLine(item, line)
+  }
+
+  const checksById = new Map<string, ShoppingCheck[]>()
+  for (const check of checks) {
+    const id = getItemId(check)
+    checksById.set(id, [...(checksById.get(id) ?? []), check])
+  }
+
+  return [...itemsById.values()]
+    .filter((item) => !isTapWater(item))
+    .map((item) => applyChecks(item, checksById.get(item.id) ?? []))
+}

@@ -1,0 +1,128 @@
+import { useCallback, useDeferredValue, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import Chip from '../../components/Chip'
+import ChipRow from '../../components/ChipRow'
+import IconBadge from '../../components/IconBadge'
+import Notice from '../../components/Notice'
+import { usePositionLabel } from '../../components/plan/usePositionLabel'
+import RecipePicker from '../../components/recipes/RecipePicker'
+import Row from '../../components/Row'
+import RowGroup from '../../components/RowGroup'
+import SearchField from '../../components/SearchField'
+import Sheet from '../../components/Sheet'
+import Text from '../../components/Text'
+import { awaitWrite } from '../../components/toast/showToast'
+import { generateId } from '../../database/generateId'
+import {
+  DEFAULT_FREE_TEXT_SERVINGS,
+  type PlannedDish,
+  type PlanPosition,
+} from '../../domain/planner/planEntry'
+import type { RecipeSummary } from '../../domain/recipes/recipe'
+import { MAX_MEAL_NAME_LENGTH } from '../../domain/savings/meal'
+import { collapseWhitespace } from '../../domain/text'
+import {
+  useAddPlanEntryMutation,
+  useUpdatePlanEntryMutation,
+} from '../../store/planner'
+
+interface DishPickerProps {
+  onSelect: (dish: PlannedDish) => Promise<void>
+}
+
+/** One field both searches the recipes and names a free-text meal. */
+const DishPicker = ({ onSelect }: DishPickerProps) => {
+  const { t } = useTranslation()
+  const [text, setText] = useState('')
+  const searchText = useDeferredValue(text)
+  const typedName = collapseWhitespace(text)
+  const isTooLong = typedName.length > MAX_MEAL_NAME_LENGTH
+
+  const selectFreeText = (freeText: string): Promise<void> =>
+    onSelect({ recipeId: null, freeText, servings: DEFAULT_FREE_TEXT_SERVINGS })
+
+  // A stable callback keeps typing from re-rendering the recipe rows.
+  const selectRecipe = useCallback(
+    ({ id, servings }: RecipeSummary) =>
+      onSelect({ recipeId: id, freeText: null, servings }),
+    [onSelect]
+  )
+
+  return (
+    <>
+      <SearchField
+        label={t('planner.addSheet.search')}
+        value={text}
+        onChangeText={setText}
+      />
+      {typedName === '' && (
+        <ChipRow isWrapping>
+          {t('planner.addSheet.ideas', { returnObjects: true }).map((idea) => (
+            <Chip
+              key={idea}
+              label={idea}
+              onPress={() => selectFreeText(idea)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      {isTooLong && (
+        <Notice
+          tone="danger"
+          message={t('planner.addSheet.tooLong', {
+            count: MAX_MEAL_NAME_LENGTH,
+          })}
+        />
+      )}
+      {typedName !== '' && !isTooLong && (
+        <RowGroup>
+          <Row
+            isTitleStrong
+            title={t('planner.addSheet.freeText', { text: typedName })}
+            subtitle={t('planner.addSheet.freeTextHint')}
+            leading={<IconBadge name="add" size={40} />}
+            trailing={null}
+            onPress={() => selectFreeText(typedName)}
+          />
+        </RowGroup>
+      )}
+      <RecipePicker searchText={searchText} onSelect={selectRecipe} />
+    </>
+  )
+}
+
+interface Props {
+  position: PlanPosition
+  /** The entry whose dish is replaced. Without one, the sheet adds an entry. */
+  replacedId?: string
+  onClose: () => void
+}
+
+const DishSheet = ({ position, replacedId, onClose }: Props) => {
+  const { t } = useTranslation()
+  const formatPosition = usePositionLabel()
+  const [addPlanEntry] = useAddPlanEntryMutation()
+  const [updatePlanEntry] = useUpdatePlanEntryMutation()
+  const [newId] = useState(generateId)
+  const { date, slot } = position
+
+  const saveDish = async (dish: PlannedDish): Promise<void> => {
+    const write = replacedId
+      ? updatePlanEntry({ id: replacedId, isSkipped: false, ...dish })
+      : addPlanEntry({ id: newId, date, slot, ...dish })
+    if (await awaitWrite(write)) onClose()
+  }
+
+  return (
+    <Sheet
+      isTall
+      title={t(replacedId ? 'planner.entry.change' : `planner.addSlot.${slot}`)}
+      onClose={onClose}
+    >
+      <Text color="textMuted">{formatPosition(position)}</Text>
+      <DishPicker onSelect={saveDish} />
+    </Sheet>
+  )
+}
+
+export default DishSheet

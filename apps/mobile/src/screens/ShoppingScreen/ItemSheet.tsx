@@ -1,0 +1,122 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import DishTile from '../../components/DishTile'
+import Icon from '../../components/Icon'
+import ActionRow from '../../components/plan/ActionRow'
+import Row from '../../components/Row'
+import RowGroup from '../../components/RowGroup'
+import Sheet from '../../components/Sheet'
+import { awaitWrite, showToast } from '../../components/toast/showToast'
+import { getPricedAmount } from '../../domain/shopping/itemCost'
+import {
+  formatItem,
+  type ManualItemRecord,
+  type ShoppingItem,
+} from '../../domain/shopping/shoppingItem'
+import { useFormat } from '../../hooks/useFormat'
+import {
+  useAddStapleMutation,
+  useDeleteManualItemMutation,
+  useDeleteStapleMutation,
+  useSaveManualItemMutation,
+} from '../../store/shopping'
+import ManualItemForm from './ManualItemForm'
+
+interface Props {
+  item: ShoppingItem
+  onChooseAisle: () => void
+  onSetPrice: () => void
+  onClose: () => void
+}
+
+const ItemSheet = ({ item, onChooseAisle, onSetPrice, onClose }: Props) => {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { formatMoney } = useFormat()
+  const [addStaple] = useAddStapleMutation()
+  const [deleteStaple] = useDeleteStapleMutation()
+  const [saveManualItem] = useSaveManualItemMutation()
+  const [deleteManualItem] = useDeleteManualItemMutation()
+  const { name, nameKey, cost } = item
+
+  const closeWithUndo = (title: string, undo: () => unknown): void => {
+    onClose()
+    showToast({ title, action: { label: t('common.undo'), onPress: undo } })
+  }
+
+  const markAsStaple = async (): Promise<void> => {
+    if (!(await awaitWrite(addStaple({ nameKey, name })))) return
+    closeWithUndo(t('shopping.staples.added', { name }), () =>
+      awaitWrite(deleteStaple(nameKey))
+    )
+  }
+
+  const deleteItem = async (record: ManualItemRecord): Promise<void> => {
+    if (!(await awaitWrite(deleteManualItem(record.id)))) return
+    closeWithUndo(t('shopping.item.deleted', { name }), () =>
+      awaitWrite(saveManualItem(record))
+    )
+  }
+
+  const openRecipe = (recipeId: string): void => {
+    onClose()
+    navigation.navigate('RecipeDetail', { recipeId })
+  }
+
+  return (
+    <Sheet title={formatItem(item)} onClose={onClose}>
+      {item.source === 'manual' && (
+        <ManualItemForm record={item.record} onSaved={onClose} />
+      )}
+      <RowGroup>
+        <Row
+          title={t('shopping.item.aisle')}
+          value={t(`shopping.sections.${item.aisle}`)}
+          leading={<Icon name="storefront-outline" color="accent" />}
+          onPress={onChooseAisle}
+        />
+        {getPricedAmount(item).quantity !== null && (
+          <ActionRow
+            icon="pricetag-outline"
+            title={t(`shopping.item.${cost === null ? 'add' : 'change'}Price`)}
+            subtitle={
+              cost === null
+                ? t('shopping.item.priceHint')
+                : t('shopping.item.cost', { amount: formatMoney(cost) })
+            }
+            onPress={onSetPrice}
+          />
+        )}
+        {item.source === 'plan' ? (
+          <ActionRow
+            icon="home-outline"
+            title={t('shopping.staples.add')}
+            subtitle={t('shopping.staples.addHint')}
+            onPress={markAsStaple}
+          />
+        ) : (
+          <ActionRow
+            isDestructive
+            icon="trash-outline"
+            title={t('shopping.item.delete')}
+            onPress={() => deleteItem(item.record)}
+          />
+        )}
+      </RowGroup>
+      {item.source === 'plan' && (
+        <RowGroup title={t('shopping.item.usedIn')}>
+          {item.recipes.map(({ id, title }) => (
+            <Row
+              key={id}
+              title={title}
+              leading={<DishTile title={title} size={32} />}
+              onPress={() => openRecipe(id)}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </Sheet>
+  )
+}
+
+export default ItemSheet
