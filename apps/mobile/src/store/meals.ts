@@ -1,8 +1,6 @@
 import {
   getHistoryPage,
   HISTORY_PAGE_SIZE,
-  listMeals,
-  listRecentDishes,
   type HistoryPage,
   type MealCursor,
 } from '../database/savings/history'
@@ -12,13 +10,12 @@ import {
   saveMeal,
   type SaveMealResult,
 } from '../database/savings/meals'
+import {
+  getSavingsOverview,
+  type SavingsOverview,
+} from '../database/savings/overview'
 import { getSavingsByPeriod, getSavingsTotal } from '../database/savings/totals'
-import type {
-  Meal,
-  MealInput,
-  MealSummary,
-  RecentDish,
-} from '../domain/savings/meal'
+import type { Meal, MealInput } from '../domain/savings/meal'
 import type {
   PeriodRange,
   PeriodSavings,
@@ -36,19 +33,9 @@ const mealsApi = databaseApi.injectEndpoints({
       query: (range) => (transaction) => getSavingsByPeriod(transaction, range),
       providesTags: ['Meals'],
     }),
-    getRecentMeals: build.query<MealSummary[], { limit: number }>({
-      query:
-        ({ limit }) =>
-        (transaction) =>
-          listMeals(transaction, limit),
-      providesTags: ['Meals'],
-    }),
-    getRecentDishes: build.query<RecentDish[], { limit: number }>({
-      query:
-        ({ limit }) =>
-        (transaction) =>
-          listRecentDishes(transaction, '', limit),
-      providesTags: ['Meals'],
+    getSavingsOverview: build.query<SavingsOverview, PeriodRange>({
+      query: (range) => (transaction) => getSavingsOverview(transaction, range),
+      providesTags: ['Meals', 'Stamps'],
     }),
     getHistory: build.infiniteQuery<HistoryPage, string, MealCursor | null>({
       infiniteQueryOptions: {
@@ -91,8 +78,7 @@ const mealsApi = databaseApi.injectEndpoints({
 export const {
   useGetSavingsTotalQuery,
   useGetSavingsByPeriodQuery,
-  useGetRecentMealsQuery,
-  useGetRecentDishesQuery,
+  useGetSavingsOverviewQuery,
   useGetHistoryInfiniteQuery,
   useSaveMealMutation,
   useDeleteMealMutation,

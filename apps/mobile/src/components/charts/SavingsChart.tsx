@@ -18,7 +18,7 @@ const COMPACT_APPEARANCE = {
   highlightColor: 'savingsCardHighlight',
 } as const
 
-const FULL_APPEARANCE = { height: 156 }
+export const SAVINGS_CHART_HEIGHT = 156
 
 const SavingsChart = ({ unit, periods, isCompact }: Props) => {
   const { t } = useTranslation()
@@ -37,7 +37,7 @@ const SavingsChart = ({ unit, periods, isCompact }: Props) => {
 
   return (
     <BarChart
-      {...(isCompact ? COMPACT_APPEARANCE : FULL_APPEARANCE)}
+      {...(isCompact ? COMPACT_APPEARANCE : { height: SAVINGS_CHART_HEIGHT })}
       accessibilityLabel={t(`savings.chart.${unit}`, { values })}
       bars={periods.map(({ start, savings }, index) => ({
         key: start,
