@@ -7,6 +7,7 @@ import {
 } from '../../domain/calendar'
 import type { Meal, MealSummary, RecentDish } from '../../domain/savings/meal'
 import { foldText } from '../../domain/text'
+import { containsWords } from '../conditions'
 import type { Transaction } from '../database'
 import { meals } from '../schema'
 import { TOTAL_COLUMNS } from './totals'
@@ -25,15 +26,6 @@ export interface HistoryPage {
 }
 
 const NEWEST_FIRST = [desc(meals.day), desc(meals.cookedAt), desc(meals.id)]
-
-/** Matches names that contain every word of `search`. */
-const matchName = (search: string): SQL | undefined =>
-  and(
-    ...foldText(search)
-      .split(' ')
-      .filter((word) => word !== '')
-      .map((word) => sql`instr(${meals.nameKey}, ${word})`)
-  )
 
 /** Returns up to `limit` meals that satisfy `filter`, newest first. */
 export const listMeals = (
@@ -66,7 +58,7 @@ export const getHistoryPage = async (
   const pageMeals = await listMeals(
     transaction,
     HISTORY_PAGE_SIZE,
-    and(isAfterCursor, matchName(search))
+    and(isAfterCursor, containsWords(meals.nameKey, search))
   )
   const newest = pageMeals.at(0)
   const oldest = pageMeals.at(-1)
@@ -78,7 +70,9 @@ export const getHistoryPage = async (
   const totals = await transaction
     .select({ month, savings: TOTAL_COLUMNS.savings })
     .from(meals)
-    .where(and(between(meals.day, from, to), matchName(search)))
+    .where(
+      and(between(meals.day, from, to), containsWords(meals.nameKey, search))
+    )
     .groupBy(month)
   return {
     meals: pageMeals,
@@ -99,10 +93,9 @@ export const listRecentDishes = async (
       id: meals.id,
       name: meals.name,
       nameKey: meals.nameKey,
-      recipeId: meals.recipeId,
     })
     .from(meals)
-    .where(matchName(search))
+    .where(containsWords(meals.nameKey, search))
     .orderBy(...NEWEST_FIRST)
     .limit(DISH_SEARCH_DEPTH)
   const nameKeys = rows.map(({ nameKey }) => nameKey)

@@ -8,6 +8,7 @@ import {
 } from '../../domain/savings/meal'
 import type { StampOutcome } from '../../domain/savings/stamps'
 import type { Transaction } from '../database'
+import { refreshCookCounts } from '../recipes/cookCounts'
 import { meals, recipes } from '../schema'
 import { findPlanEntryId } from './planLink'
 import { evaluateStamp, fillFreedSlot } from './stamps'
@@ -60,6 +61,7 @@ const writeMeal = async (
   await (storedMeal
     ? transaction.update(meals).set(row).where(eq(meals.id, meal.id))
     : transaction.insert(meals).values(row))
+  await refreshCookCounts(transaction, [storedMeal?.recipeId, meal.recipeId])
 
   const stampOutcome = await evaluateStamp(transaction, meal, now)
   if (storedMeal) await fillFreedSlot(transaction, storedMeal.day, now)
@@ -98,6 +100,7 @@ export const deleteMeal = async (
     .where(eq(meals.id, mealId))
     .returning()
   if (!meal) return null
+  await refreshCookCounts(transaction, [meal.recipeId])
 
   // A deleted meal loses its stamp exactly as a meal that saves nothing does.
   await evaluateStamp(transaction, { ...meal, savings: 0 }, now)

@@ -1,10 +1,9 @@
 import { and, eq, isNull, or } from 'drizzle-orm'
+import { comparePositions } from '../../domain/planner/planEntry'
 import type { Meal } from '../../domain/savings/meal'
 import { foldText } from '../../domain/text'
 import type { Transaction } from '../database'
 import { meals, planEntries, recipes } from '../schema'
-
-const SLOT_ORDER = planEntries.slot.enumValues
 
 /**
  * Returns the id of the plan entry that `meal` fulfils: `meal.planEntryId` if
@@ -18,6 +17,7 @@ export const findPlanEntryId = async (
   const entries = await transaction
     .select({
       id: planEntries.id,
+      date: planEntries.date,
       slot: planEntries.slot,
       isSkipped: planEntries.isSkipped,
       recipeId: planEntries.recipeId,
@@ -47,7 +47,7 @@ export const findPlanEntryId = async (
     .sort(
       (left, right) =>
         Number(left.isSkipped) - Number(right.isSkipped) ||
-        SLOT_ORDER.indexOf(left.slot) - SLOT_ORDER.indexOf(right.slot)
+        comparePositions(left, right)
     )
   return firstMatch?.id ?? null
 }

@@ -45,7 +45,7 @@ export type MealSummary = Pick<
 >
 
 /** The latest meal with a given name. */
-export type RecentDish = Pick<Meal, 'id' | 'name' | 'nameKey' | 'recipeId'>
+export type RecentDish = Pick<Meal, 'id' | 'name' | 'nameKey'>
 
 export const calculateSavings = (
   homeCost: number,

@@ -1,0 +1,73 @@
+import { useController, useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import Row from '../../components/Row'
+import RowGroup from '../../components/RowGroup'
+import Stepper from '../../components/Stepper'
+import TextField from '../../components/TextField'
+import {
+  MAX_MEAL_SERVINGS,
+  MIN_MEAL_SERVINGS,
+  type Meal,
+} from '../../domain/savings/meal'
+import DateRow from './DateRow'
+import RecipeRow from './RecipeRow'
+import type { MealFormApi, MealFormController } from './useMealForm'
+
+const NoteField = ({ form }: { form: MealFormApi }) => {
+  const { t } = useTranslation()
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control: form.control, name: 'note' })
+  return (
+    <TextField
+      ref={ref}
+      label={t('savings.form.note')}
+      placeholder={t('savings.form.notePlaceholder')}
+      multiline
+      value={value}
+      error={error?.message}
+      onChangeText={onChange}
+    />
+  )
+}
+
+interface Props extends MealFormController {
+  storedMeal: Meal | null
+}
+
+const DetailRows = ({
+  form,
+  storedMeal,
+  changeServings,
+  linkRecipe,
+  unlinkRecipe,
+}: Props) => {
+  const { t } = useTranslation()
+  const servings = useWatch({ control: form.control, name: 'servings' })
+  return (
+    <RowGroup>
+      <Row
+        title={t('common.servings')}
+        trailing={
+          <Stepper
+            label={t('common.servings')}
+            value={servings}
+            min={MIN_MEAL_SERVINGS}
+            max={MAX_MEAL_SERVINGS}
+            onChange={changeServings}
+          />
+        }
+      />
+      <DateRow form={form} storedMeal={storedMeal} />
+      <RecipeRow
+        form={form}
+        linkRecipe={linkRecipe}
+        unlinkRecipe={unlinkRecipe}
+      />
+      <NoteField form={form} />
+    </RowGroup>
+  )
+}
+
+export default DetailRows

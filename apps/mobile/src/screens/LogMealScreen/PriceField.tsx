@@ -1,0 +1,72 @@
+import { useController, useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
+import AmountField from '../../components/AmountField'
+import { fitTextStyle } from '../../components/savings/fitTextStyle'
+import { scaleAmount } from '../../domain/money/currency'
+import { useFormat } from '../../hooks/useFormat'
+import { SPACING } from '../../theme/metrics'
+import type { PriceFieldName } from './formValues'
+import { useStyles } from './styles'
+import type { MealFormController } from './useMealForm'
+
+interface Props extends Pick<MealFormController, 'form' | 'amountInput'> {
+  name: PriceFieldName
+  label: string
+}
+
+/** Two gutters, the gap between the two fields, and their four paddings. */
+const ROW_SPACING = 6 * SPACING.lg + SPACING.md
+
+const PriceField = ({ form, amountInput, name, label }: Props) => {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const { formatMoney } = useFormat()
+  const { width, fontScale } = useWindowDimensions()
+  const { control } = form
+  const basisName = `${name}Basis` as const
+  const [servings, basis] = useWatch({ control, name: ['servings', basisName] })
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name })
+
+  const { amount } = amountInput.parseAmount(value)
+  const hints = [
+    amount === undefined
+      ? t('savings.form.wholeMeal')
+      : t('savings.form.perServing', {
+          amount: formatMoney(scaleAmount(amount, servings, 1)),
+        }),
+    basis && t(`savings.form.priceSource.${basis.source}`),
+  ]
+
+  return (
+    <AmountField
+      ref={ref}
+      label={label}
+      variant="amount"
+      returnKeyType="done"
+      amountInput={amountInput}
+      value={value}
+      hint={hints.filter(Boolean).join('\n')}
+      error={error?.message}
+      onChangeText={(text) => {
+        form.setValue(basisName, null)
+        form.clearErrors(name)
+        onChange(text)
+      }}
+      // A blank price is an error only once the cook saves.
+      onBlur={() => value !== '' && void form.trigger(name)}
+      containerStyle={styles.priceField}
+      style={fitTextStyle(
+        'amount',
+        formatMoney(amount ?? 0),
+        (width - ROW_SPACING) / 2,
+        fontScale
+      )}
+    />
+  )
+}
+
+export default PriceField

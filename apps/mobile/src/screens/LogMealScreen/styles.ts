@@ -1,0 +1,20 @@
+import { RADII, SPACING } from '../../theme/metrics'
+import { createStyleHook } from '../../theme/theme'
+
+export const useStyles = createStyleHook((colors) => ({
+  priceRow: { flexDirection: 'row', gap: SPACING.md },
+  priceField: { flex: 1 },
+  rowError: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  preview: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    borderRadius: RADII.card,
+    backgroundColor: colors.fill,
+  },
+  previewWithSavings: { backgroundColor: colors.savingsSoft },
+  previewText: { flexGrow: 1, flexBasis: 110 },
+}))
