@@ -14,6 +14,7 @@ import { createMealFormSchema, type ParsedMealForm } from './formSchema'
 import {
   applyDish,
   getInitialValues,
+  PRICE_FIELDS,
   scalePrices,
   type MealFormValues,
 } from './formValues'
@@ -66,8 +67,10 @@ export const useMealForm = (
   })
 
   const replaceValues = (values: MealFormValues): void => {
+    for (const field of ['name', ...PRICE_FIELDS] as const) {
+      if (values[field] !== form.getValues(field)) form.clearErrors(field)
+    }
     form.setValues(values, { shouldDirty: true })
-    if (Object.keys(form.formState.errors).length > 0) void form.trigger()
   }
 
   const fillFromSource = async (
