@@ -54,6 +54,7 @@ CREATE TABLE `recipes` (
 	`title` text NOT NULL,
 	`title_key` text NOT NULL,
 	`search_text` text NOT NULL,
+	`tag_tokens` text NOT NULL,
 	`servings` integer NOT NULL,
 	`source` text NOT NULL,
 	`source_url` text,
@@ -72,10 +73,9 @@ CREATE TABLE `recipes` (
 	`notes` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `recipes_recent` ON `recipes` (`created_at`,`id`);--> statement-breakpoint
-CREATE INDEX `recipes_most_cooked` ON `recipes` (`cook_count`,`created_at`,`id`);--> statement-breakpoint
-CREATE INDEX `recipes_cheapest` ON `recipes` (`cost_sort_key`,`id`);--> statement-breakpoint
-CREATE INDEX `recipes_favorite` ON `recipes` (`is_favorite`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `recipes_recent` ON `recipes` (`created_at`,`id`,`is_favorite`,`tag_tokens`);--> statement-breakpoint
+CREATE INDEX `recipes_most_cooked` ON `recipes` (`cook_count`,`created_at`,`id`,`is_favorite`,`tag_tokens`);--> statement-breakpoint
+CREATE INDEX `recipes_cheapest` ON `recipes` (`cost_sort_key`,`id`,`is_favorite`,`tag_tokens`);--> statement-breakpoint
 CREATE INDEX `recipes_title` ON `recipes` (`title_key`);--> statement-breakpoint
 CREATE INDEX `recipes_source_url` ON `recipes` (`source_url_key`);--> statement-breakpoint
 CREATE INDEX `recipes_tags` ON `recipes` (`dietary_tags`);--> statement-breakpoint

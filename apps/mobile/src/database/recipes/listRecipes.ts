@@ -4,7 +4,7 @@ import type {
   RecipeSort,
   RecipeSummary,
 } from '../../domain/recipes/recipe'
-import { normalizeTags, sortTags } from '../../domain/recipes/tags'
+import { getTagToken, normalizeTags, sortTags } from '../../domain/recipes/tags'
 import { containsWords } from '../conditions'
 import type { Transaction } from '../database'
 import { recipes } from '../schema'
@@ -21,7 +21,7 @@ const SORT_ORDERS: Record<RecipeSort, SQL[]> = {
 }
 
 const hasTag = (tag: string): SQL =>
-  sql`EXISTS (SELECT 1 FROM json_each(${recipes.dietaryTags}) WHERE value = ${tag} COLLATE NOCASE)`
+  sql`instr(${recipes.tagTokens}, ${getTagToken(tag)}) > 0`
 
 /** Returns one page. In a search, title matches precede ingredient matches. */
 export const listRecipes = async (

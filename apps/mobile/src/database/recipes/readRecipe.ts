@@ -28,6 +28,7 @@ export const getRecipe = async (
   const {
     titleKey,
     searchText,
+    tagTokens,
     sourceUrlKey,
     costSortKey,
     cookCount,

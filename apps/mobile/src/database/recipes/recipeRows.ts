@@ -7,7 +7,7 @@ import {
 import type { RecipeDraft } from '../../domain/recipes/recipe'
 import { getSourceUrlKey } from '../../domain/recipes/sourceUrl'
 import { splitStep } from '../../domain/recipes/splitStep'
-import { normalizeTags } from '../../domain/recipes/tags'
+import { getTagToken, normalizeTags } from '../../domain/recipes/tags'
 import { foldText } from '../../domain/text'
 import { generateId } from '../generateId'
 import type { ingredients, recipes, steps } from '../schema'
@@ -15,12 +15,19 @@ import type { ingredients, recipes, steps } from '../schema'
 export const deriveRecipeColumns = (recipe: {
   title: string
   sourceUrl: string | null
+  dietaryTags: readonly string[]
   ingredients: readonly { name: string }[]
-}): { titleKey: string; searchText: string; sourceUrlKey: string | null } => ({
+}): {
+  titleKey: string
+  searchText: string
+  tagTokens: string
+  sourceUrlKey: string | null
+} => ({
   titleKey: foldText(recipe.title),
   searchText: foldText(
     [recipe.title, ...recipe.ingredients.map(({ name }) => name)].join(' ')
   ),
+  tagTokens: recipe.dietaryTags.map(getTagToken).join(''),
   sourceUrlKey: recipe.sourceUrl ? getSourceUrlKey(recipe.sourceUrl) : null,
 })
 

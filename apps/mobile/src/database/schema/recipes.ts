@@ -16,6 +16,8 @@ export const recipes = sqliteTable(
     titleKey: text().notNull(),
     /** Derived: `deriveRecipeColumns`. The folded title and ingredient names. */
     searchText: text().notNull(),
+    /** Derived: `deriveRecipeColumns`. The `getTagToken` of each tag. */
+    tagTokens: text().notNull(),
     servings: integer().notNull(),
     source: text({ enum: RECIPE_SOURCES }).notNull(),
     sourceUrl: text(),
@@ -37,10 +39,26 @@ export const recipes = sqliteTable(
     notes: text().notNull(),
   },
   (table) => [
-    index('recipes_recent').on(table.createdAt, table.id),
-    index('recipes_most_cooked').on(table.cookCount, table.createdAt, table.id),
-    index('recipes_cheapest').on(table.costSortKey, table.id),
-    index('recipes_favorite').on(table.isFavorite, table.createdAt, table.id),
+    // Each sort index ends with the filters' columns, so a filter reads no rows.
+    index('recipes_recent').on(
+      table.createdAt,
+      table.id,
+      table.isFavorite,
+      table.tagTokens
+    ),
+    index('recipes_most_cooked').on(
+      table.cookCount,
+      table.createdAt,
+      table.id,
+      table.isFavorite,
+      table.tagTokens
+    ),
+    index('recipes_cheapest').on(
+      table.costSortKey,
+      table.id,
+      table.isFavorite,
+      table.tagTokens
+    ),
     index('recipes_title').on(table.titleKey),
     index('recipes_source_url').on(table.sourceUrlKey),
     index('recipes_tags').on(table.dietaryTags),

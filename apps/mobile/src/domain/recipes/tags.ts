@@ -8,6 +8,9 @@ export const isDietaryTag = (tag: string): tag is DietaryTag =>
 
 const getTagKey = (tag: string): string => foldText(tag).replace(/ /g, '-')
 
+/** Equal for every spelling of `tag`, and never a part of another tag's token. */
+export const getTagToken = (tag: string): string => ` ${getTagKey(tag)} `
+
 /** Drops blank and repeated tags, and reads "Gluten Free" as `gluten-free`. */
 export const normalizeTags = (tags: readonly string[]): string[] => {
   const tagsByKey = new Map<string, string>()
@@ -26,3 +29,10 @@ export const sortTags = (tags: readonly string[]): string[] => [
     .filter((tag) => !isDietaryTag(tag))
     .sort((left, right) => (getTagKey(left) < getTagKey(right) ? -1 : 1)),
 ]
+
+export const toggleTag = (tags: readonly string[], tag: string): string[] =>
+  tags.includes(tag) ? tags.filter((other) => other !== tag) : [...tags, tag]
+
+/** Reads tags that were typed with commas between them. */
+export const parseTags = (text: string): string[] =>
+  normalizeTags(text.split(/[,，、]/))
