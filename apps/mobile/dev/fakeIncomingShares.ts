@@ -1,3 +1,7 @@
-import type { IncomingShareService } from '../src/services/incomingShares'
+import {
+  createShareBuffer,
+  type ShareBuffer,
+} from '../src/services/incomingShares/shareBuffer'
 
-export const createFakeIncomingShares = (): IncomingShareService => ({})
+/** `receiveText` stands in for the share sheet and for deep links. */
+export const createFakeIncomingShares = (): ShareBuffer => createShareBuffer()

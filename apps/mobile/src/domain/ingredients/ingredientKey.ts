@@ -1,3 +1,4 @@
+import { foldText } from '../text'
 import { splitDescription } from './description'
 import type { ParsedIngredient } from './ingredient'
 import { readPackageSize } from './measure'
@@ -31,12 +32,15 @@ function stemWord(word: string): string {
 }
 
 function splitWords(text: string): string[] {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase()
+  return foldText(text)
+    .replace(/'/g, '')
     .split(/[^\p{L}\p{M}\p{N}%]+/u)
     .filter(Boolean)
+}
+
+/** Splits `text` into words without case, accents or English plural endings. */
+export function splitStems(text: string): string[] {
+  return splitWords(text).map(stemWord)
 }
 
 /** A name typed into its own field may still end with a preparation note. */

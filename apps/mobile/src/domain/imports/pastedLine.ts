@@ -1,0 +1,142 @@
+import { readGroupHeading } from '../ingredients/groupHeading'
+import { normalizeLine, removeListMarker } from '../ingredients/normalizeLine'
+import { parseIngredientLine } from '../ingredients/parseIngredient'
+import { removeStepMarker } from './stepLines'
+import type { RecipeTimes } from './totalTime'
+
+export type Section = 'ingredients' | 'steps' | 'notes'
+
+/** What a line looks like when no heading says what it is. */
+export type LineKind =
+  'ingredient' | 'instruction' | 'prose' | 'heading' | 'unknown'
+
+export type RecipeDetails = RecipeTimes & { servings: string; link: string }
+
+const SECTION_HEADINGS: readonly (readonly [Section, string])[] = [
+  [
+    'ingredients',
+    "ingredients?(?: list| needed)?|(?:what )?you(?:['’]ll| will)? need|shopping list|zutaten|ingrédients|ingredientes|ingredienti|ingrediënten|ingredienser|składniki|suroviny|hozzávalók|malzemeler|ингредиенты|材料|食材|재료",
+  ],
+  [
+    'steps',
+    'method|instructions?|directions?|steps|preparation|procedure|(?:how )?to (?:make|cook)(?: it)?|what to do|zubereitung|anleitung|préparation|étapes|preparación|elaboración|instrucciones|preparazione|procedimento|modo de preparo|preparação|bereiding(?:swijze)?|gör så här|frem?gangsmå[dt]e|przygotowanie|postup|elkészítés|yapılışı|приготовление|作り方|做法|만드는 법',
+  ],
+  [
+    'notes',
+    "(?:recipe |cook['’]s )?notes?|tips?|nutrition|equipment|storage|notizen|tipps?|notas|conseils?",
+  ],
+]
+const SECTION_PATTERNS = SECTION_HEADINGS.map(
+  ([section, words]) =>
+    [
+      section,
+      new RegExp(
+        `^[#[【< ]*(?:${words})[\\]】>]? ?(\\([^()]*\\)|(?:for|für|pour|para) \\d[^:]*)?(?: ?: ?(.*)|[^\\p{L}\\p{N}]*)$`,
+        'iu'
+      ),
+    ] as const
+)
+
+const COUNT = String.raw`(?:about )?\d[^.]{0,30}`
+const PEOPLE =
+  'servings?|portions?|people|persons?|portionen|personen|personnes|personas|porciones|persone|porções|portioner'
+const DETAIL_PATTERNS: readonly (readonly [keyof RecipeDetails, RegExp])[] = [
+  [
+    'servings',
+    new RegExp(
+      `^(?:serves|feeds|yields?|makes|${PEOPLE}):? ${COUNT}\\.?$|^serves \\w+$`,
+      'i'
+    ),
+  ],
+  [
+    'servings',
+    new RegExp(
+      `^(?:(?:for|für|pour|para|per|voor) )?\\d+(?: ?(?:-|to) ?\\d+)? ?(?:${PEOPLE}|人分|人前|인분)$|^for \\d+$`,
+      'i'
+    ),
+  ],
+  [
+    'preparation',
+    new RegExp(`^prep(?:aration)?(?: time:?|:)? (${COUNT})$`, 'i'),
+  ],
+  [
+    'cooking',
+    new RegExp(`^(?:cook(?:ing)?|bak(?:e|ing))(?: time:?|:) (${COUNT})$`, 'i'),
+  ],
+  [
+    'total',
+    new RegExp(`^(?:total(?: time)?|time|ready in|takes):? (${COUNT})$`, 'i'),
+  ],
+  ['total', /^((?:\d+ ?(?:h|hrs?|hours?|mins?|minutes)\b ?){1,2})$/i],
+  ['link', /^(?:(?:source|from|link|via|recipe):? )?(https?:\/\/\S+)$/i],
+]
+
+const COOKING_VERBS =
+  `add allow arrange bake beat blend blitz boil bring brown\\s(?:the|off)
+  brush chill chop\\s(?:the|up|and|all) coat combine cook cool cover cut dice divide drain enjoy finally flip
+  fold fry garnish\\swith grate grease heat knead leave let marinate mash meanwhile melt
+  mix next once peel\\s(?:the|and) place pour preheat put reduce remove rinse roll\\s(?:out|the|into) rub
+  saut[eé] scatter season serve simmer soak soften spread sprinkle stir then toss
+  prepare make wash start refrigerate slice\\sthe press\\sthe
+  top\\swith transfer turn when whisk`
+    .split(/\s+/)
+    .join('|')
+const INSTRUCTION_PATTERN = new RegExp(
+  `^(?:${COOKING_VERBS})(?:[ ,.!]|$)|^in an? `,
+  'i'
+)
+const MAX_NAME_WORD_COUNT = 7
+const MIN_SENTENCE_WORD_COUNT = 3
+
+function countWords(text: string): number {
+  return text.split(' ').length
+}
+
+/** Reads "Ingredients (serves 4): 2 eggs" as a section, a remark and content. */
+export function readSectionHeading(
+  line: string
+): { section: Section; remark: string; content: string } | null {
+  const text = removeListMarker(line)
+    .replace('：', ':')
+    .replace('（', '(')
+    .replace('）', ')')
+  for (const [section, pattern] of SECTION_PATTERNS) {
+    const match = pattern.exec(text)
+    if (match) {
+      const remark = match[1]?.replace(/^\(|\)$/g, '') ?? ''
+      return { section, remark, content: match[2] ?? '' }
+    }
+  }
+  return null
+}
+
+/** Reads a line of only details, such as "Serves 4 | Prep: 10 min". */
+export function readDetails(line: string): Partial<RecipeDetails> | null {
+  const details: Partial<RecipeDetails> = {}
+  const parts = normalizeLine(removeListMarker(line)).split(/ ?[|·•] ?|[,;] /)
+  for (const part of parts) {
+    const detail = DETAIL_PATTERNS.find(([, pattern]) => pattern.test(part))
+    if (!detail) return null
+    const [field, pattern] = detail
+    details[field] = pattern.exec(part)?.[1] ?? part
+  }
+  return details
+}
+
+export function classifyLine(line: string): LineKind {
+  const text = removeStepMarker(line)
+  if (INSTRUCTION_PATTERN.test(text)) return 'instruction'
+  if (readGroupHeading(line) !== null) return 'heading'
+
+  const { quantity, unit, name } = parseIngredientLine(text)
+  const isSentence =
+    text.endsWith('。') ||
+    (/[.!?]$/.test(text) && countWords(text) >= MIN_SENTENCE_WORD_COUNT)
+  const hasLongName = countWords(name) > MAX_NAME_WORD_COUNT
+  const startsWithNumber = /^[\d¼-¾⅐-⅞]/.test(text)
+  if (startsWithNumber && (unit !== '' || !hasLongName)) return 'ingredient'
+  if (isSentence || hasLongName) {
+    return /^(?:\d|step)/i.test(line) ? 'instruction' : 'prose'
+  }
+  return quantity !== null || unit !== '' ? 'ingredient' : 'unknown'
+}

@@ -1,0 +1,256 @@
+import { parseIngredientLines } from '../ingredients/parseIngredient'
+import { removeListMarker } from '../ingredients/normalizeLine'
+import { EMPTY_RECIPE_DRAFT, type RecipeDraft } from '../recipes/recipe'
+import { collapseWhitespace } from '../text'
+import { findLink } from './link'
+import {
+  classifyLine,
+  type LineKind,
+  readDetails,
+  readSectionHeading,
+  type RecipeDetails,
+  type Section,
+} from './pastedLine'
+import { parseServings } from './servings'
+import {
+  isWrappedContinuation,
+  parseStepLines,
+  removeMarkdown,
+  removeStepMarker,
+} from './stepLines'
+import { getTotalMinutes } from './totalTime'
+
+/** About fifteen printed pages. */
+export const MAX_PASTED_TEXT_LENGTH = 50_000
+
+const MAX_TITLE_LENGTH = 100
+/** The time and sender that a chat app puts before each copied message. */
+const CHAT_PREFIX_PATTERN =
+  /^\u200e?\[[\d/.,: -]{5,25}(?:[ap]m)?[\d/., ]{0,12}\] [^:]{1,40}: /i
+
+const AMOUNT_PATTERN = /[\d¼-¾⅐-⅞](?!\d*[ -]?(?:min|ingredient|分))|^an? /i
+
+interface Line {
+  text: string
+  kind: LineKind
+  /** The section that a heading above this line has named. */
+  section: Section | null
+  followsBlankLine: boolean
+}
+
+/** Splits "2 eggs, 1 cup milk, salt", but not "2 eggs, beaten". */
+function splitInlineList(text: string, minAmountCount: number): string[] {
+  const items = text.replace(/\.$/, '').split(/[,;] |、/)
+  const amountCount = items.filter((item) => /^[\d¼-¾⅐-⅞]/.test(item)).length
+  if (amountCount < minAmountCount || /\([^)]{0,200}[,;]/.test(text))
+    return [text]
+  const lines: string[] = []
+  for (const item of items.flatMap((part) => part.split(/ and (?=\d)/))) {
+    const isNote =
+      lines.length > 0 &&
+      /^(?:\w+ly |(?!(?:red|dried|mixed) )\w+ed$|beaten|to taste|for )/.test(
+        item
+      )
+    lines.push(isNote ? `${lines.pop()}, ${item}` : item.replace(/^and /, ''))
+  }
+  return lines
+}
+
+/** Splits a one-paragraph recipe: "Crêpes: 2 eggs, 1 cup milk. Whisk. Fry." */
+function splitParagraph(text: string): string[] {
+  const [, label, list = '', method] =
+    /^(?:([^:\d]{1,60}): )?([\d¼-¾⅐-⅞].*?)(?:\. (\p{Lu}.*))?$/u.exec(text) ?? []
+  const items = splitInlineList(list, 2)
+  if (items.length < 3 && !(items.length === 2 && method)) return [text]
+  if (removeStepMarker(list) !== list) return [text]
+  return [label && `${label}:`, ...items, method].filter(
+    (line) => line !== undefined
+  )
+}
+
+/** Splits `text` into lines, and takes out its headings and details. */
+function readLines(text: string): { lines: Line[]; details: RecipeDetails } {
+  const details = {
+    servings: '',
+    total: '',
+    preparation: '',
+    cooking: '',
+    link: '',
+  }
+  const lines: Line[] = []
+  let section: Section | null = null
+  let followsBlankLine = false
+
+  for (const rawLine of text.split(/\r\n|[\r\n\u2028\u2029]/)) {
+    const line = removeMarkdown(
+      collapseWhitespace(rawLine).replace(CHAT_PREFIX_PATTERN, '')
+    )
+    const lineDetails = readDetails(line)
+    if (lineDetails || !/[\p{L}\p{N}]/u.test(line)) {
+      Object.assign(details, lineDetails)
+      followsBlankLine = true
+      continue
+    }
+
+    const heading = readSectionHeading(line)
+    let texts =
+      section === 'steps' || section === 'notes' ? [line] : splitParagraph(line)
+    // "Tip: ..." is one note, and does not end the section that it stands in.
+    const lineSection: Section | null = heading?.section ?? section
+    if (heading?.section === 'notes' && heading.content) {
+      texts = [line]
+    } else if (heading) {
+      section = heading.section
+      Object.assign(details, readDetails(heading.remark))
+      texts =
+        section === 'ingredients'
+          ? splitInlineList(heading.content, 0)
+          : [heading.content]
+    }
+    for (const lineText of texts.filter(Boolean)) {
+      lines.push({
+        text: lineText,
+        kind: classifyLine(lineText),
+        section: lineSection,
+        followsBlankLine,
+      })
+      followsBlankLine = false
+    }
+  }
+  return { lines, details }
+}
+
+function isTitle(
+  line: Line | undefined,
+  nextLine: Line | undefined
+): line is Line {
+  if (!line || line.section !== null || line.text.length > MAX_TITLE_LENGTH)
+    return false
+  if (/^(?:[-*•] |for the )/i.test(line.text)) return false
+
+  const standsApart =
+    nextLine !== undefined &&
+    (nextLine.followsBlankLine || nextLine.section !== null)
+  // "3 bean chilli" is a title only when it stands apart; "Four cheese pizza" always is.
+  if (line.kind === 'ingredient' && AMOUNT_PATTERN.test(line.text))
+    return standsApart && nextLine.kind !== 'instruction'
+  if (line.kind === 'instruction')
+    return nextLine?.kind === 'ingredient' && !line.text.endsWith('.')
+  return line.kind !== 'prose' || !line.text.endsWith('.')
+}
+
+function cleanTitle(text: string): string {
+  return removeListMarker(text.replace(/^#+/, '')).replace(
+    /^(?:title|recipe): |:$/gi,
+    ''
+  )
+}
+
+/** Returns the section of `line` from its look and the lines around it. */
+function inferSection(
+  line: Line,
+  nextLine: Line | undefined,
+  currentSection: Section | null
+): Section {
+  const precedesStep =
+    nextLine?.kind === 'instruction' || nextLine?.kind === 'prose'
+  switch (line.kind) {
+    case 'ingredient':
+      // "5 more minutes, then serve" continues the steps; a new list stands apart.
+      return currentSection === 'steps' &&
+        !line.followsBlankLine &&
+        nextLine?.kind !== 'ingredient'
+        ? 'steps'
+        : 'ingredients'
+    case 'instruction':
+      return 'steps'
+    case 'prose':
+      if (currentSection === null) return 'notes'
+      // A wordy line in the middle of a list is one of its items.
+      return currentSection === 'ingredients' &&
+        !line.followsBlankLine &&
+        nextLine?.kind === 'ingredient' &&
+        !nextLine.followsBlankLine
+        ? 'ingredients'
+        : 'steps'
+    case 'heading':
+      return precedesStep ? 'steps' : 'ingredients'
+    case 'unknown':
+      if (currentSection === null) return 'ingredients'
+      return line.followsBlankLine && precedesStep ? 'steps' : currentSection
+  }
+}
+
+function assignSections(lines: readonly Line[]): Record<Section, string[]> {
+  const sections: Record<Section, string[]> = {
+    ingredients: [],
+    steps: [],
+    notes: [],
+  }
+  const namedSections = new Set(lines.map((line) => line.section))
+  let currentSection: Section | null = null
+  lines.forEach((line, index) => {
+    let section = line.section
+    if (section === null && namedSections.has('ingredients')) {
+      section = 'notes'
+    } else if (
+      section === null ||
+      (section === 'ingredients' && !namedSections.has('steps'))
+    ) {
+      const isWrapped =
+        currentSection === 'steps' &&
+        isWrappedContinuation(lines[index - 1]?.text ?? '', line.text)
+      section = isWrapped
+        ? 'steps'
+        : inferSection(line, lines[index + 1], currentSection ?? section)
+    }
+    // A heading with no ingredient below it would otherwise be lost.
+    const nextLine = lines[index + 1]
+    const isEmptyGroup =
+      section === 'ingredients' &&
+      line.kind === 'heading' &&
+      (!nextLine ||
+        nextLine.kind === 'heading' ||
+        nextLine.section !== line.section)
+    if (isEmptyGroup) section = 'notes'
+    if (section !== 'notes') currentSection = section
+    if (line.followsBlankLine) sections[section].push('')
+    sections[section].push(line.text)
+  })
+  return sections
+}
+
+/**
+ * Reads a recipe from a note or message, with or without headings, bullets and
+ * numbers. A line that is neither an ingredient nor a step goes to the notes.
+ */
+export function parsePastedRecipe(text: string): RecipeDraft {
+  const { lines, details } = readLines(text)
+  const [firstLine, secondLine] = lines
+  const title = isTitle(firstLine, secondLine) ? cleanTitle(firstLine.text) : ''
+  const { ingredients, steps, notes } = assignSections(
+    title ? lines.slice(1) : lines
+  )
+  return {
+    ...EMPTY_RECIPE_DRAFT,
+    title,
+    servings: parseServings(details.servings),
+    sourceUrl: details.link || null,
+    totalMinutes: getTotalMinutes(details),
+    notes: notes.join('\n').trim(),
+    ingredients: parseIngredientLines(
+      ingredients.map(removeStepMarker).join('\n')
+    ).map((ingredient) => ({ ...ingredient, cost: null })),
+    steps: parseStepLines(steps),
+  }
+}
+
+/** True when shared `text` is a recipe itself, and not a link with a remark. */
+export function isRecipeText(text: string): boolean {
+  if (text.trim() === '') return false
+  if ('error' in findLink(text)) return true
+  const { ingredients } = parsePastedRecipe(
+    text.slice(0, MAX_PASTED_TEXT_LENGTH)
+  )
+  return ingredients.filter(({ quantity }) => quantity !== null).length >= 2
+}

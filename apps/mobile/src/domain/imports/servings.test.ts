@@ -1,0 +1,18 @@
+import { parseServings } from './servings'
+
+test.each([
+  ['4', 4],
+  ['Serves 4-6', 4],
+  ['serves four', 4],
+  ['für 2 Personen', 2],
+  ['４人分', 4],
+  ['2 dozen cookies', 24],
+  ['1 loaf (10 servings)', 10],
+  ['0.5 litre', null],
+  ['500 g', null],
+  ['1½ loaves', null],
+  ['0', null],
+  ['', null],
+])('parseServings reads %j as %j', (text, expected) => {
+  expect(parseServings(text)).toBe(expected)
+})

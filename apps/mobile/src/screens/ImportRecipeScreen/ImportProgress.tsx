@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next'
+import { ActivityIndicator } from 'react-native'
+import Button from '../../components/Button'
+import EmptyState from '../../components/EmptyState'
+import { getSourceHost } from '../../domain/recipes/sourceUrl'
+import { SPACING } from '../../theme/metrics'
+import { useTheme } from '../../theme/theme'
+
+interface Props {
+  url: string
+  onCancel: () => void
+}
+
+const ImportProgress = ({ url, onCancel }: Props) => {
+  const { t } = useTranslation()
+  const { colors } = useTheme()
+  return (
+    <EmptyState
+      icon="globe-outline"
+      title={t('imports.link.reading')}
+      message={t('imports.link.readingHint', { site: getSourceHost(url) })}
+    >
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        color={colors.accent}
+        style={{ marginBottom: SPACING.lg }}
+      />
+      <Button label={t('common.cancel')} variant="neutral" onPress={onCancel} />
+    </EmptyState>
+  )
+}
+
+export default ImportProgress
