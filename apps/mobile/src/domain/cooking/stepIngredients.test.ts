@@ -1,0 +1,66 @@
+import { findStepIngredients } from './stepIngredients'
+
+const findNames = (stepText, names, language = null) =>
+  findStepIngredients(
+    stepText,
+    names.map((name) => ({ name })),
+    language
+  ).map(({ name }) => name)
+
+test('matches names regardless of case, accents and plurals', () => {
+  expect(
+    findNames('Chop the Tomato and the jalapenos.', [
+      'tomatoes',
+      'jalapeño',
+      'rice',
+    ])
+  ).toEqual(['tomatoes', 'jalapeño'])
+})
+
+test('does not match inside another word', () => {
+  expect(findNames('Boil the salted water.', ['oil', 'salt'])).toEqual([])
+})
+
+test('matches the last word of a name', () => {
+  expect(findNames('Heat the oil.', ['olive oil'])).toEqual(['olive oil'])
+})
+
+test('matches the food of a cut', () => {
+  expect(findNames('Sear the salmon.', ['salmon fillets'])).toEqual([
+    'salmon fillets',
+  ])
+})
+
+test('a longer name keeps its words from a shorter one', () => {
+  expect(findNames('Add the coconut milk.', ['milk', 'coconut milk'])).toEqual([
+    'coconut milk',
+  ])
+})
+
+test('a whole name keeps its word from a shortened one', () => {
+  expect(findNames('Add the milk.', ['milk', 'coconut milk'])).toEqual(['milk'])
+})
+
+test('a general word identifies nothing', () => {
+  expect(
+    findNames('Pour the sauce over the curry.', ['soy sauce', 'curry powder'])
+  ).toEqual([])
+})
+
+test('ignores a note in parentheses', () => {
+  expect(findNames('Add the cream.', ['cream (or yoghurt)'])).toEqual([
+    'cream (or yoghurt)',
+  ])
+})
+
+test('matches the first word of a name in another language', () => {
+  expect(findNames('Ajouter la farine.', ['farine de blé'], 'fr')).toEqual([
+    'farine de blé',
+  ])
+})
+
+test('matches a name in a script without spaces', () => {
+  expect(findNames('玉ねぎを炒める。', ['玉ねぎ', '人参'], 'ja')).toEqual([
+    '玉ねぎ',
+  ])
+})
