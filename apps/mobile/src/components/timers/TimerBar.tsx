@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import type { Timer } from '../../domain/cooking/timer'
+import { useAppDispatch } from '../../store/hooks'
+import { pauseTimer, startTimer, timerRemoved } from '../../store/timers'
+import { SPACING } from '../../theme/metrics'
+import IconButton from '../IconButton'
+import TimerButton from './TimerButton'
+import { formatTimerLength } from './timerText'
+import { useCountdown } from './useCountdown'
+
+/** A started timer: its countdown pauses and resumes it; the cross cancels it. */
+const TimerBar = ({ timer }: { timer: Timer }) => {
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const countdown = useCountdown(timer)
+  const duration = formatTimerLength(timer.durationSeconds)
+  const removeTimer = () => dispatch(timerRemoved(timer.id))
+
+  if (timer.status === 'finished') {
+    return (
+      <TimerButton
+        isActive
+        icon="checkmark"
+        value={countdown}
+        accessibilityLabel={t('cook.timers.dismissLabel', { duration })}
+        onPress={removeTimer}
+      />
+    )
+  }
+
+  const isRunning = timer.status === 'running'
+  return (
+    <View style={styles.row}>
+      <TimerButton
+        isActive={isRunning}
+        icon={isRunning ? 'pause' : 'play'}
+        caption={isRunning ? undefined : t('cook.timers.paused')}
+        value={countdown}
+        accessibilityLabel={t(
+          isRunning ? 'cook.timers.pauseLabel' : 'cook.timers.resumeLabel',
+          { duration, countdown }
+        )}
+        onPress={() =>
+          dispatch(isRunning ? pauseTimer(timer) : startTimer(timer))
+        }
+        style={styles.button}
+      />
+      <IconButton
+        isFilled
+        icon="close"
+        label={t('cook.timers.cancelLabel', { duration })}
+        onPress={removeTimer}
+      />
+    </View>
+  )
+}
+
+export default TimerBar
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  button: { flex: 1 },
+})

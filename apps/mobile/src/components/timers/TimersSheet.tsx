@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useTimers } from '../../store/timers'
+import { SPACING } from '../../theme/metrics'
+import Button from '../Button'
+import Sheet from '../Sheet'
+import Text from '../Text'
+import TimerBar from './TimerBar'
+import { formatTimerSource } from './timerText'
+
+interface Props {
+  /** The recipe on screen, which needs no link. */
+  recipeId?: string
+  onClose: () => void
+}
+
+const TimersSheet = ({ recipeId, onClose }: Props) => {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const timers = useTimers()
+
+  const openRecipe = (timerRecipeId: string): void => {
+    onClose()
+    navigation.navigate('CookMode', { recipeId: timerRecipeId })
+  }
+
+  return (
+    <Sheet title={t('cook.timers.title')} onClose={onClose}>
+      {timers.map((timer) => (
+        <View key={timer.id}>
+          <View style={styles.heading}>
+            <Text variant="callout" numberOfLines={2} style={styles.source}>
+              {formatTimerSource(timer)}
+            </Text>
+            {timer.recipeId !== recipeId && (
+              <Button
+                variant="plain"
+                label={t('cook.timers.openRecipe')}
+                accessibilityLabel={t('cook.timers.openRecipeLabel', {
+                  title: timer.recipeTitle,
+                })}
+                onPress={() => openRecipe(timer.recipeId)}
+              />
+            )}
+          </View>
+          <TimerBar timer={timer} />
+        </View>
+      ))}
+    </Sheet>
+  )
+}
+
+export default TimersSheet
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  source: { flex: 1, marginVertical: SPACING.sm },
+})

@@ -1,0 +1,27 @@
+import { screen } from '@testing-library/react-native'
+import { press } from '../actions'
+import { CURRY, openCookMode, sayCommand } from '../cooking'
+import { createServicesWithPlan, goOffline } from '../plans'
+
+test('AC10 saying "next step" shows step 2 and reads it aloud', async () => {
+  const services = await createServicesWithPlan({ tier: 'solo' })
+  await openCookMode({ services })
+  await press('Cook by voice')
+
+  await sayCommand(services, 'next step')
+
+  expect(screen.getByText('Step 2 of 3')).toBeOnTheScreen()
+  expect(screen.getByText(CURRY.steps[1])).toBeOnTheScreen()
+  expect(services.speech.spokenTexts).toEqual(CURRY.steps.slice(0, 2))
+})
+
+test('AC12 voice is available in airplane mode with a cached plan', async () => {
+  const services = await createServicesWithPlan({ tier: 'solo' })
+  goOffline(services)
+  await openCookMode({ services })
+
+  await press('Cook by voice')
+
+  expect(await screen.findByText('Listening on this phone')).toBeOnTheScreen()
+  expect(services.network.fetch).not.toHaveBeenCalled()
+})
