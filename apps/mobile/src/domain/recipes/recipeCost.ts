@@ -1,4 +1,9 @@
-import type { CostTally } from '../prices/ingredientPrice'
+import { needsPrice } from '../ingredients/ingredientKey'
+import {
+  getPriceKey,
+  type CostableLine,
+  type CostTally,
+} from '../prices/ingredientPrice'
 
 export interface RecipeCost extends CostTally {
   /**
@@ -19,4 +24,19 @@ export const resolveRecipeCost = (
     ...tally,
     total: costEstimate ?? (isComplete ? tally.knownSum : null),
   }
+}
+
+/** Returns one line for each price that the ingredients still need. */
+export const listUnpricedLines = <
+  Line extends CostableLine & { knownCost: number | null },
+>(
+  lines: readonly Line[]
+): Line[] => {
+  const linesByKey = new Map<string, Line>()
+  for (const line of lines) {
+    if (line.knownCost !== null || !needsPrice(line)) continue
+    const key = getPriceKey(line)
+    if (!linesByKey.has(key)) linesByKey.set(key, line)
+  }
+  return [...linesByKey.values()]
 }

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next'
+import Text from '../../components/Text'
+import { needsPrice } from '../../domain/ingredients/ingredientKey'
+import type { Ingredient } from '../../domain/recipes/recipe'
+import type { RecipeCost } from '../../domain/recipes/recipeCost'
+import { useRecipeFormat } from '../../hooks/useRecipeFormat'
+
+interface Props {
+  ingredient: Ingredient
+  recipeCost: RecipeCost
+}
+
+/** A line's cost, or a mark on a line that keeps the sum partial. */
+const IngredientCost = ({ ingredient, recipeCost }: Props) => {
+  const { t } = useTranslation()
+  const { formatCost } = useRecipeFormat()
+
+  if (ingredient.knownCost !== null) {
+    return (
+      <Text variant="caption" color="textMuted" isTabular>
+        {formatCost(ingredient.knownCost)}
+      </Text>
+    )
+  }
+  const isSumPartial = recipeCost.total === null && recipeCost.pricedCount > 0
+  return (
+    isSumPartial &&
+    needsPrice(ingredient) && (
+      <Text variant="caption" color="accent">
+        {t('recipes.detail.noPrice')}
+      </Text>
+    )
+  )
+}
+
+export default IngredientCost

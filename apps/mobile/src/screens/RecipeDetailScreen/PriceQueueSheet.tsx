@@ -1,0 +1,43 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import Button from '../../components/Button'
+import PriceForm from '../../components/recipes/PriceForm'
+import Sheet from '../../components/Sheet'
+import Text from '../../components/Text'
+import { formatAmount } from '../../domain/ingredients/formatIngredient'
+import type { Ingredient } from '../../domain/recipes/recipe'
+
+interface Props {
+  lines: Ingredient[]
+  onClose: () => void
+}
+
+/** Asks for the price of each line in turn, and saves each at once. */
+const PriceQueueSheet = ({ lines, onClose }: Props) => {
+  const { t } = useTranslation()
+  const [index, setIndex] = useState(0)
+  const line = lines[index]
+  if (line === undefined) return null
+
+  const advance = (): void => {
+    if (index + 1 < lines.length) setIndex(index + 1)
+    else onClose()
+  }
+
+  return (
+    <Sheet title={t('prices.priceOf', { name: line.name })} onClose={onClose}>
+      <Text color="textMuted">
+        {t('prices.needed', {
+          number: index + 1,
+          count: lines.length,
+          amount: formatAmount(line),
+        })}
+      </Text>
+      <PriceForm key={index} ingredient={line} onSaved={advance}>
+        <Button variant="plain" label={t('prices.skip')} onPress={advance} />
+      </PriceForm>
+    </Sheet>
+  )
+}
+
+export default PriceQueueSheet

@@ -1,0 +1,147 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { z } from 'zod'
+import ControlledField from '../../components/ControlledField'
+import FieldRow from '../../components/FieldRow'
+import {
+  allowBlank,
+  createAmountSchema,
+  createParsedSchema,
+} from '../../components/fieldSchemas'
+import Text from '../../components/Text'
+import { formatQuantityRange } from '../../domain/ingredients/formatAmount'
+import { formatIngredientLine } from '../../domain/ingredients/formatIngredient'
+import { parseQuantity } from '../../domain/ingredients/quantity'
+import { canonicalizeUnit } from '../../domain/ingredients/units'
+import type { LineEntry } from '../../domain/recipes/ingredientEntries'
+import { useAmountInput } from '../../hooks/useAmountInput'
+import { useRecipeFormat } from '../../hooks/useRecipeFormat'
+import type { RowSheetProps } from './EditableList'
+import RowSheet from './RowSheet'
+
+interface Props extends RowSheetProps<LineEntry> {
+  /** The line's cost at the remembered price. */
+  rememberedCost: number | null
+}
+
+const IngredientSheet = ({ value: entry, rememberedCost, onClose }: Props) => {
+  const { t } = useTranslation()
+  const { formatCost } = useRecipeFormat()
+  const { line } = entry
+  const amountInput = useAmountInput(line.cost ?? 0)
+
+  const { quantity, quantityMax } = line
+  const quantityText =
+    quantity === null
+      ? ''
+      : formatQuantityRange({ quantity, quantityMax }, line.unit)
+  const schema = z.object({
+    range: allowBlank(
+      createParsedSchema(
+        // The text is rounded, so an untouched one stands for the exact value.
+        (text) =>
+          text === quantityText
+            ? { quantity, quantityMax }
+            : (parseQuantity(text) ?? undefined),
+        t('recipes.editor.errors.quantity')
+      )
+    ),
+    unit: z.string().transform(canonicalizeUnit),
+    name: z.string().trim().min(1, t('recipes.editor.errors.name')),
+    packageSize: allowBlank(z.string().trim()),
+    preparation: allowBlank(z.string().trim()),
+    cost: allowBlank(createAmountSchema(amountInput)),
+  })
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: {
+      range: quantityText,
+      unit: line.unit,
+      name: line.name,
+      packageSize: line.packageSize ?? '',
+      preparation: line.preparation ?? '',
+      cost: line.cost === null ? '' : amountInput.formatInput(line.cost),
+    },
+  })
+
+  const applyFields = ({ range, ...fields }: z.output<typeof schema>): void => {
+    const quantities = range ?? { quantity: null, quantityMax: null }
+    onClose([{ ...entry, line: { ...line, ...fields, ...quantities } }])
+  }
+
+  return (
+    <RowSheet
+      title={t('recipes.editor.ingredient')}
+      onSubmit={(onInvalid) =>
+        isDirty ? handleSubmit(applyFields, onInvalid)() : onClose([entry])
+      }
+      onRemove={() => onClose([])}
+    >
+      {line.originalLine !== formatIngredientLine(line) && (
+        <Text variant="caption" color="textMuted">
+          {t('recipes.editor.originalLine', { line: line.originalLine })}
+        </Text>
+      )}
+      <ControlledField
+        control={control}
+        name="name"
+        label={t('recipes.editor.name')}
+        autoCapitalize="none"
+      />
+      <FieldRow>
+        <ControlledField
+          control={control}
+          name="range"
+          label={t('recipes.editor.quantity')}
+          keyboardType="numbers-and-punctuation"
+          selectTextOnFocus
+        />
+        <ControlledField
+          control={control}
+          name="unit"
+          label={t('recipes.editor.unit')}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      </FieldRow>
+      <FieldRow>
+        <ControlledField
+          control={control}
+          name="preparation"
+          label={t('recipes.editor.preparation')}
+          autoCapitalize="none"
+        />
+        <ControlledField
+          control={control}
+          name="packageSize"
+          label={t('recipes.editor.packageSize')}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      </FieldRow>
+      <ControlledField
+        control={control}
+        name="cost"
+        amountInput={amountInput}
+        label={t('recipes.editor.cost')}
+        placeholder={
+          rememberedCost === null
+            ? t('recipes.editor.optional')
+            : formatCost(rememberedCost)
+        }
+        hint={t(
+          rememberedCost === null
+            ? 'recipes.editor.costHint'
+            : 'recipes.editor.rememberedCostHint'
+        )}
+      />
+    </RowSheet>
+  )
+}
+
+export default IngredientSheet

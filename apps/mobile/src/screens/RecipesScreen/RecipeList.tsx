@@ -1,0 +1,73 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { memo, useEffect, useMemo, useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView } from 'react-native'
+import Button from '../../components/Button'
+import EmptyState from '../../components/EmptyState'
+import QueryFallback from '../../components/QueryFallback'
+import type { RecipeFilter, RecipeSummary } from '../../domain/recipes/recipe'
+import { useListRecipesInfiniteQuery } from '../../store/recipes'
+import RecipeCard from './RecipeCard'
+import { styles } from './styles'
+
+interface Props {
+  filter: RecipeFilter
+  onShowAll: () => void
+}
+
+const renderCard = ({ item }: { item: RecipeSummary }) => (
+  <RecipeCard recipe={item} />
+)
+
+const RecipeList = ({ filter, onShowAll }: Props) => {
+  const { t } = useTranslation()
+  const listRef = useRef<FlashListRef<RecipeSummary>>(null)
+  const query = useListRecipesInfiniteQuery(filter)
+  const recipes = useMemo(() => query.data?.pages.flat(), [query.data])
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false })
+  }, [filter])
+
+  if (query.isError || !recipes?.length) {
+    return (
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={[styles.list, styles.fallback]}
+      >
+        {query.isError || !recipes ? (
+          <QueryFallback query={query} />
+        ) : (
+          <EmptyState
+            icon="search-outline"
+            title={t('recipes.noMatches.title')}
+            message={t('recipes.noMatches.message')}
+          >
+            <Button
+              variant="secondary"
+              label={t('recipes.noMatches.reset')}
+              onPress={onShowAll}
+            />
+          </EmptyState>
+        )}
+      </ScrollView>
+    )
+  }
+  return (
+    <FlashList
+      ref={listRef}
+      data={recipes}
+      keyExtractor={({ id }) => id}
+      renderItem={renderCard}
+      onEndReached={() => query.hasNextPage && void query.fetchNextPage()}
+      // The default would follow the top card to its place in a new order.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.list}
+    />
+  )
+}
+
+export default memo(RecipeList)
