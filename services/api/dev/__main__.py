@@ -1,11 +1,15 @@
 """Starts the development server: python -m dev"""
 
+import sys
+
 import uvicorn
+from pydantic import ValidationError
 
 from dev.app import create_dev_app
 from dev.databases import prepare_database
 from dev.sample_site import PAGES_PATH, SAMPLE_PAGES
 from dev.settings import DevSettings
+from pennypot_api.config import describe_settings_error
 from pennypot_api.database import DATABASE_ERRORS
 
 DATABASE_HELP = """\
@@ -18,7 +22,10 @@ Imports work without it; AI recipes answer 503. To fix it, do one of these and r
 
 
 def run_dev_server() -> None:
-    settings = DevSettings()
+    try:
+        settings = DevSettings()
+    except ValidationError as error:
+        sys.exit(describe_settings_error(error))
     try:
         prepare_database(settings.database_url)
     except DATABASE_ERRORS as error:

@@ -2,7 +2,7 @@
 
 from ipaddress import ip_address
 
-from pydantic import IPvAnyAddress, PositiveInt
+from pydantic import Field, IPvAnyAddress, PositiveInt
 
 from pennypot_api.config import Settings
 from pennypot_api.recipe_import.address_guard import IpAddress
@@ -17,7 +17,7 @@ class DevSettings(Settings):
     api_port: PositiveInt = 8000
 
     # With no host or user, this reaches the server that psql reaches without arguments.
-    database_url: str = "postgresql:///pennypot_dev"
+    database_url: str = Field(default="postgresql:///pennypot_dev", repr=False)
     client_requests_per_minute: PositiveInt = DEV_REQUEST_LIMIT
     import_cache_ttl_seconds: PositiveInt = 60
     ai_purchase_requests_per_minute: PositiveInt = DEV_REQUEST_LIMIT

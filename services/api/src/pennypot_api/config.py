@@ -1,5 +1,6 @@
 """Settings, read from environment variables and a .env file in the working directory."""
 
+import re
 from typing import Annotated
 
 from pydantic import (
@@ -10,10 +11,16 @@ from pydantic import (
     PositiveFloat,
     PositiveInt,
     SecretStr,
+    ValidationError,
     field_validator,
     model_validator,
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+_HOST_AND_PORT = r"(?:\[[\da-fA-F:.]+\]|[\w.%-]*)(?::\d+)?"
+POSTGRESQL_URL = re.compile(
+    rf"postgres(?:ql)?://(?:[^@/?#\[\]]*@)?{_HOST_AND_PORT}(?:,{_HOST_AND_PORT})*(?:[/?][^#]*)?"
+)
 
 
 class DatabaseSettings(BaseSettings):
@@ -23,7 +30,18 @@ class DatabaseSettings(BaseSettings):
         env_file=".env", env_ignore_empty=True, extra="ignore", hide_input_in_errors=True
     )
 
-    database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
+    database_url: str = Field(repr=False)
+
+    @field_validator("database_url")
+    @classmethod
+    def check_database_url(cls, database_url: str) -> str:
+        # PostgresDsn would reject a URL without a host, which selects the local socket.
+        if not POSTGRESQL_URL.fullmatch(database_url):
+            raise ValueError(
+                "expected postgresql://USER:PASSWORD@HOST:PORT/NAME, with a numeric PORT and "
+                "special characters in PASSWORD percent-encoded"
+            )
+        return database_url
 
 
 class Settings(DatabaseSettings):
@@ -62,3 +80,12 @@ class Settings(DatabaseSettings):
         if (self.apple_app_id is None) != (self.apple_root_certificate_file is None):
             raise ValueError("APPLE_APP_ID and APPLE_ROOT_CERTIFICATE_FILE must be set together")
         return self
+
+
+def describe_settings_error(error: ValidationError) -> str:
+    """Return one line for each invalid setting, with its variable name and without its value."""
+    lines = ["Invalid settings:"]
+    for detail in error.errors():
+        variable_prefix = f"{detail['loc'][0]}: ".upper() if detail["loc"] else ""
+        lines.append(f"  {variable_prefix}{detail['msg'].removeprefix('Value error, ')}")
+    return "\n".join(lines)

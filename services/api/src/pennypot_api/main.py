@@ -1,12 +1,15 @@
 """The application factory and the production entry point."""
 
+import sys
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from pydantic import ValidationError
+from uvicorn.config import STARTUP_FAILURE
 from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
-from pennypot_api.config import Settings
+from pennypot_api.config import Settings, describe_settings_error
 from pennypot_api.errors import register_error_handlers
 from pennypot_api.logging_config import configure_logging
 from pennypot_api.middleware.body_limit import BodyLimitMiddleware
@@ -46,4 +49,10 @@ def create_app(settings: Settings, collaborators: Collaborators) -> FastAPI:
 
 
 def create_production_app() -> FastAPI:
-    return create_app(Settings(), Collaborators())
+    try:
+        settings = Settings()
+    except ValidationError as error:
+        print(describe_settings_error(error), file=sys.stderr)
+        # After any other exit status, uvicorn's supervisor restarts the worker forever.
+        sys.exit(STARTUP_FAILURE)
+    return create_app(settings, Collaborators())

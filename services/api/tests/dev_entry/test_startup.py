@@ -36,3 +36,9 @@ def test_unreachable_database_prints_help_and_still_serves(run_uvicorn, monkeypa
         run_dev_server()
     assert "Start PostgreSQL" in capsys.readouterr().out
     run_uvicorn.assert_called_once()
+
+
+def test_malformed_database_url_exits_with_the_variable_name(monkeypatch):
+    monkeypatch.setenv("DATABASE_URL", "postgresql://127.0.0.1:PORT/pennypot")
+    with pytest.raises(SystemExit, match="DATABASE_URL: expected postgresql://"):
+        run_dev_server()
