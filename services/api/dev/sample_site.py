@@ -47,7 +47,7 @@ class SampleSiteAddressGuard(AddressGuard):
 
     async def resolve_allowed_addresses(self, url: httpx.URL) -> list[IpAddress]:
         is_sample_page = (
-            url.host in ("localhost", "127.0.0.1", str(self._site_address))
+            url.raw_host.decode() in ("localhost", "127.0.0.1", str(self._site_address))
             and url.port == self._site_port
             and url.path.startswith(f"{PAGES_PATH}/")
         )

@@ -1,4 +1,5 @@
 from contextlib import suppress
+from urllib.parse import quote
 
 import httpx
 import pytest
@@ -14,6 +15,9 @@ from tests.support.errors import expect_api_error
     ("text", "expected_url"),
     [
         (" https://site.test/soup\n", "https://site.test/soup"),
+        ("\u202ahttps://site.test/soup\u202c", "https://site.test/soup"),
+        ("\ufeffhttps://site.test/soup\u200b ", "https://site.test/soup"),
+        ("https://site.test/soup?igsh=a&srsltid=b&UTM_Source=c", "https://site.test/soup"),
         ("HTTPS://Site.Test/Soup", "https://site.test/Soup"),
         ("https://site.test:443/soup#method", "https://site.test/soup"),
         ("https://site.test/soup?utm_source=a&fbclid=b", "https://site.test/soup"),
@@ -23,6 +27,26 @@ from tests.support.errors import expect_api_error
 )
 def test_url_is_normalized(text, expected_url):
     assert str(parse_page_url(text)) == expected_url
+
+
+@pytest.mark.parametrize(
+    "wrapper",
+    [
+        "https://www.google.com/url?sa=t&q=&url={}",
+        "https://www.google.co.uk/url?q={}&sa=D",
+        "https://l.facebook.com/l.php?u={}&h=AT0",
+        "https://l.instagram.com/?u={}&e=AT0",
+        "https://www.youtube.com/redirect?event=video_description&q={}",
+    ],
+)
+def test_link_wrapper_is_replaced_by_its_target(wrapper):
+    target = quote("https://site.test/soup?id=1&fbclid=a", safe="")
+    assert str(parse_page_url(wrapper.format(target))) == "https://site.test/soup?id=1"
+
+
+def test_url_parameter_of_another_site_is_not_followed():
+    text = "https://site.test/url?q=https%3A%2F%2Fother.test"
+    assert str(parse_page_url(text)) == text
 
 
 @pytest.mark.parametrize(
@@ -36,6 +60,7 @@ def test_url_is_normalized(text, expected_url):
         "javascript:void(0)",
         "https://",
         "https://user:password@site.test/",
+        "https://l.instagram.com/?u=https://user:password@site.test/",
         "https://site.test:port/",
         "https://[::1/",
         "https://lemon chicken",
