@@ -1,7 +1,9 @@
 import asyncio
 from collections import Counter
 
-from tests.support.requests import get_error, post_generation
+from starlette.responses import Response
+
+from tests.support.requests import build_model_reply, get_error, post_generation
 
 
 async def test_purchase_has_a_limit_per_minute(start_api):
@@ -12,6 +14,33 @@ async def test_purchase_has_a_limit_per_minute(start_api):
 
 async def test_purchase_has_a_limit_per_day(start_api):
     api = await start_api(ai_purchase_requests_per_day=1)
+    await post_generation(api)
+    assert get_error(await post_generation(api)) == (429, "daily_limit_reached")
+
+
+async def test_purchase_past_both_limits_gets_the_daily_error(start_api):
+    api = await start_api(ai_purchase_requests_per_minute=1, ai_purchase_requests_per_day=1)
+    await post_generation(api)
+    assert get_error(await post_generation(api)) == (429, "daily_limit_reached")
+
+
+async def test_request_past_the_minute_limit_does_not_use_the_daily_limit(start_api):
+    api = await start_api(ai_purchase_requests_per_minute=1, ai_purchase_requests_per_day=2)
+    await post_generation(api)
+    await post_generation(api)
+    assert get_error(await post_generation(api)) == (429, "rate_limited")
+
+
+async def test_model_outage_does_not_use_the_daily_limit(start_api, model):
+    api = await start_api(ai_purchase_requests_per_day=1)
+    model.reply(Response(status_code=503), build_model_reply())
+    await post_generation(api)
+    assert (await post_generation(api)).status_code == 200
+
+
+async def test_request_that_the_model_rejects_uses_the_daily_limit(start_api, model):
+    api = await start_api(ai_purchase_requests_per_day=1)
+    model.reply(Response(status_code=400), build_model_reply())
     await post_generation(api)
     assert get_error(await post_generation(api)) == (429, "daily_limit_reached")
 

@@ -11,10 +11,19 @@ from pennypot_api.recipe_generation.schemas import GeneratedRecipe
 MAX_OUTPUT_TOKENS = 2500
 # The generation deadline bounds the wait for the answer.
 CONNECT_TIMEOUT = httpx.Timeout(None, connect=5)
+# For example, a prompt that exceeds the model's context.
+REJECTED_REQUEST_STATUSES = (400, 413, 422)
 
 
 class InvalidOutputError(Exception):
     """The model answered without a usable recipe. The message quotes none of its output."""
+
+
+class ModelOutageError(ApiError):
+    """The endpoint failed for a reason that the request's content cannot cause."""
+
+    def __init__(self, reason: str) -> None:
+        super().__init__(GenerationErrorCode.UNAVAILABLE, reason)
 
 
 class _Message(BaseModel):
@@ -62,10 +71,11 @@ class ModelClient:
             response = await self._http_client.post(
                 self._url, json=body, headers=self._headers, timeout=CONNECT_TIMEOUT
             )
-            if not response.is_success:
-                reason = f"model status {response.status_code}"
+            reason = f"model status {response.status_code}"
+            if response.status_code in REJECTED_REQUEST_STATUSES:
                 raise ApiError(GenerationErrorCode.UNAVAILABLE, reason)
+            if not response.is_success:
+                raise ModelOutageError(reason)
             return _ChatCompletion.model_validate_json(response.content).choices[0]
         except (httpx.HTTPError, ValidationError) as error:
-            reason = f"model {type(error).__name__}"
-            raise ApiError(GenerationErrorCode.UNAVAILABLE, reason) from error
+            raise ModelOutageError(f"model {type(error).__name__}") from error

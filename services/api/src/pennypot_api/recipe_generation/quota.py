@@ -24,14 +24,18 @@ class GenerationQuota:
 
     async def consume(self, purchase_id: str) -> None:
         """Count one generation for `purchase_id`, or raise ApiError if a limit is reached."""
-        self._minute_limit.consume(purchase_id)
+        # The day comes first, so that a subscriber past both limits is not told to wait a minute.
         self._day_limit.consume(purchase_id)
         try:
+            self._minute_limit.consume(purchase_id)
             await self._consume_daily_cap()
         except ApiError:
-            # Retries during a database outage must not use up the subscriber's day.
-            self._day_limit.refund(purchase_id)
+            self.refund(purchase_id)
             raise
+
+    def refund(self, purchase_id: str) -> None:
+        """Return one generation to the daily limit of `purchase_id`. The other limits keep it."""
+        self._day_limit.refund(purchase_id)
 
     async def _consume_daily_cap(self) -> None:
         # One statement checks and increments, so concurrent workers cannot exceed the cap.

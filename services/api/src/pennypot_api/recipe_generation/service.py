@@ -9,7 +9,11 @@ from pennypot_api.errors import ApiError, GenerationErrorCode
 from pennypot_api.limits import ConcurrencyLimit
 from pennypot_api.purchases.verification import PurchaseVerifier, verify_authorization
 from pennypot_api.recipe_generation.dietary_check import find_dietary_violation
-from pennypot_api.recipe_generation.model_client import InvalidOutputError, ModelClient
+from pennypot_api.recipe_generation.model_client import (
+    InvalidOutputError,
+    ModelClient,
+    ModelOutageError,
+)
 from pennypot_api.recipe_generation.prompt import build_messages
 from pennypot_api.recipe_generation.quota import GenerationQuota
 from pennypot_api.recipe_generation.schemas import GeneratedRecipe, GenerationRequest
@@ -31,7 +35,11 @@ class GenerationService:
         with self.concurrency_limit.acquire(), anyio.move_on_after(self.timeout_seconds):
             purchase_id = await verify_authorization(authorization, self.purchase_verifiers)
             await self.quota.consume(purchase_id)
-            return await self._request_valid_recipe(request)
+            try:
+                return await self._request_valid_recipe(request)
+            except ModelOutageError:
+                self.quota.refund(purchase_id)
+                raise
         raise ApiError(GenerationErrorCode.TIMEOUT)
 
     async def _request_valid_recipe(self, request: GenerationRequest) -> GeneratedRecipe:
