@@ -163,3 +163,9 @@ async def test_model_is_not_called_without_a_verified_purchase(
 )
 async def test_request_outside_the_limits_is_invalid_request(api, overrides):
     assert get_error(await post_generation(api, **overrides)) == (400, "invalid_request")
+
+
+async def test_blank_list_entries_are_dropped(api, model):
+    await post_generation(api, ingredients=["", "leek"], dietaryTags=[" "])
+    user_message = json.loads((await get_messages(model))[1])
+    assert (user_message["ingredients"], user_message["dietaryTags"]) == (["leek"], [])

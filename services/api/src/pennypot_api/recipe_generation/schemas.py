@@ -2,7 +2,7 @@
 
 from typing import Annotated, Literal
 
-from pydantic import Field, StringConstraints
+from pydantic import Field, StringConstraints, field_validator
 
 from pennypot_api.errors import GenerationErrorCode
 from pennypot_api.schemas import ApiModel
@@ -24,6 +24,13 @@ class GenerationRequest(ApiModel):
     currency: str = Field(
         default="USD", pattern=r"^[A-Z]{3}$", description="The ISO 4217 code for costEstimate."
     )
+
+    @field_validator("ingredients", "dietary_tags", mode="before")
+    @classmethod
+    def remove_blank_entries(cls, entries: object) -> object:
+        if not isinstance(entries, list):
+            return entries
+        return [entry for entry in entries if not isinstance(entry, str) or entry.strip()]
 
 
 # The schema of this class is also sent to the model. It stays flat because some model servers
