@@ -37,6 +37,13 @@ async def test_request_line_has_route_status_and_error_code(api, capsys):
     assert (entry["route"], entry["status"], entry["error"]) == ("/import", 400, "invalid_url")
 
 
+async def test_invalid_request_is_logged_with_its_field_and_not_its_value(api, read_logs):
+    await post_generation(api, skill="private value")
+    logs = read_logs()
+    assert "body.skill literal_error" in logs
+    assert "private value" not in logs
+
+
 async def test_import_logs_no_url(api, site, read_logs):
     await post_import(api, f"{site.url}/private-page")
     logs = read_logs()

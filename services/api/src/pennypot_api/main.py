@@ -10,7 +10,7 @@ from uvicorn.config import STARTUP_FAILURE
 from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
 from pennypot_api.config import Settings, describe_settings_error
-from pennypot_api.errors import register_error_handlers
+from pennypot_api.error_responses import register_error_handlers
 from pennypot_api.logging_config import configure_logging
 from pennypot_api.middleware.body_limit import BodyLimitMiddleware
 from pennypot_api.middleware.request_log import RequestLogMiddleware

@@ -7,7 +7,8 @@ import structlog
 from starlette.requests import Request
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from pennypot_api.errors import ApiError, CommonErrorCode, render_error
+from pennypot_api.error_responses import render_error
+from pennypot_api.errors import ApiError, CommonErrorCode
 
 logger = structlog.get_logger()
 

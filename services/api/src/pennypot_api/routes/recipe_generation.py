@@ -3,7 +3,8 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Security
 from fastapi.security import APIKeyHeader
 
-from pennypot_api.errors import ApiError, GenerationErrorCode, describe_error_responses
+from pennypot_api.error_responses import describe_error_responses
+from pennypot_api.errors import ApiError, GenerationErrorCode
 from pennypot_api.recipe_generation.schemas import (
     GeneratedRecipe,
     GenerationErrorResponse,

@@ -1,6 +1,7 @@
 from fastapi import APIRouter, Depends
 
-from pennypot_api.errors import ImportErrorCode, describe_error_responses
+from pennypot_api.error_responses import describe_error_responses
+from pennypot_api.errors import ImportErrorCode
 from pennypot_api.recipe_import.schemas import ImportedRecipe, ImportErrorResponse, ImportRequest
 from pennypot_api.routes.dependencies import ServicesDependency, enforce_client_rate_limit
 
