@@ -19,11 +19,12 @@ class DatabaseUnavailableError(Exception):
     """The message is the name of the underlying exception type."""
 
 
-def create_engine(database_url: str) -> AsyncEngine:
+def create_engine(database_url: str, isolation_level: str | None = None) -> AsyncEngine:
     # asyncpg parses `database_url` itself, so that libpq parameters such as sslmode work.
     return create_async_engine(
         "postgresql+asyncpg://",
         async_creator=partial(asyncpg.connect, database_url),
+        isolation_level=isolation_level,
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_pre_ping=True,
@@ -33,14 +34,16 @@ def create_engine(database_url: str) -> AsyncEngine:
 
 class Database:
     def __init__(self, database_url: str, timeout_seconds: float) -> None:
-        self._engine = create_engine(database_url).execution_options(isolation_level="AUTOCOMMIT")
+        # Set on the engine, not as an execution option, which would leave the pool's ping in a
+        # transaction: two more round trips for each statement.
+        self._engine = create_engine(database_url, isolation_level="AUTOCOMMIT")
         self._timeout_seconds = timeout_seconds
 
-    async def execute(self, statement: Executable) -> Any:
+    async def execute(self, statement: Executable, **parameters: object) -> Any:
         """Run `statement` in its own transaction and return its first value, or None."""
         # Cancelling a query on a stalled server takes seconds more. The shield lets the caller
         # leave at the timeout while the task discards the connection.
-        task = asyncio.create_task(self._run_statement(statement))
+        task = asyncio.create_task(self._run_statement(statement, parameters))
         try:
             return await asyncio.wait_for(asyncio.shield(task), self._timeout_seconds)
         except DATABASE_ERRORS as error:
@@ -51,7 +54,7 @@ class Database:
     async def aclose(self) -> None:
         await self._engine.dispose()
 
-    async def _run_statement(self, statement: Executable) -> Any:
+    async def _run_statement(self, statement: Executable, parameters: dict[str, object]) -> Any:
         async with self._engine.connect() as connection:
-            result = await connection.execute(statement)
+            result = await connection.execute(statement, parameters)
             return result.scalar() if result.returns_rows else None

@@ -1,6 +1,9 @@
 import hashlib
 from contextlib import aclosing
+from unittest.mock import AsyncMock
 
+import asyncpg.transaction
+import httpx
 from starlette.responses import Response
 
 from pennypot_api.database import Database
@@ -46,6 +49,16 @@ async def test_failure_is_not_cached(api, site):
     site.reply(Response(status_code=500), build_recipe_page())
     await post_import(api, site.url)
     assert (await post_import(api, site.url)).status_code == 200
+
+
+async def test_lookup_sends_no_transaction_command(session_database_url, monkeypatch):
+    start_transaction = AsyncMock()
+    async with aclosing(Database(session_database_url, timeout_seconds=20)) as cache_database:
+        cache = ImportCache(cache_database, ttl_seconds=60)
+        await cache.get_recipe(httpx.URL("https://site.test/opens-the-connection"))
+        monkeypatch.setattr(asyncpg.transaction.Transaction, "start", start_transaction)
+        await cache.get_recipe(httpx.URL("https://site.test/"))
+    start_transaction.assert_not_called()
 
 
 async def test_cleanup_deletes_all_expired_entries_and_no_other(database, session_database_url):

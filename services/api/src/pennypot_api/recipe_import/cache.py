@@ -9,7 +9,7 @@ import anyio
 import httpx
 import structlog
 from pydantic import ValidationError
-from sqlalchemy import Executable, delete, func, select
+from sqlalchemy import Executable, bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from pennypot_api.database import Database, DatabaseUnavailableError
@@ -20,6 +20,11 @@ from pennypot_api.recipe_import.schemas import ImportedRecipe
 BYPASS_SECONDS = 5
 CLEANUP_INTERVAL_SECONDS = 10 * 60
 CLEANUP_BATCH_SIZE = 1000
+# Built once, since every import runs it, including one that is then refused as server_busy.
+SELECT_RECIPE = select(ImportCacheEntry.recipe).where(
+    ImportCacheEntry.url_sha256 == bindparam("url_sha256"),
+    ImportCacheEntry.expires_at > func.now(),
+)
 
 logger = structlog.get_logger()
 
@@ -35,12 +40,7 @@ class ImportCache:
         self._bypass_ends_at = 0.0
 
     async def get_recipe(self, url: httpx.URL) -> ImportedRecipe | None:
-        stored_recipe = await self._execute(
-            select(ImportCacheEntry.recipe).where(
-                ImportCacheEntry.url_sha256 == hash_url(url),
-                ImportCacheEntry.expires_at > func.now(),
-            )
-        )
+        stored_recipe = await self._execute(SELECT_RECIPE, url_sha256=hash_url(url))
         if stored_recipe is None:
             return None
         try:
@@ -77,11 +77,11 @@ class ImportCache:
             await self.delete_expired_entries()
             await anyio.sleep(CLEANUP_INTERVAL_SECONDS)
 
-    async def _execute(self, statement: Executable) -> Any:
+    async def _execute(self, statement: Executable, **parameters: object) -> Any:
         if time.monotonic() < self._bypass_ends_at:
             return None
         try:
-            return await self._database.execute(statement)
+            return await self._database.execute(statement, **parameters)
         except DatabaseUnavailableError as error:
             self._bypass_ends_at = time.monotonic() + BYPASS_SECONDS
             logger.warning("import_cache_unavailable", reason=str(error))
