@@ -61,20 +61,20 @@ async def connect_to_app(clean_environment, database):
     """Returns a function that starts an application in process and returns a client for it."""
     async with AsyncExitStack() as stack:
 
-        async def connect(app):
+        async def start_and_connect(app):
             await stack.enter_async_context(app.router.lifespan_context(app))
             transport = httpx.ASGITransport(app)
             client = httpx.AsyncClient(transport=transport, base_url="http://api.test")
             return await stack.enter_async_context(client)
 
-        yield connect
+        yield start_and_connect
 
 
 @pytest.fixture
 def start_api(site, model, connect_to_app):
     """Returns a function that starts the API on the stub servers, with the given settings."""
 
-    async def start(**overrides):
+    async def start_with_settings(**overrides):
         defaults = {
             "ai_base_url": f"{model.url}/v1",
             "ai_model": "test-model",
@@ -86,7 +86,7 @@ def start_api(site, model, connect_to_app):
         )
         return await connect_to_app(create_app(Settings(**defaults | overrides), collaborators))
 
-    return start
+    return start_with_settings
 
 
 @pytest.fixture

@@ -16,11 +16,11 @@ from tests.support.servers import bind_loopback_socket, serve_app
 def read_logs(capsys, caplog):
     caplog.set_level(logging.INFO)
 
-    def read():
+    def read_captured_logs():
         captured = capsys.readouterr()
         return captured.out + captured.err + caplog.text
 
-    return read
+    return read_captured_logs
 
 
 @pytest.fixture
@@ -52,11 +52,16 @@ async def test_import_logs_no_url(api, site, read_logs):
 
 
 async def test_generation_logs_no_craving_diet_or_proof(api, model, read_logs):
-    model.reply(build_model_reply(ingredients=["2 pork chops"]))
+    model.set_responses(build_model_reply(ingredients=["2 pork chops"]))
     await post_generation(api, "Dev family", craving="private craving", dietaryTags=["halal"])
     logs = read_logs()
     assert "invalid_output" in logs
     assert [text for text in ("private craving", "halal", "family") if text in logs] == []
+
+
+async def test_http_client_logs_no_outgoing_url(api, model, read_logs):
+    await post_generation(api)
+    assert model.url not in read_logs()
 
 
 @pytest.mark.usefixtures("failing_import")

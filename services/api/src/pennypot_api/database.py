@@ -39,7 +39,7 @@ class Database:
         self._engine = create_engine(database_url, isolation_level="AUTOCOMMIT")
         self._timeout_seconds = timeout_seconds
 
-    async def execute(self, statement: Executable, **parameters: object) -> Any:
+    async def execute_statement(self, statement: Executable, **parameters: object) -> Any:
         """Run `statement` in its own transaction and return its first value, or None."""
         # Cancelling a query on a stalled server takes seconds more. The shield lets the caller
         # leave at the timeout while the task discards the connection.

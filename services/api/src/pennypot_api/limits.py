@@ -35,7 +35,7 @@ class RateLimit:
         self._clock = clock
         self._windows: TTLCache[str, _Window] = TTLCache(MAX_TRACKED_KEYS, window_seconds, clock)
 
-    def consume(self, key: str) -> None:
+    def count_request(self, key: str) -> None:
         """Count one request for `key`, or raise ApiError if its window is full."""
         now = self._clock()
         window = self._windows.setdefault(key, _Window(ends_at=now + self._window_seconds))
@@ -43,8 +43,8 @@ class RateLimit:
             raise ApiError(self._error_code, retry_after_seconds=math.ceil(window.ends_at - now))
         window.request_count += 1
 
-    def refund(self, key: str) -> None:
-        """Undo one `consume` for `key`."""
+    def refund_request(self, key: str) -> None:
+        """Undo one `count_request` for `key`."""
         if window := self._windows.get(key):
             window.request_count -= 1
 
@@ -56,7 +56,7 @@ class ConcurrencyLimit:
         self._free_slot_count = max_concurrency
 
     @contextmanager
-    def acquire(self) -> Iterator[None]:
+    def acquire_slot(self) -> Iterator[None]:
         if self._free_slot_count == 0:
             raise ApiError(CommonErrorCode.SERVER_BUSY, retry_after_seconds=1)
         self._free_slot_count -= 1

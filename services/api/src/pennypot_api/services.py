@@ -61,7 +61,7 @@ async def open_services(
             fetch_limit=ConcurrencyLimit(settings.import_max_concurrent_fetches),
             timeout_seconds=settings.import_timeout_seconds,
         )
-        await import_service.parser_pool.warm_up()
+        await import_service.parser_pool.start_first_process()
         cleanup_task = asyncio.create_task(import_service.cache.run_periodic_cleanup())
         try:
             yield Services(

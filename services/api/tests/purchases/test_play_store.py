@@ -54,11 +54,14 @@ async def verify_proof(oauth_server, play_api, private_key, tmp_path):
 
 async def test_subscription_is_requested_for_this_app(verify_proof, play_api):
     await verify_proof(PURCHASE_TOKEN)
-    request = play_api.requests[0]
-    assert request.url.path == (
+    assert play_api.requests[0].url.path == (
         f"/applications/app.pennypot.mobile/purchases/subscriptionsv2/tokens/{PURCHASE_TOKEN}"
     )
-    assert request.headers["Authorization"] == "Bearer access-token"
+
+
+async def test_request_carries_the_service_account_token(verify_proof, play_api):
+    await verify_proof(PURCHASE_TOKEN)
+    assert play_api.requests[0].headers["Authorization"] == "Bearer access-token"
 
 
 async def test_access_token_is_reused(verify_proof, oauth_server):
@@ -69,7 +72,7 @@ async def test_access_token_is_reused(verify_proof, oauth_server):
 
 @pytest.mark.parametrize("state", ["ACTIVE", "IN_GRACE_PERIOD", "CANCELED"])
 async def test_paid_subscription_is_accepted(verify_proof, play_api, state):
-    play_api.reply(build_subscription(state))
+    play_api.set_responses(build_subscription(state))
     assert await verify_proof(PURCHASE_TOKEN) == PURCHASE_TOKEN
 
 
@@ -82,14 +85,14 @@ async def test_paid_subscription_is_accepted(verify_proof, play_api, state):
     ],
 )
 async def test_subscription_without_entitlement_is_inactive(verify_proof, play_api, overrides):
-    play_api.reply(build_subscription(**overrides))
+    play_api.set_responses(build_subscription(**overrides))
     with expect_api_error("purchase_inactive"):
         await verify_proof(PURCHASE_TOKEN)
 
 
 @pytest.mark.parametrize("status", [400, 404, 410])
 async def test_unknown_token_is_invalid(verify_proof, play_api, status):
-    play_api.reply(Response(status_code=status))
+    play_api.set_responses(Response(status_code=status))
     with expect_api_error("purchase_invalid"):
         await verify_proof(PURCHASE_TOKEN)
 
@@ -106,13 +109,13 @@ async def test_token_that_is_not_one_path_segment_is_not_sent(verify_proof, play
     [*(Response(status_code=status) for status in (401, 403, 429, 503)), HTMLResponse("Gateway")],
 )
 async def test_play_failure_is_unavailable(verify_proof, play_api, reply):
-    play_api.reply(reply)
+    play_api.set_responses(reply)
     with expect_api_error("unavailable"):
         await verify_proof(PURCHASE_TOKEN)
 
 
 async def test_rejected_service_account_is_unavailable(verify_proof, oauth_server):
-    oauth_server.reply(JSONResponse({"error": "invalid_grant"}, 400))
+    oauth_server.set_responses(JSONResponse({"error": "invalid_grant"}, 400))
     with expect_api_error("unavailable"):
         await verify_proof(PURCHASE_TOKEN)
 

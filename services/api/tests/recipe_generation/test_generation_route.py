@@ -41,17 +41,21 @@ async def test_valid_output_is_returned(api):
 
 
 async def test_output_at_the_limits_is_valid(api, model):
-    model.reply(
+    model.set_responses(
         build_model_reply(ingredients=["1 leek"] * 40, steps=["a" * 500] * 30, costEstimate=0)
     )
     assert (await post_generation(api)).status_code == 200
 
 
-async def test_model_is_called_at_the_configured_endpoint(start_api, model):
+async def test_api_key_is_sent_as_a_bearer_token(start_api, model):
     await post_generation(await start_api(ai_api_key="model-key"))
+    assert model.requests[0].headers["Authorization"] == "Bearer model-key"
+
+
+async def test_configured_endpoint_and_model_are_called(api, model):
+    await post_generation(api)
     request = model.requests[0]
     assert request.url.path == "/v1/chat/completions"
-    assert request.headers["Authorization"] == "Bearer model-key"
     assert (await request.json())["model"] == "test-model"
 
 
@@ -78,18 +82,18 @@ async def test_user_text_reaches_the_model_only_as_json_values(api, model):
 
 @pytest.mark.parametrize("reply", INVALID_REPLIES.values(), ids=INVALID_REPLIES)
 async def test_invalid_output_is_retried_once_and_then_reported(api, model, reply):
-    model.reply(reply)
+    model.set_responses(reply)
     assert get_error(await post_generation(api)) == (422, "invalid_output")
     assert len(model.requests) == 2
 
 
 async def test_valid_retry_is_returned(api, model):
-    model.reply(INVALID_REPLIES["not JSON"], build_model_reply())
+    model.set_responses(INVALID_REPLIES["not JSON"], build_model_reply())
     assert (await post_generation(api)).json() == GENERATED_RECIPE
 
 
 async def test_dietary_violation_is_retried_with_its_reason(api, model):
-    model.reply(build_model_reply(ingredients=["50 g peanuts"]), build_model_reply())
+    model.set_responses(build_model_reply(ingredients=["50 g peanuts"]), build_model_reply())
     response = await post_generation(api, dietaryTags=["nut-free"])
     assert response.json() == GENERATED_RECIPE
     assert (await get_messages(model, 1))[0].endswith("peanut is not nut free.")
@@ -104,7 +108,7 @@ async def test_dietary_violation_is_retried_with_its_reason(api, model):
     ],
 )
 async def test_model_failure_is_unavailable(api, model, reply):
-    model.reply(reply)
+    model.set_responses(reply)
     assert get_error(await post_generation(api)) == (503, "unavailable")
 
 
@@ -128,9 +132,13 @@ async def test_generation_beyond_the_concurrency_limit_is_server_busy(start_api,
     await first_generation
 
 
-async def test_unconfigured_model_disables_only_generation(start_api, site):
+async def test_generation_is_unavailable_without_a_model(start_api):
     api = await start_api(ai_base_url=None)
     assert get_error(await post_generation(api)) == (503, "unavailable")
+
+
+async def test_import_works_without_a_model(start_api, site):
+    api = await start_api(ai_base_url=None)
     assert (await post_import(api, site.url)).status_code == 200
 
 

@@ -33,14 +33,14 @@ async def test_request_past_the_minute_limit_does_not_use_the_daily_limit(start_
 
 async def test_model_outage_does_not_use_the_daily_limit(start_api, model):
     api = await start_api(ai_purchase_requests_per_day=1)
-    model.reply(Response(status_code=503), build_model_reply())
+    model.set_responses(Response(status_code=503), build_model_reply())
     await post_generation(api)
     assert (await post_generation(api)).status_code == 200
 
 
 async def test_request_that_the_model_rejects_uses_the_daily_limit(start_api, model):
     api = await start_api(ai_purchase_requests_per_day=1)
-    model.reply(Response(status_code=400), build_model_reply())
+    model.set_responses(Response(status_code=400), build_model_reply())
     await post_generation(api)
     assert get_error(await post_generation(api)) == (429, "daily_limit_reached")
 

@@ -31,7 +31,7 @@ async def test_entry_is_keyed_by_the_url_hash(api, site, database):
 
 
 async def test_expired_entry_is_replaced(api, site, database):
-    site.reply(build_recipe_page(), build_recipe_page(name="Revised porridge"))
+    site.set_responses(build_recipe_page(), build_recipe_page(name="Revised porridge"))
     await post_import(api, site.url)
     await database.execute("UPDATE import_cache SET expires_at = now()")
     await post_import(api, site.url)
@@ -46,7 +46,7 @@ async def test_entry_of_another_shape_is_a_miss(api, site, database):
 
 
 async def test_failure_is_not_cached(api, site):
-    site.reply(Response(status_code=500), build_recipe_page())
+    site.set_responses(Response(status_code=500), build_recipe_page())
     await post_import(api, site.url)
     assert (await post_import(api, site.url)).status_code == 200
 

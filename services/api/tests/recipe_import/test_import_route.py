@@ -48,34 +48,39 @@ async def test_recipe_page_is_returned_as_a_recipe(api, site):
     }
 
 
-async def test_request_looks_like_a_browser_and_names_pennypot(api, site):
+async def test_user_agent_is_browser_compatible_and_names_pennypot(api, site):
+    await post_import(api, site.url)
+    user_agent = site.requests[0].headers["User-Agent"]
+    assert user_agent.startswith("Mozilla/5.0")
+    assert "Pennypot" in user_agent
+
+
+async def test_request_states_the_preferred_media_type_and_language(api, site):
     await post_import(api, site.url)
     headers = site.requests[0].headers
-    assert headers["User-Agent"].startswith("Mozilla/5.0")
-    assert "Pennypot" in headers["User-Agent"]
     assert headers["Accept"].startswith("text/html")
     assert headers["Accept-Language"].startswith("en")
 
 
 async def test_charset_of_the_response_header_decodes_the_page(api, site):
     html = build_recipe_html().replace("Porridge", "Каша")
-    site.reply(Response(html.encode("koi8-r"), media_type="text/html; charset=koi8-r"))
+    site.set_responses(Response(html.encode("koi8-r"), media_type="text/html; charset=koi8-r"))
     assert (await post_import(api, site.url)).json()["title"] == "Каша"
 
 
 async def test_image_url_is_resolved_against_the_url_after_redirects(api, site):
-    site.reply(RedirectResponse("/recipes/porridge"), build_recipe_page(image="bowl.jpg"))
+    site.set_responses(RedirectResponse("/recipes/porridge"), build_recipe_page(image="bowl.jpg"))
     response = await post_import(api, site.url)
     assert response.json()["imageUrl"] == f"{site.url}/recipes/bowl.jpg"
 
 
 async def test_gzip_page_is_decompressed(api, site):
-    site.reply(build_encoded_response(gzip.compress(build_recipe_html().encode()), "gzip"))
+    site.set_responses(build_encoded_response(gzip.compress(build_recipe_html().encode()), "gzip"))
     assert (await post_import(api, site.url)).json()["title"] == "Porridge"
 
 
 async def test_page_of_exactly_the_size_limit_is_read(api, site):
-    site.reply(HTMLResponse(build_recipe_html().ljust(MAX_PAGE_BYTES)))
+    site.set_responses(HTMLResponse(build_recipe_html().ljust(MAX_PAGE_BYTES)))
     assert (await post_import(api, site.url)).json()["title"] == "Porridge"
 
 
@@ -100,22 +105,22 @@ async def test_page_of_exactly_the_size_limit_is_read(api, site):
     ],
 )
 async def test_unusable_response_has_its_own_code(api, site, site_response, expected_code):
-    site.reply(site_response)
+    site.set_responses(site_response)
     assert get_error(await post_import(api, site.url)) == (422, expected_code)
 
 
 async def test_endless_fast_response_is_page_too_large(api, site):
-    site.reply(build_endless_response(b" " * 1_000_000, interval_seconds=0))
+    site.set_responses(build_endless_response(b" " * 1_000_000, interval_seconds=0))
     assert get_error(await post_import(api, site.url)) == (422, "page_too_large")
 
 
 async def test_size_limit_applies_after_decompression(api, site):
-    site.reply(build_encoded_response(gzip.compress(b" " * (MAX_PAGE_BYTES + 1)), "gzip"))
+    site.set_responses(build_encoded_response(gzip.compress(b" " * (MAX_PAGE_BYTES + 1)), "gzip"))
     assert get_error(await post_import(api, site.url)) == (422, "page_too_large")
 
 
 async def test_redirect_loop_is_too_many_redirects(api, site):
-    site.reply(RedirectResponse("/again"))
+    site.set_responses(RedirectResponse("/again"))
     assert get_error(await post_import(api, site.url)) == (422, "too_many_redirects")
     assert len(site.requests) == MAX_REDIRECTS + 1
 
@@ -128,7 +133,7 @@ async def test_site_that_never_answers_is_timeout(start_api, site):
 
 async def test_endless_slow_response_is_timeout(start_api, site):
     api = await start_api(import_timeout_seconds=0.2)
-    site.reply(build_endless_response(b" ", interval_seconds=0.01))
+    site.set_responses(build_endless_response(b" ", interval_seconds=0.01))
     assert get_error(await post_import(api, site.url)) == (504, "timeout")
 
 
@@ -193,6 +198,6 @@ async def unlimited_api(start_api):
 @example(overrides={"name": "Surrogate \ud83c", "recipeIngredient": ["1 \ud83c"]})
 @example(overrides={"image": "https://site.test/\ud83c", "inLanguage": "\ud83c"})
 async def test_any_json_ld_gives_a_recipe_or_no_recipe(unlimited_api, site, overrides):
-    site.reply(build_recipe_page(**overrides))
+    site.set_responses(build_recipe_page(**overrides))
     response = await post_import(unlimited_api, f"{site.url}/{len(site.requests)}")
     assert get_error(response) in [(200, None), (422, "no_recipe")], json.dumps(overrides)

@@ -23,7 +23,7 @@ async def fetch_from_host(tmp_path):
     certificate_file.write_bytes(identity.pem + serialize_private_key(identity.key))
 
     async with serve_stub(ssl_certfile=certificate_file) as site:
-        site.reply(build_recipe_page())
+        site.set_responses(build_recipe_page())
         fetcher = PageFetcher(
             StubSiteAddressGuard(site.port), ssl.create_default_context(cadata=authority.der)
         )

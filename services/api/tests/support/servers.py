@@ -33,7 +33,7 @@ async def serve_app(app, listener, **options):
 
 
 class StubServer:
-    """Records each request and answers with `handler`, or with the responses given to `reply`."""
+    """Records each request, and answers through `handler`, which `set_responses` replaces."""
 
     def __init__(self, port):
         self.port = port
@@ -42,10 +42,10 @@ class StubServer:
 
     def reset(self, response):
         self.requests = []
-        self.reply(response)
+        self.set_responses(response)
         return self
 
-    def reply(self, *responses):
+    def set_responses(self, *responses):
         """Answer with `responses` in order, and then repeat the last one."""
         remaining_responses = list(responses)
 

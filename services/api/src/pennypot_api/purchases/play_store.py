@@ -20,7 +20,7 @@ PLAY_API_URL = "https://androidpublisher.googleapis.com/androidpublisher/v3"
 OAUTH_SCOPE = "https://www.googleapis.com/auth/androidpublisher"
 TIMEOUT_SECONDS = 5
 # The token becomes a path segment, so it may hold no separator and may not be "." or "..".
-PURCHASE_TOKEN = re.compile(r"\w[\w.:=+-]{0,2047}", re.ASCII)
+PURCHASE_TOKEN_PATTERN = re.compile(r"\w[\w.:=+-]{0,2047}", re.ASCII)
 # Every other failure status concerns the server's credentials, its quota or an outage.
 INVALID_TOKEN_STATUSES = (400, 404, 410)
 # A cancelled subscription stays paid until its expiry time.
@@ -62,7 +62,7 @@ class PlayStoreVerifier:
         self._refresh_lock = anyio.Lock()
 
     async def verify_proof(self, proof: str) -> str:
-        if not PURCHASE_TOKEN.fullmatch(proof):
+        if not PURCHASE_TOKEN_PATTERN.fullmatch(proof):
             raise ApiError(GenerationErrorCode.PURCHASE_INVALID, "malformed purchase token")
         try:
             with anyio.fail_after(TIMEOUT_SECONDS):

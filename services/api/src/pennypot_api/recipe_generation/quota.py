@@ -22,22 +22,22 @@ class GenerationQuota:
             GenerationErrorCode.DAILY_LIMIT_REACHED,
         )
 
-    async def consume(self, purchase_id: str) -> None:
+    async def count_generation(self, purchase_id: str) -> None:
         """Count one generation for `purchase_id`, or raise ApiError if a limit is reached."""
         # The day comes first, so that a subscriber past both limits is not told to wait a minute.
-        self._day_limit.consume(purchase_id)
+        self._day_limit.count_request(purchase_id)
         try:
-            self._minute_limit.consume(purchase_id)
-            await self._consume_daily_cap()
+            self._minute_limit.count_request(purchase_id)
+            await self._count_toward_daily_cap()
         except ApiError:
-            self.refund(purchase_id)
+            self.refund_generation(purchase_id)
             raise
 
-    def refund(self, purchase_id: str) -> None:
+    def refund_generation(self, purchase_id: str) -> None:
         """Return one generation to the daily limit of `purchase_id`. The other limits keep it."""
-        self._day_limit.refund(purchase_id)
+        self._day_limit.refund_request(purchase_id)
 
-    async def _consume_daily_cap(self) -> None:
+    async def _count_toward_daily_cap(self) -> None:
         # One statement checks and increments, so concurrent workers cannot exceed the cap.
         statement = (
             insert(AiUsage)
@@ -50,7 +50,7 @@ class GenerationQuota:
             .returning(AiUsage.request_count)
         )
         try:
-            request_count = await self._database.execute(statement)
+            request_count = await self._database.execute_statement(statement)
         except DatabaseUnavailableError as error:
             raise ApiError(GenerationErrorCode.UNAVAILABLE, f"database {error}") from error
         if request_count is None:

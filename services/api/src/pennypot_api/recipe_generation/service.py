@@ -32,13 +32,13 @@ class GenerationService:
     async def generate_recipe(
         self, request: GenerationRequest, authorization: str | None
     ) -> GeneratedRecipe:
-        with self.concurrency_limit.acquire(), anyio.move_on_after(self.timeout_seconds):
+        with self.concurrency_limit.acquire_slot(), anyio.move_on_after(self.timeout_seconds):
             purchase_id = await verify_authorization(authorization, self.purchase_verifiers)
-            await self.quota.consume(purchase_id)
+            await self.quota.count_generation(purchase_id)
             try:
                 return await self._request_valid_recipe(request)
             except ModelOutageError:
-                self.quota.refund(purchase_id)
+                self.quota.refund_generation(purchase_id)
                 raise
         raise ApiError(GenerationErrorCode.TIMEOUT)
 

@@ -40,7 +40,7 @@ class ImportCache:
         self._bypass_ends_at = 0.0
 
     async def get_recipe(self, url: httpx.URL) -> ImportedRecipe | None:
-        stored_recipe = await self._execute(SELECT_RECIPE, url_sha256=hash_url(url))
+        stored_recipe = await self._execute_or_bypass(SELECT_RECIPE, url_sha256=hash_url(url))
         if stored_recipe is None:
             return None
         try:
@@ -50,7 +50,7 @@ class ImportCache:
 
     async def store_recipe(self, url: httpx.URL, recipe: ImportedRecipe) -> None:
         values = {"recipe": recipe.model_dump(mode="json"), "expires_at": func.now() + self._ttl}
-        await self._execute(
+        await self._execute_or_bypass(
             insert(ImportCacheEntry)
             .values(url_sha256=hash_url(url), **values)
             .on_conflict_do_update(index_elements=[ImportCacheEntry.url_sha256], set_=values)
@@ -69,7 +69,7 @@ class ImportCache:
             .where(ImportCacheEntry.url_sha256.in_(expired_keys))
             .returning(ImportCacheEntry.url_sha256)
         )
-        while await self._execute(delete_batch) is not None:
+        while await self._execute_or_bypass(delete_batch) is not None:
             pass
 
     async def run_periodic_cleanup(self) -> None:
@@ -77,11 +77,11 @@ class ImportCache:
             await self.delete_expired_entries()
             await anyio.sleep(CLEANUP_INTERVAL_SECONDS)
 
-    async def _execute(self, statement: Executable, **parameters: object) -> Any:
+    async def _execute_or_bypass(self, statement: Executable, **parameters: object) -> Any:
         if time.monotonic() < self._bypass_ends_at:
             return None
         try:
-            return await self._database.execute(statement, **parameters)
+            return await self._database.execute_statement(statement, **parameters)
         except DatabaseUnavailableError as error:
             self._bypass_ends_at = time.monotonic() + BYPASS_SECONDS
             logger.warning("import_cache_unavailable", reason=str(error))

@@ -9,16 +9,16 @@ import anyio.to_process
 from pennypot_api.recipe_import.extraction import ExtractedRecipe, extract_recipe
 from pennypot_api.recipe_import.fetcher import Page
 
-WARM_UP_PAGE = Page(url="https://example.com/", body=b"<html></html>", charset=None)
+EMPTY_PAGE = Page(url="https://example.com/", body=b"<html></html>", charset=None)
 
 
 class ParserPool:
     def __init__(self, process_count: int) -> None:
         self._limiter = anyio.CapacityLimiter(process_count)
 
-    async def warm_up(self) -> None:
+    async def start_first_process(self) -> None:
         """Start one process, so that the first import does not wait for its modules to load."""
-        await self.parse_page(WARM_UP_PAGE)
+        await self.parse_page(EMPTY_PAGE)
 
     async def parse_page(self, page: Page) -> ExtractedRecipe | None:
         return await anyio.to_process.run_sync(

@@ -37,7 +37,7 @@ class ImportService:
 
     async def _fetch_recipe(self, url: httpx.URL) -> ImportedRecipe:
         # The slot is held until parsing ends, since the page stays in memory until then.
-        with self.fetch_limit.acquire():
+        with self.fetch_limit.acquire_slot():
             extracted_recipe = await self.parser_pool.parse_page(await self.fetcher.fetch_page(url))
         if extracted_recipe is None:
             raise ApiError(ImportErrorCode.NO_RECIPE)

@@ -27,4 +27,4 @@ def get_client_key(host: str) -> str:
 
 async def enforce_client_rate_limit(request: Request, services: ServicesDependency) -> None:
     host = request.client.host if request.client else ""
-    services.client_rate_limit.consume(get_client_key(host))
+    services.client_rate_limit.count_request(get_client_key(host))
