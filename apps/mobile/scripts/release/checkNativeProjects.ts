@@ -3,7 +3,10 @@ import { execSync } from 'node:child_process'
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs'
 import { join } from 'node:path'
 
-const LOCAL_MODULES = ['on-device-speech', 'store-billing']
+const LOCAL_MODULES = {
+  apple: ['on-device-speech', 'store-billing'],
+  android: ['exact-alarms', 'on-device-speech', 'store-billing'],
+}
 
 const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'plugins']
 
@@ -42,9 +45,9 @@ const runAutolinking = <Result>(command: string, platform: string): Result =>
   )
 
 const checkAutolinking = (): void => {
-  for (const platform of ['apple', 'android']) {
+  for (const [platform, names] of Object.entries(LOCAL_MODULES)) {
     const { modules } = runAutolinking<ExpoModules>('resolve', platform)
-    for (const name of LOCAL_MODULES) {
+    for (const name of names) {
       assert.ok(
         modules.some(({ packageName }) => packageName === name),
         `Autolinking does not find ${name} on ${platform}`

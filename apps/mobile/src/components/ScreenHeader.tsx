@@ -61,7 +61,12 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
   },
   // Equal minimum widths centre the title beside up to two actions.
-  side: { flexGrow: 1, minWidth: 2 * MIN_TOUCH_SIZE, flexDirection: 'row' },
+  side: {
+    flexGrow: 1,
+    flexBasis: 0,
+    minWidth: 2 * MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+  },
   actions: { justifyContent: 'flex-end', alignItems: 'center' },
   title: { flexShrink: 1 },
 })

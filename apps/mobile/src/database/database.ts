@@ -1,5 +1,6 @@
 import { DrizzleQueryError } from 'drizzle-orm'
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy'
+import { createTaskQueue } from '../domain/taskQueue'
 import { runAtomically, type SqlConnection } from './connection'
 import { applyMigrations } from './migrate'
 import migrationScripts from './migrations/scripts.json'
@@ -39,14 +40,11 @@ export const openDatabase = async (
   )
 
   // One connection has one transaction at a time, so tasks form a queue.
-  let previousTask: Promise<unknown> = Promise.resolve()
+  const enqueueTask = createTaskQueue()
   return {
-    runTransaction: (task) => {
-      const result = previousTask
-        .then(() => runAtomically(connection, () => task(queryBuilder)))
-        .catch(removeQueryParameters)
-      previousTask = result.catch(() => undefined)
-      return result
-    },
+    runTransaction: (task) =>
+      enqueueTask(() =>
+        runAtomically(connection, () => task(queryBuilder))
+      ).catch(removeQueryParameters),
   }
 }

@@ -1,8 +1,12 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import {
+  BottomTabBar,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs'
 import { useTranslation } from 'react-i18next'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Icon from '../components/Icon'
 import Text from '../components/Text'
+import TimerDock from '../components/timers/TimerDock'
 import { useCookSessionResume } from '../hooks/useCookSessionResume'
 import { useIncomingShares } from '../hooks/useIncomingShares'
 import HomeScreen from '../screens/HomeScreen'
@@ -32,6 +36,12 @@ const TabNavigator = () => {
 
   return (
     <Tab.Navigator
+      tabBar={(props) => (
+        <>
+          <TimerDock />
+          <BottomTabBar {...props} />
+        </>
+      )}
       screenOptions={({ route }) => {
         const { icon, labelKey } = TABS[route.name]
         const label = t(`common.tabs.${labelKey}`)
