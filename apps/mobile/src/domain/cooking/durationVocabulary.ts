@@ -87,7 +87,7 @@ const PHRASE_REPLACEMENTS: [RegExp, string][] = [
   [/\bcouple (?:of )?(?=(?:more )?(?:minutes|hours))/g, '2 '],
   [
     new RegExp(
-      String.raw`\b(?:an?|another|eine|une|una|uma|een|en|un['’]) ?(?:further |full |good |extra |additional )?(${HOUR_WORD}|minut[eo]?|minuut)\b`,
+      String.raw`\b(?:an?|another|eine|une|una|uma|een|en|un)[ '’](?:further |full |good |extra |additional )?(${HOUR_WORD}|minut[eo]?|minuut|min)\b`,
       'g'
     ),
     '1 $1',

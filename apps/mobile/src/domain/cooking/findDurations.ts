@@ -19,6 +19,8 @@ export interface Duration {
   maxSeconds: number | null
 }
 
+/** Anything shorter, such as a blender's "1-second pulses", needs no timer. */
+const MIN_DURATION_SECONDS = 5
 export const MAX_DURATION_SECONDS = 72 * SECONDS_PER_HOUR
 
 /** Bounds the text that each number is read with, so the scan is linear. */
@@ -27,7 +29,7 @@ const MAX_PHRASE_LENGTH = 80
 const NUMBER_START_PATTERN = /[\d¼-¾⅐-⅞]|(?<![\p{L}\d])\.\d/gu
 const NUMBER_PATTERN = /^[.,]?[\d¼-¾⅐-⅞]+(?:[.,/]\d+)?/
 const UNIT_PREFIX_PATTERN =
-  /^[ +-]{0,3}(?:(?:more|additional|extra|further|full|weitere|bonnes) )?/
+  /^[ +-]{0,3}(?:(?:or so|or more|more|additional|extra|further|full|weitere|bonnes) )?/
 const HALF_SUFFIX_PATTERN = /^(?: and a half| et demie| y media| e mezz[ao]|半)/
 const PART_SEPARATOR_PATTERN = /^[.,]? ?(?:(?:and|und|et|y|e|en|och|og|&) )?/
 const RANGE_SEPARATOR_PATTERN = /^\.? ?(?:[-~〜]|(?:to|or|bis|à|a|tot) ) ?/
@@ -162,7 +164,8 @@ export const findDurations = (
     if (!match) continue
 
     const seconds = Math.round(match.value.seconds)
-    const isTimeable = seconds > 0 && seconds <= MAX_DURATION_SECONDS
+    const isTimeable =
+      seconds >= MIN_DURATION_SECONDS && seconds <= MAX_DURATION_SECONDS
     if (isTimeable && !durationsBySeconds.has(seconds)) {
       const { maxSeconds } = match.value
       durationsBySeconds.set(seconds, {

@@ -41,6 +41,12 @@ test('a whole name keeps its word from a shortened one', () => {
   expect(findNames('Add the milk.', ['milk', 'coconut milk'])).toEqual(['milk'])
 })
 
+test('the last word of one name outranks the first word of another', () => {
+  expect(findNames('Whip the cream.', ['cream cheese', 'heavy cream'])).toEqual(
+    ['heavy cream']
+  )
+})
+
 test('a general word identifies nothing', () => {
   expect(
     findNames('Pour the sauce over the curry.', ['soy sauce', 'curry powder'])

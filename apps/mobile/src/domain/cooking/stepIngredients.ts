@@ -1,16 +1,11 @@
-import { getIngredientKey } from '../ingredients/ingredientKey'
+import { splitStems } from '../ingredients/ingredientKey'
 import { getLanguageCode } from './language'
-
-const splitStems = (text: string): string[] =>
-  (text.match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).map((name) =>
-    getIngredientKey({ name })
-  )
 
 /** The word before one of these names the food: "salmon fillet", "miso paste". */
 const FORM_WORDS = new Set(
   splitStems(`fillet breast thigh drumstick wing leg steak chop loin shoulder
   mince leaf sprig stalk stem clove floret cheese paste seed flake extract juice
-  zest wedge slice stick pod kernel noodle mushroom rice pasta bean`)
+  zest wedge slice stick pod kernel noodle mushroom rice pasta bean breadcrumb`)
 )
 
 /** Too general to identify an ingredient without the rest of its name. */
@@ -22,20 +17,32 @@ const GENERAL_WORDS = new Set(
 
 const UNSPACED_SCRIPT_PATTERN = /[\u0e00-\u0e7f\u3040-\u9fff\uac00-\ud7af]/
 
-/** Returns the shorter names that a step may use, as lists of stems. */
-const listShortNames = (stems: string[], isEnglish: boolean): string[][] => {
-  const lastStem = stems.at(-1) ?? ''
-  const keywords = [lastStem]
-  if (FORM_WORDS.has(lastStem)) keywords.push(stems.at(-2) ?? '')
-  // Romance languages put the noun first: "huile d'olive".
-  if (!isEnglish) keywords.push(stems[0] ?? '')
-  const suffixes = stems.slice(1, -1).map((_, index) => stems.slice(index + 1))
-  return [
-    ...suffixes,
-    ...keywords
-      .filter((stem) => stem.length > 2 && !GENERAL_WORDS.has(stem))
-      .map((stem) => [stem]),
-  ]
+interface Alias {
+  stems: string[]
+  /** Where aliases overlap in a step, only those of the highest rank match. */
+  rank: number
+}
+
+/** Returns the ways in which a step may refer to the ingredient `name`. */
+const listAliases = (name: string, isEnglish: boolean): Alias[] => {
+  const stems = splitStems(name.replace(/\([^()]*\)/g, ''))
+  // Longer endings rank higher, and the whole name above an ending of its length.
+  const endings = stems.map((_, start) => ({
+    stems: stems.slice(start),
+    rank: (stems.length - start) * 2 + (start === 0 ? 1 : 0),
+  }))
+  const keywords = [
+    ...(FORM_WORDS.has(stems.at(-1) ?? '') ? stems.slice(-2, -1) : []),
+    // Romance languages put the noun first: "huile d'olive".
+    ...(isEnglish ? [] : stems.slice(0, 1)),
+  ].map((stem) => ({ stems: [stem], rank: 1 }))
+
+  const isDistinctive = (stem: string): boolean =>
+    stem.length > 2 && !GENERAL_WORDS.has(stem)
+  return [...endings, ...keywords].filter(
+    (alias) =>
+      alias.stems.length === stems.length || alias.stems.some(isDistinctive)
+  )
 }
 
 /**
@@ -50,30 +57,26 @@ export const findStepIngredients = <Ingredient extends { name: string }>(
   const isEnglish = getLanguageCode(language ?? 'en') === 'en'
   const stepStems = splitStems(stepText)
   const candidates = ingredients
-    .flatMap((ingredient) => {
-      const stems = splitStems(ingredient.name.replace(/\([^()]*\)/g, ''))
-      return [stems, ...listShortNames(stems, isEnglish)].map((name) => ({
+    .flatMap((ingredient) =>
+      listAliases(ingredient.name, isEnglish).map((alias) => ({
         ingredient,
-        name,
-        // At equal length, a whole name outranks a shortened one.
-        rank: name.length * 2 + (name === stems ? 1 : 0),
+        ...alias,
       }))
-    })
-    .filter(({ name }) => name.length > 0)
+    )
     .sort((first, second) => second.rank - first.rank)
 
   const mentioned = new Set<Ingredient>()
   const ranksByPosition = stepStems.map(() => 0)
-  for (const { ingredient, name, rank } of candidates) {
+  for (const { ingredient, stems, rank } of candidates) {
     stepStems.forEach((_, start) => {
-      const isMatch = name.every(
+      const isMatch = stems.every(
         (stem, offset) =>
           stepStems[start + offset] === stem &&
           (ranksByPosition[start + offset] ?? 0) <= rank
       )
       if (!isMatch) return
       mentioned.add(ingredient)
-      ranksByPosition.fill(rank, start, start + name.length)
+      ranksByPosition.fill(rank, start, start + stems.length)
     })
   }
 
