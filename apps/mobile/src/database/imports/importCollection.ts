@@ -27,7 +27,7 @@ export interface CollectionReport {
 }
 
 export interface CollectionProgress {
-  /** The part of the file that has been read, from 0 to 1. */
+  /** The part of the entries that has been read, from 0 to 1. */
   fraction: number
   importedCount: number
 }
@@ -99,7 +99,7 @@ export const importCollection = async (
   }
 
   const importEntry = async (entry: CollectionEntry): Promise<void> => {
-    const result = 'json' in entry ? parseCollectionRecipe(entry.json) : entry
+    const result = 'bytes' in entry ? parseCollectionRecipe(entry.bytes) : entry
     if ('error' in result) {
       report.failures.push({
         name: getEntryTitle(entry.name),

@@ -1,4 +1,11 @@
-import { Gunzip, Unzip, type UnzipFile, UnzipInflate } from 'fflate'
+import { Gunzip, Inflate } from 'fflate'
+import {
+  findZipDirectory,
+  type RandomAccessFile,
+  readZipEntryBytes,
+  readZipRecord,
+  type ZipEntry,
+} from './zipDirectory'
 
 export const MAX_COLLECTION_GIGABYTES = 4
 export const MAX_ENTRY_MEGABYTES = 50
@@ -6,29 +13,26 @@ export const MAX_ENTRY_COUNT = 50_000
 
 const MAX_COLLECTION_BYTES = MAX_COLLECTION_GIGABYTES * 1e9
 const MAX_ENTRY_BYTES = MAX_ENTRY_MEGABYTES * 1e6
-const READ_BYTES = 256 * 1024
 /** DEFLATE expands by at most 1,032 times, so one slice gives at most 17 MB. */
 const SLICE_BYTES = 16 * 1024
-const END_RECORD_BYTES = 22
-const MAX_ZIP_COMMENT_BYTES = 0xffff
-const END_RECORD_SIGNATURE = 0x06054b50
+const STORED_METHOD = 0
+const DEFLATE_METHOD = 8
 const RECIPE_ENTRY_PATTERN = /\.(?:paprikarecipe|melarecipe|json)$/i
 const MACOS_METADATA_PATTERN = /(?:^|\/)(?:__MACOSX\/|\._)/
 
-export interface CollectionFile {
+export interface CollectionFile extends RandomAccessFile {
   name: string
-  byteCount: number
-  readBytes(offset: number, length: number): Promise<Uint8Array>
 }
 
+/** The JSON of one recipe, or the reason that it could not be read. */
 export type EntryContent =
-  { json: Uint8Array } | { error: 'tooLarge' | 'damaged' }
+  { bytes: Uint8Array } | { error: 'tooLarge' | 'damaged' }
 
 export type CollectionEntry = EntryContent & { name: string }
 
 export interface CollectionReader {
   onEntry(entry: CollectionEntry): Promise<void>
-  /** Receives the fraction of the file read. Resolves to false to stop. */
+  /** Receives the fraction of the entries read. Resolves to false to stop. */
   onProgress(fraction: number): Promise<boolean>
 }
 
@@ -40,152 +44,86 @@ export type ReadOutcome =
   | 'tooManyEntries'
   | 'unknownFormat'
 
-/** Collects the decompressed chunks of one entry, up to the entry limit. */
-class EntryBuffer {
-  private chunks: Uint8Array[] = []
-  private byteCount = 0
-
-  /** Returns false when `chunk` takes the entry over the limit. */
-  append(chunk: Uint8Array): boolean {
-    this.byteCount += chunk.length
-    if (this.isOverLimit()) this.chunks = []
-    else this.chunks.push(chunk)
-    return !this.isOverLimit()
-  }
-
-  isOverLimit(): boolean {
-    return this.byteCount > MAX_ENTRY_BYTES
-  }
-
-  takeBytes(): Uint8Array {
-    const bytes = new Uint8Array(this.byteCount)
-    let offset = 0
-    for (const chunk of this.chunks.splice(0)) {
-      bytes.set(chunk, offset)
-      offset += chunk.length
-    }
-    return bytes
-  }
-}
-
-/** fflate's synchronous decoder keeps inflating after `UnzipFile.terminate`. */
-class TerminableInflate extends UnzipInflate {
-  private isTerminated = false
-
-  terminate(): void {
-    this.isTerminated = true
-  }
-
-  override push(chunk: Uint8Array, isFinal: boolean): void {
-    if (!this.isTerminated) super.push(chunk, isFinal)
-  }
-}
-
-function splitIntoSlices(bytes: Uint8Array): Uint8Array[] {
-  return Array.from(
-    { length: Math.ceil(bytes.length / SLICE_BYTES) },
-    (_, index) => bytes.subarray(index * SLICE_BYTES, (index + 1) * SLICE_BYTES)
-  )
-}
-
 const isGzip = (bytes: Uint8Array): boolean =>
   bytes[0] === 0x1f && bytes[1] === 0x8b
 
-/** Paprika compresses each recipe with gzip; Mela stores plain JSON. */
-function decompressEntry(bytes: Uint8Array): EntryContent {
-  if (!isGzip(bytes)) return { json: bytes }
-  const buffer = new EntryBuffer()
-  const gunzip = new Gunzip((chunk) => buffer.append(chunk))
+/** Decompresses in slices, since the sizes that a file declares can be false. */
+function decompressBytes(
+  bytes: Uint8Array,
+  Decoder: typeof Inflate | typeof Gunzip
+): EntryContent {
+  const chunks: Uint8Array[] = []
+  let byteCount = 0
+  const decoder = new Decoder((chunk) => {
+    chunks.push(chunk)
+    byteCount += chunk.length
+  })
   try {
-    for (const slice of splitIntoSlices(bytes)) {
-      gunzip.push(slice)
-      if (buffer.isOverLimit()) return { error: 'tooLarge' }
+    for (let offset = 0; offset < bytes.length; offset += SLICE_BYTES) {
+      decoder.push(bytes.subarray(offset, offset + SLICE_BYTES))
+      if (byteCount > MAX_ENTRY_BYTES) return { error: 'tooLarge' }
     }
   } catch {
     return { error: 'damaged' }
   }
-  return { json: buffer.takeBytes() }
+
+  const output = new Uint8Array(byteCount)
+  let outputOffset = 0
+  for (const chunk of chunks) {
+    output.set(chunk, outputOffset)
+    outputOffset += chunk.length
+  }
+  return { bytes: output }
 }
 
-/** Returns the number of entries that the ZIP declares, or null if it is cut off. */
-async function readDeclaredEntryCount(
-  file: CollectionFile
-): Promise<number | null> {
-  const length = Math.min(
-    file.byteCount,
-    END_RECORD_BYTES + MAX_ZIP_COMMENT_BYTES
-  )
-  const tail = await file.readBytes(file.byteCount - length, length)
-  const view = new DataView(tail.buffer, tail.byteOffset, tail.byteLength)
-  for (let offset = tail.length - END_RECORD_BYTES; offset >= 0; offset -= 1) {
-    if (view.getUint32(offset, true) === END_RECORD_SIGNATURE) {
-      return view.getUint16(offset + 10, true)
-    }
-  }
-  return null
+/** Paprika compresses each recipe with gzip; Mela stores plain JSON. */
+function extractJson(bytes: Uint8Array): EntryContent {
+  return isGzip(bytes) ? decompressBytes(bytes, Gunzip) : { bytes }
 }
 
-/** Calls `onEnd` with the bytes of `zipEntry`, unless it is not a recipe. */
-function startEntry(
-  zipEntry: UnzipFile,
-  onEnd: (decompress: () => CollectionEntry) => void
-): void {
-  const { name } = zipEntry
-  const buffer = new EntryBuffer()
-  let isOpen =
-    RECIPE_ENTRY_PATTERN.test(name) && !MACOS_METADATA_PATTERN.test(name)
-  const endEntry = (getContent: () => EntryContent): void => {
-    isOpen = false
-    onEnd(() => ({ name, ...getContent() }))
-  }
-  zipEntry.ondata = (error, chunk, isFinal) => {
-    if (!isOpen) zipEntry.terminate()
-    else if (error) endEntry(() => ({ error: 'damaged' }))
-    else if (!buffer.append(chunk)) endEntry(() => ({ error: 'tooLarge' }))
-    else if (isFinal) endEntry(() => decompressEntry(buffer.takeBytes()))
-  }
-  try {
-    // fflate buffers an entry that is not started, so skipped ones start too.
-    zipEntry.start()
-  } catch {
-    // An unknown compression method throws after `ondata` has reported it.
-  }
+async function readEntryContent(
+  file: CollectionFile,
+  entry: ZipEntry
+): Promise<EntryContent> {
+  if (entry.compressedSize > MAX_ENTRY_BYTES) return { error: 'tooLarge' }
+  const bytes = await readZipEntryBytes(file, entry)
+  if (bytes && entry.compressionMethod === STORED_METHOD)
+    return extractJson(bytes)
+  if (!bytes || entry.compressionMethod !== DEFLATE_METHOD)
+    return { error: 'damaged' }
+  const content = decompressBytes(bytes, Inflate)
+  return 'bytes' in content ? extractJson(content.bytes) : content
 }
 
 async function readZip(
   file: CollectionFile,
   reader: CollectionReader
 ): Promise<ReadOutcome> {
-  const declaredCount = await readDeclaredEntryCount(file)
-  if ((declaredCount ?? 0) > MAX_ENTRY_COUNT) return 'tooManyEntries'
+  const directory = await findZipDirectory(file)
+  if (!directory) return 'incomplete'
+  if (directory.entryCount > MAX_ENTRY_COUNT) return 'tooManyEntries'
 
-  let entryCount = 0
-  const endedEntries: (() => CollectionEntry)[] = []
-  const unzip = new Unzip((zipEntry) => {
-    entryCount += 1
-    startEntry(zipEntry, (decompress) => endedEntries.push(decompress))
-  })
-  unzip.register(TerminableInflate)
+  let { offset } = directory
+  for (let index = 0; index < directory.entryCount; index += 1) {
+    if (!(await reader.onProgress(index / directory.entryCount)))
+      return 'stopped'
+    const record = await readZipRecord(file, offset)
+    if (!record) return 'incomplete'
+    offset = record.nextOffset
 
-  for (let offset = 0; offset < file.byteCount; offset += READ_BYTES) {
-    const length = Math.min(READ_BYTES, file.byteCount - offset)
-    const slices = splitIntoSlices(await file.readBytes(offset, length))
-    for (const [index, slice] of slices.entries()) {
-      unzip.push(slice)
-      for (const decompress of endedEntries.splice(0)) {
-        await reader.onEntry(decompress())
-      }
-      const readCount = offset + index * SLICE_BYTES + slice.length
-      if (!(await reader.onProgress(readCount / file.byteCount)))
-        return 'stopped'
-      if (entryCount > MAX_ENTRY_COUNT) return 'incomplete'
+    const { name } = record.entry
+    if (RECIPE_ENTRY_PATTERN.test(name) && !MACOS_METADATA_PATTERN.test(name)) {
+      await reader.onEntry({
+        name,
+        ...(await readEntryContent(file, record.entry)),
+      })
     }
   }
-  return entryCount === declaredCount ? 'complete' : 'incomplete'
+  return 'complete'
 }
 
 /**
- * Streams the recipes of a Paprika or Mela export to `reader`, one at a time.
+ * Passes the recipes of a Paprika or Mela export to `reader`, one at a time.
  * The format is recognised by content, since pickers and mail rename files.
  */
 export async function readCollectionFile(
@@ -202,7 +140,7 @@ export async function readCollectionFile(
   const content: EntryContent =
     file.byteCount > MAX_ENTRY_BYTES
       ? { error: 'tooLarge' }
-      : decompressEntry(await file.readBytes(0, file.byteCount))
+      : extractJson(await file.readBytes(0, file.byteCount))
   await reader.onEntry({ name: file.name, ...content })
   return 'complete'
 }

@@ -46,14 +46,18 @@ test('reads every field of a Mela recipe', () => {
   })
 })
 
-test.each(['90', '1:30', 'PT1H30M', '1 hr 30 mins', '1 hour, 30 minutes'])(
-  'reads the time %j',
-  (totalTime) => {
-    expect(
-      parseCollectionRecipe(encodeMelaRecipe({ totalTime })).draft.totalMinutes
-    ).toBe(90)
-  }
-)
+test.each([
+  '90',
+  '1:30',
+  'PT1H30M',
+  '1 hr 30 mins',
+  '1 hour, 30 minutes',
+  '1½ hours',
+])('reads the time %j', (totalTime) => {
+  expect(
+    parseCollectionRecipe(encodeMelaRecipe({ totalTime })).draft.totalMinutes
+  ).toBe(90)
+})
 
 test('keeps a yield that is not a number of servings in the notes', () => {
   expect(

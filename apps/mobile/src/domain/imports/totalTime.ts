@@ -1,3 +1,5 @@
+import { findDurations } from '../cooking/findDurations'
+
 export interface RecipeTimes {
   total: string
   preparation: string
@@ -10,10 +12,9 @@ const MAX_TIME_LENGTH = 100
 function parseMinutes(timeText: string): number {
   const text = timeText.trim().slice(0, MAX_TIME_LENGTH)
   const [isCompact, hours = '0', minutes = '0'] =
-    /^(?:PT)?(?:(\d{1,3}) ?(?:h[a-z]*|:),? ?)?(?:(\d{1,4}) ?(?:m[a-z]*)?)?$/i.exec(
-      text
-    ) ?? []
-  return isCompact ? Number(hours) * 60 + Number(minutes) : 0
+    /^(?:PT)?(?:(\d{1,3}) ?[h:] ?)?(?:(\d{1,4}) ?m?)?$/i.exec(text) ?? []
+  if (isCompact) return Number(hours) * 60 + Number(minutes)
+  return Math.round((findDurations(text)[0]?.seconds ?? 0) / 60)
 }
 
 /** Returns the stated total, or else the preparation and cooking times added. */
