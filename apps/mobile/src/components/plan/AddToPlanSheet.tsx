@@ -8,10 +8,10 @@ import { useAddPlanEntryMutation } from '../../store/planner'
 import Button from '../Button'
 import RowGroup from '../RowGroup'
 import Sheet from '../Sheet'
-import Text from '../Text'
 import { awaitWrite, showToast } from '../toast/showToast'
 import PositionPicker from './PositionPicker'
 import ServingsRow from './ServingsRow'
+import SheetSubtitle from './SheetSubtitle'
 import { usePositionLabel } from './usePositionLabel'
 
 interface Props {
@@ -50,9 +50,7 @@ const AddToPlanSheet = ({
 
   return (
     <Sheet title={t('planner.addToPlan.title')} onClose={onClose}>
-      <Text color="textMuted" numberOfLines={2}>
-        {recipe.title}
-      </Text>
+      <SheetSubtitle text={recipe.title} />
       <PositionPicker value={position} onChange={setPosition} entryId={id} />
       <RowGroup>
         <ServingsRow servings={servings} onChange={setServings} />

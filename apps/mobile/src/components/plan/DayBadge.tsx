@@ -23,7 +23,11 @@ const DayBadge = ({ day, isHighlighted }: Props) => {
   const todayColor = isToday ? 'accent' : undefined
 
   return (
-    <View aria-hidden style={[styles.badge, isHighlighted && styles.highlight]}>
+    <View
+      testID="day-badge"
+      aria-hidden
+      style={[styles.badge, isHighlighted && styles.highlight]}
+    >
       <Text
         variant="label"
         color={isHighlighted ? 'onAccent' : (todayColor ?? 'textMuted')}

@@ -6,9 +6,9 @@ import { useToday } from '../../store/device'
 import { useUpdatePlanEntryMutation } from '../../store/planner'
 import Button from '../Button'
 import Sheet from '../Sheet'
-import Text from '../Text'
 import { awaitWrite, showToast } from '../toast/showToast'
 import PositionPicker from './PositionPicker'
+import SheetSubtitle from './SheetSubtitle'
 import { usePositionLabel } from './usePositionLabel'
 
 interface Props {
@@ -39,9 +39,7 @@ const MoveEntrySheet = ({ entry, onClose }: Props) => {
 
   return (
     <Sheet title={t('planner.move.title')} onClose={onClose}>
-      <Text color="textMuted" numberOfLines={2}>
-        {entry.title}
-      </Text>
+      <SheetSubtitle text={entry.title} />
       <PositionPicker
         value={position}
         onChange={setPosition}

@@ -25,6 +25,7 @@ const WeekNavigator = ({ weekStart, onChange }: Props) => {
         aria-live="polite"
         variant="bodyStrong"
         align="center"
+        maxFontSizeMultiplier={1.4}
         style={styles.label}
       >
         {label}

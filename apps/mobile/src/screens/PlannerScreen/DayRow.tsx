@@ -60,17 +60,22 @@ const DayRow = ({
         <DayBadge day={date} isHighlighted={date === today} />
       </View>
       <View style={styles.dayContent}>
-        {entries.map((entry) => (
+        {entries.map((entry, index) => (
           <EntryRow
             key={entry.id}
             entry={entry}
-            showsSlot={showsSlots}
+            showsSlot={showsSlots && entry.slot !== entries[index - 1]?.slot}
             isFocusable={isFocusable}
             onPress={() => onOpenEntry(entry.id)}
           />
         ))}
         {emptySlots.length > 0 && (
-          <View style={styles.emptySlots}>
+          <View
+            style={[
+              styles.emptySlots,
+              entries.length > 0 && styles.emptySlotsAfterEntry,
+            ]}
+          >
             {emptySlots.map((slot) => (
               <Touchable
                 key={slot}

@@ -4,13 +4,12 @@ import Chip from '../../components/Chip'
 import ChipRow from '../../components/ChipRow'
 import IconBadge from '../../components/IconBadge'
 import Notice from '../../components/Notice'
-import { usePositionLabel } from '../../components/plan/usePositionLabel'
+import SheetSubtitle from '../../components/plan/SheetSubtitle'
 import RecipePicker from '../../components/recipes/RecipePicker'
 import Row from '../../components/Row'
 import RowGroup from '../../components/RowGroup'
 import SearchField from '../../components/SearchField'
 import Sheet from '../../components/Sheet'
-import Text from '../../components/Text'
 import { awaitWrite } from '../../components/toast/showToast'
 import { generateId } from '../../database/generateId'
 import {
@@ -21,6 +20,7 @@ import {
 import type { RecipeSummary } from '../../domain/recipes/recipe'
 import { MAX_MEAL_NAME_LENGTH } from '../../domain/savings/meal'
 import { collapseWhitespace } from '../../domain/text'
+import { useFormat } from '../../hooks/useFormat'
 import {
   useAddPlanEntryMutation,
   useUpdatePlanEntryMutation,
@@ -100,7 +100,7 @@ interface Props {
 
 const DishSheet = ({ position, replacedId, onClose }: Props) => {
   const { t } = useTranslation()
-  const formatPosition = usePositionLabel()
+  const { formatDay } = useFormat()
   const [addPlanEntry] = useAddPlanEntryMutation()
   const [updatePlanEntry] = useUpdatePlanEntryMutation()
   const [newId] = useState(generateId)
@@ -119,7 +119,7 @@ const DishSheet = ({ position, replacedId, onClose }: Props) => {
       title={t(replacedId ? 'planner.entry.change' : `planner.addSlot.${slot}`)}
       onClose={onClose}
     >
-      <Text color="textMuted">{formatPosition(position)}</Text>
+      <SheetSubtitle text={formatDay(date, 'weekdayDayMonth')} />
       <DishPicker onSelect={saveDish} />
     </Sheet>
   )

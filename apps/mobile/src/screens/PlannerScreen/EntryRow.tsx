@@ -33,7 +33,7 @@ const EntryRow = ({ entry, showsSlot, isFocusable, onPress }: Props) => {
     >
       <View style={styles.text}>
         {showsSlot && (
-          <Text variant="tag" color="textMuted">
+          <Text variant="tag" color="textMuted" style={styles.slotName}>
             {t(`planner.slots.${entry.slot}`)}
           </Text>
         )}

@@ -4,11 +4,11 @@ import { View } from 'react-native'
 import Button from '../../components/Button'
 import Notice from '../../components/Notice'
 import ActionRow from '../../components/plan/ActionRow'
+import SheetSubtitle from '../../components/plan/SheetSubtitle'
 import { useEntryNavigation } from '../../components/plan/useEntryNavigation'
 import { usePositionLabel } from '../../components/plan/usePositionLabel'
 import RowGroup from '../../components/RowGroup'
 import Sheet from '../../components/Sheet'
-import Text from '../../components/Text'
 import { awaitWrite, showToast } from '../../components/toast/showToast'
 import { isOpenEntry, type PlannedMeal } from '../../domain/planner/planEntry'
 import {
@@ -66,7 +66,7 @@ const EntrySheet = ({
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <Text color="textMuted">{formatPosition(entry)}</Text>
+      <SheetSubtitle text={formatPosition(entry)} />
       {!isOpen && (
         <Notice tone={loggedMeal ? 'savings' : 'neutral'} message={status} />
       )}

@@ -23,16 +23,19 @@ export const useStyles = createStyleHook((colors) => ({
     gap: SPACING.md,
   },
   dayBadge: { width: DAY_BADGE_WIDTH, paddingVertical: 1 },
-  dayContent: { flex: 1, gap: SPACING.xs },
+  dayContent: { flex: 1, gap: SPACING.sm },
   entry: {
     minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
   },
+  slotName: { marginTop: SPACING.xs },
   text: { flex: 1 },
   skippedTitle: { textDecorationLine: 'line-through' },
   emptySlots: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  // The buttons' touch targets already leave room above and below.
+  emptySlotsAfterEntry: { marginVertical: -SPACING.sm },
   emptySlot: {
     minHeight: 48,
     minWidth: MIN_TOUCH_SIZE,

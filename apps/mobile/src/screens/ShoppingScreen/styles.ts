@@ -28,16 +28,18 @@ export const useStyles = createStyleHook((colors) => ({
   },
   progress: { paddingBottom: SPACING.xs },
   progressLabels: {
-    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: SPACING.md,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
+  // The touch target extends into the padding around the line of text.
   totalButton: {
     minHeight: MIN_TOUCH_SIZE,
+    marginVertical: -SPACING.md,
+    paddingVertical: SPACING.md,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
