@@ -70,10 +70,7 @@ export const aiInputSchema = z.object({
 export type AiFormValues = z.input<typeof aiInputSchema>
 export type AiInput = z.output<typeof aiInputSchema>
 export type AiInputError =
-  | 'cravingBlank'
-  | 'cravingTooLong'
-  | 'tooManyIngredients'
-  | 'ingredientTooLong'
+  'cravingBlank' | 'cravingTooLong' | 'tooManyIngredients' | 'ingredientTooLong'
 
 const generatedRecipeSchema = z.object({
   title: z.string().trim().min(1),

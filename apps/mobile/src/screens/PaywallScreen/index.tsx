@@ -1,5 +1,124 @@
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import Button from '../../components/Button'
 import Screen from '../../components/Screen'
+import ScreenHeader from '../../components/ScreenHeader'
+import Text from '../../components/Text'
+import type { PaidTier } from '../../domain/plus/entitlement'
+import { useStoreLabel } from '../../hooks/useStoreLabel'
+import type { StackScreenProps } from '../../navigation/routes'
+import {
+  refreshEntitlement,
+  useEntitlement,
+  usePlanStatus,
+} from '../../store/entitlement'
+import { useAppDispatch } from '../../store/hooks'
+import { useGetPlanOffersQuery } from '../../store/planOffers'
+import FeatureList from './FeatureList'
+import FooterLinks from './FooterLinks'
+import PlanHero from './PlanHero'
+import PlanNotice from './PlanNotice'
+import PlanPicker from './PlanPicker'
+import { useStoreActions } from './useStoreActions'
 
-const PaywallScreen = () => <Screen>{null}</Screen>
+const PaywallScreen = ({ navigation, route }: StackScreenProps<'Paywall'>) => {
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const storeLabel = useStoreLabel()
+  const status = usePlanStatus()
+  const entitlement = useEntitlement()
+  const offersQuery = useGetPlanOffersQuery()
+  const [chosenTier, setChosenTier] = useState<PaidTier>()
+
+  useEffect(() => void dispatch(refreshEntitlement()), [dispatch])
+
+  const leavePaywall = (): void => {
+    // The cook may have closed the screen while the store was answering.
+    if (!navigation.isFocused()) return
+    if (route.params?.next) navigation.replace(route.params.next)
+    else navigation.goBack()
+  }
+  const actions = useStoreActions(leavePaywall)
+
+  const activeTier = status.state === 'active' ? status.tier : undefined
+  const isFamilyMember = !!activeTier && !!entitlement?.isFamilyMember
+  const offers = offersQuery.data
+  const offer =
+    offers?.find(({ tier }) => tier === (chosenTier ?? activeTier)) ??
+    offers?.[0]
+  const showsCurrentPlan = !!activeTier && (!offer || offer.tier === activeTier)
+
+  const renderMainButton = () => {
+    if (isFamilyMember) {
+      return <Button label={t('common.done')} onPress={leavePaywall} />
+    }
+    if (showsCurrentPlan) {
+      return (
+        <Button
+          label={t('plus.paywall.manageSubscription')}
+          onPress={actions.managePlan}
+        />
+      )
+    }
+    if (!offer) {
+      return offersQuery.isError ? (
+        <Button label={t('common.retry')} onPress={offersQuery.refetch} />
+      ) : (
+        <Button
+          label={t('plus.paywall.subscribe')}
+          isDisabled
+          onPress={() => undefined}
+        />
+      )
+    }
+    return (
+      <Button
+        label={t(`plus.paywall.${activeTier ? 'switchFor' : 'subscribeFor'}`, {
+          price: offer.price,
+        })}
+        onPress={() => actions.buyPlan(offer.tier)}
+      />
+    )
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader exit="close" />}
+      footer={
+        <>
+          {renderMainButton()}
+          {!isFamilyMember && !showsCurrentPlan && (
+            <Text variant="caption" color="textMuted" align="center">
+              {t('plus.paywall.renewalTerms', { store: storeLabel })}
+            </Text>
+          )}
+          <FooterLinks
+            onRestore={actions.restorePlan}
+            onManage={
+              isFamilyMember || showsCurrentPlan
+                ? undefined
+                : actions.managePlan
+            }
+          />
+        </>
+      }
+    >
+      <PlanHero />
+      <PlanNotice
+        isPurchasePending={actions.isPurchasePending}
+        isStoreUnavailable={offersQuery.isError}
+      />
+      <FeatureList />
+      {!isFamilyMember && !offersQuery.isError && (
+        <PlanPicker
+          offers={offers}
+          selectedTier={offer?.tier}
+          activeTier={activeTier}
+          onSelect={setChosenTier}
+        />
+      )}
+    </Screen>
+  )
+}
 
 export default PaywallScreen
