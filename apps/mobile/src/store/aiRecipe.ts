@@ -7,6 +7,7 @@ import type {
   GenerationRequest,
 } from '../api/generated'
 import { parseGeneratedRecipe, type AiInput } from '../domain/plus/aiRecipe'
+import { joinDiet, splitDiet } from '../domain/plus/diet'
 import { grantsPlus } from '../domain/plus/entitlement'
 import type { RecipeDraft } from '../domain/recipes/recipe'
 import type { StoreDependencies } from './databaseApi'
@@ -136,7 +137,9 @@ export const requestAiRecipe =
     if (!preferences.aiConsent) return { status: 'needsConsent' }
     if (!services.network.isOnline()) return { status: 'offline' }
 
-    const { dietaryTags, skill, currency } = preferences
+    const { skill, currency } = preferences
+    // A restored backup can hold blank tags, which the server refuses.
+    const dietaryTags = joinDiet(splitDiet(preferences.dietaryTags))
     return dispatch(startRequest({ ...input, dietaryTags, skill, currency }))
   }
 

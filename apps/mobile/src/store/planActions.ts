@@ -2,22 +2,28 @@ import type { PaidTier } from '../domain/plus/entitlement'
 import { entitlementReceived, refreshEntitlement } from './entitlement'
 import type { AppThunk } from './store'
 
+export type StoreFailure =
+  'cancelled' | 'purchaseFailed' | 'nothingToRestore' | 'storeUnavailable'
+
 export type StoreOutcome =
   | {
       type: 'purchased' | 'changeScheduled' | 'pending' | 'restored'
       tier: PaidTier
     }
-  | {
-      type:
-        'cancelled' | 'purchaseFailed' | 'nothingToRestore' | 'storeUnavailable'
-    }
+  | { type: 'failed'; failure: StoreFailure }
+
+const createFailure = (failure: StoreFailure): StoreOutcome => ({
+  type: 'failed',
+  failure,
+})
 
 export const purchasePlan =
   (tier: PaidTier): AppThunk<Promise<StoreOutcome>> =>
   async (dispatch, _getState, { services }) => {
     const result = await services.entitlements.purchase(tier).catch(() => null)
-    if (result === null) return { type: 'purchaseFailed' }
-    if (result.outcome !== 'purchased') return { type: result.outcome, tier }
+    if (result === null) return createFailure('purchaseFailed')
+    if (result.outcome === 'cancelled') return createFailure('cancelled')
+    if (result.outcome === 'pending') return { type: 'pending', tier }
 
     dispatch(entitlementReceived(result.entitlement))
     // A downgrade keeps the current tier until the next renewal.
@@ -30,16 +36,16 @@ export const restorePlan =
   (): AppThunk<Promise<StoreOutcome | null>> =>
   async (dispatch, _getState, { services }) => {
     // Offline, the store's local copy could end a plan that has renewed.
-    if (!services.network.isOnline()) return { type: 'storeUnavailable' }
+    if (!services.network.isOnline()) return createFailure('storeUnavailable')
     try {
       const entitlement = await services.entitlements.restore()
       if (entitlement === null) return null
       dispatch(entitlementReceived(entitlement))
       return entitlement.active && entitlement.tier !== 'free'
         ? { type: 'restored', tier: entitlement.tier }
-        : { type: 'nothingToRestore' }
+        : createFailure('nothingToRestore')
     } catch {
-      return { type: 'storeUnavailable' }
+      return createFailure('storeUnavailable')
     }
   }
 
@@ -50,7 +56,7 @@ export const managePlan =
     try {
       await services.entitlements.manage()
     } catch {
-      return { type: 'storeUnavailable' }
+      return createFailure('storeUnavailable')
     }
     // StoreKit sends no event when renewal is turned off.
     await dispatch(refreshEntitlement())

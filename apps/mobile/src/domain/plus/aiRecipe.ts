@@ -13,8 +13,8 @@ import { collapseWhitespace, foldText } from '../text'
 export const MAX_TEXT_LENGTH = 200
 export const MAX_INGREDIENT_COUNT = 50
 
-// A comma before a digit is a decimal mark, as in "1,5 kg potatoes".
-const INGREDIENT_SEPARATOR = /,(?!\d)|[;\n，、،；]/
+// A comma between two digits is a decimal mark, as in "1,5 kg potatoes".
+const INGREDIENT_SEPARATOR = /(?<!\d),|,(?!\d)|[;\n，、،；]/
 
 /** The on-hand ingredients: those shown as chips, and text still being typed. */
 export interface IngredientEntry {
@@ -42,7 +42,7 @@ export const commitSeparatedNames = (
   // After "1," the next key decides whether the comma is a decimal mark.
   if (/\d,$/.test(entry.text)) return entry
   const names = entry.text.split(INGREDIENT_SEPARATOR)
-  const text = names.pop() ?? ''
+  const text = (names.pop() ?? '').trimStart()
   return { chips: appendIngredients(entry.chips, names), text }
 }
 

@@ -19,6 +19,7 @@ import FooterLinks from './FooterLinks'
 import PlanHero from './PlanHero'
 import PlanNotice from './PlanNotice'
 import PlanPicker from './PlanPicker'
+import StoreFailureNotice from './StoreFailureNotice'
 import { useStoreActions } from './useStoreActions'
 
 const PaywallScreen = ({ navigation, route }: StackScreenProps<'Paywall'>) => {
@@ -86,6 +87,7 @@ const PaywallScreen = ({ navigation, route }: StackScreenProps<'Paywall'>) => {
       header={<ScreenHeader exit="close" />}
       footer={
         <>
+          {actions.failure && <StoreFailureNotice failure={actions.failure} />}
           {renderMainButton()}
           {!isFamilyMember && !showsCurrentPlan && (
             <Text variant="caption" color="textMuted" align="center">

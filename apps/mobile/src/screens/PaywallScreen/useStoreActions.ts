@@ -1,9 +1,8 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { showToast, type Toast } from '../../components/toast/showToast'
+import { showToast } from '../../components/toast/showToast'
 import type { PaidTier } from '../../domain/plus/entitlement'
 import { useSingleFlight } from '../../hooks/useSingleFlight'
-import { useStoreLabel } from '../../hooks/useStoreLabel'
 import { useServices } from '../../services/ServicesContext'
 import { usePlanStatus } from '../../store/entitlement'
 import { useAppDispatch } from '../../store/hooks'
@@ -11,6 +10,7 @@ import {
   managePlan,
   purchasePlan,
   restorePlan,
+  type StoreFailure,
   type StoreOutcome,
 } from '../../store/planActions'
 import type { AppThunk } from '../../store/store'
@@ -19,50 +19,40 @@ interface StoreActions {
   buyPlan(tier: PaidTier): Promise<void>
   restorePlan(): Promise<void>
   managePlan(): Promise<void>
+  /** Why the latest action changed nothing. */
+  failure: StoreFailure | null
   isPurchasePending: boolean
 }
-
-const TOAST_TONES = {
-  purchased: 'success',
-  restored: 'success',
-  changeScheduled: 'success',
-  cancelled: undefined,
-  nothingToRestore: undefined,
-  purchaseFailed: 'error',
-  storeUnavailable: 'error',
-} satisfies Record<string, Toast['tone']>
 
 /** Runs one store action at a time and reports its outcome to the cook. */
 export const useStoreActions = (onUnlock: () => void): StoreActions => {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const { haptics } = useServices()
-  const store = useStoreLabel()
   const status = usePlanStatus()
   const activeTier = status.state === 'active' ? status.tier : null
+  const [failure, setFailure] = useState<StoreFailure | null>(null)
   // StoreKit cannot list pending purchases, so only this screen knows of one.
   const [pendingTier, setPendingTier] = useState<PaidTier>()
 
   const reportOutcome = (outcome: StoreOutcome): void => {
+    if (outcome.type === 'failed') return setFailure(outcome.failure)
     if (outcome.type === 'pending') return setPendingTier(outcome.tier)
 
-    const tier = 'tier' in outcome ? t(`plus.tiers.${outcome.tier}.name`) : ''
+    setPendingTier(undefined)
+    haptics.play('success')
     showToast({
-      tone: TOAST_TONES[outcome.type],
-      title: t(`plus.paywall.outcomes.${outcome.type}.title`, { store }),
+      title: t(`plus.paywall.outcomes.${outcome.type}.title`),
       message: t(`plus.paywall.outcomes.${outcome.type}.message`, {
-        store,
-        tier,
+        tier: t(`plus.tiers.${outcome.tier}.name`),
       }),
     })
-    if (outcome.type === 'purchased' || outcome.type === 'restored') {
-      haptics.play('success')
-      if (activeTier === null) onUnlock()
-    }
+    if (activeTier === null) onUnlock()
   }
 
   const [runAction] = useSingleFlight(
     async (action: AppThunk<Promise<StoreOutcome | null>>) => {
+      setFailure(null)
       const outcome = await dispatch(action)
       if (outcome) reportOutcome(outcome)
     }
@@ -72,6 +62,7 @@ export const useStoreActions = (onUnlock: () => void): StoreActions => {
     buyPlan: (tier) => runAction(purchasePlan(tier)),
     restorePlan: () => runAction(restorePlan()),
     managePlan: () => runAction(managePlan()),
+    failure,
     isPurchasePending: pendingTier !== undefined && pendingTier !== activeTier,
   }
 }

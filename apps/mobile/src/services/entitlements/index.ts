@@ -10,8 +10,9 @@ export interface PlanOffer {
 
 export type PurchaseResult =
   | { outcome: 'purchased'; entitlement: Entitlement }
-  /** `pending` awaits a parent's approval or a delayed payment. */
-  | { outcome: 'pending' | 'cancelled' }
+  /** Awaits a parent's approval or a delayed payment. */
+  | { outcome: 'pending' }
+  | { outcome: 'cancelled' }
 
 /** The phone's store. Each call rejects when the store refuses or is unreachable. */
 export interface EntitlementService {
