@@ -13,11 +13,11 @@ const INPUT = { craving: 'Stew', ingredients: ['chickpeas'] }
 
 const openSubscriberStore = async (plan = { tier: 'solo' }) => {
   const services = await createServicesWithPlan(plan)
-  const { store, persistor } = await openStore(services)
+  const store = await openStore(services)
   store.dispatch(setAiConsent(true))
   respondWith(services, GENERATED_RECIPE)
   const requestRecipe = () => store.dispatch(requestAiRecipe(INPUT))
-  return { services, store, persistor, requestRecipe }
+  return { services, store, requestRecipe }
 }
 
 afterEach(() => jest.useRealTimers())
@@ -82,10 +82,11 @@ describe('the request', () => {
   })
 
   test('leaves the purchase proof in neither state nor storage', async () => {
-    const { services, store, persistor, requestRecipe } =
-      await openSubscriberStore()
+    const { services, store, requestRecipe } = await openSubscriberStore()
     await requestRecipe().result
-    await persistor.flush()
+    await store.dispatch((_dispatch, _getState, extra) =>
+      extra.flushPersistedState()
+    )
 
     const stored = [store.getState(), ...services.keyValueStorage.items]
     expect(JSON.stringify(stored)).not.toContain('Dev solo')
