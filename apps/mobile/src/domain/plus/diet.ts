@@ -12,7 +12,9 @@ const isKnownTag = (tag: string): boolean =>
 
 export const splitDiet = (dietaryTags: string[]): Diet => ({
   knownTags: dietaryTags.filter(isKnownTag),
-  otherText: dietaryTags.filter((tag) => !isKnownTag(tag)).join(', '),
+  otherText: dietaryTags
+    .filter((tag) => tag.trim() !== '' && !isKnownTag(tag))
+    .join(', '),
 })
 
 /** The text stays one tag: splitting "no eggs, fish or soy" would invert it. */
