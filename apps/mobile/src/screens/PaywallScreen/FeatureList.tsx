@@ -4,9 +4,7 @@ import IconBadge from '../../components/IconBadge'
 import Row from '../../components/Row'
 import RowGroup from '../../components/RowGroup'
 import { useServices } from '../../services/ServicesContext'
-import type { SpeechService } from '../../services/speech'
-
-type VoiceAvailability = Awaited<ReturnType<SpeechService['getAvailability']>>
+import type { VoiceAvailability } from '../../services/speech'
 
 /** What Plus unlocks. It warns before purchase if voice cannot run here. */
 const FeatureList = () => {
