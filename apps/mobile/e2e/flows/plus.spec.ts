@@ -5,7 +5,7 @@ const CURRY = 'Coconut chickpea and spinach curry'
 
 const tapAiRecipe = async (app) => {
   await app.tap('Recipes')
-  await app.tap('Add a recipe')
+  await app.tap('Add recipe')
   await app.tap(/^AI recipe/)
 }
 

@@ -5,7 +5,7 @@ import { renderApp } from '../renderApp'
 
 const tapAiRecipe = async () => {
   await press('Recipes')
-  await press('Add a recipe')
+  await press('Add recipe')
   await press(/^AI recipe/)
 }
 

@@ -72,11 +72,16 @@ const ConsentSheet = ({ input, onAgree, onDecline }: Props) => {
         {t('plus.consent.footer', { store })}
       </Text>
       <View style={styles.buttons}>
-        <Button label={t('plus.consent.agree')} onPress={recordConsent} />
         <Button
           variant="secondary"
           label={t('plus.consent.decline')}
           onPress={onDecline}
+          style={styles.button}
+        />
+        <Button
+          label={t('plus.consent.agree')}
+          onPress={recordConsent}
+          style={styles.button}
         />
       </View>
     </Sheet>
@@ -85,4 +90,7 @@ const ConsentSheet = ({ input, onAgree, onDecline }: Props) => {
 
 export default ConsentSheet
 
-const styles = StyleSheet.create({ buttons: { gap: SPACING.sm } })
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1, minWidth: '40%' },
+})

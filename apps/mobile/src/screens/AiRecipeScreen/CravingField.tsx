@@ -52,7 +52,7 @@ const CravingField = ({ control }: Props) => {
         onBlur={onBlur}
       />
       {value === '' && (
-        <ChipRow>
+        <ChipRow isWrapping>
           {IDEAS.map((idea) => (
             <Chip
               key={idea}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import Button from '../../components/Button'
 import DishTile from '../../components/DishTile'
 import IconBadge from '../../components/IconBadge'
@@ -9,11 +10,13 @@ import Row from '../../components/Row'
 import RowGroup from '../../components/RowGroup'
 import Screen from '../../components/Screen'
 import ScreenHeader from '../../components/ScreenHeader'
+import Text from '../../components/Text'
 import type { AiFormValues, AiInput } from '../../domain/plus/aiRecipe'
 import type { AiFailure } from '../../store/aiRecipe'
 import CravingField from './CravingField'
 import FailureNotice from './FailureNotice'
 import IngredientsField from './IngredientsField'
+import { styles } from './styles'
 
 interface Props {
   control: Control<AiFormValues, unknown, AiInput>
@@ -48,6 +51,12 @@ const FormView = ({
         </>
       }
     >
+      <View style={styles.intro}>
+        <Text role="heading" variant="amount">
+          {t('plus.ai.heading')}
+        </Text>
+        <Text color="textMuted">{t('plus.ai.intro')}</Text>
+      </View>
       <CravingField control={control} />
       <IngredientsField control={control} />
       <RowGroup>

@@ -36,7 +36,11 @@ const IngredientsField = ({ control }: Props) => {
       <TextField
         ref={ref}
         label={t('plus.ai.ingredients')}
-        placeholder={t('plus.ai.ingredientsPlaceholder')}
+        placeholder={t(
+          entry.chips.length > 0
+            ? 'plus.ai.moreIngredientsPlaceholder'
+            : 'plus.ai.ingredientsPlaceholder'
+        )}
         error={
           error &&
           t(`plus.ai.inputErrors.${error}`, {

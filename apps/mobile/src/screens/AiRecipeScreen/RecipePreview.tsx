@@ -42,7 +42,7 @@ const RecipePreview = ({ draft }: { draft: RecipeDraft }) => {
           {title}
         </Text>
         <View style={styles.tags}>
-          <Tag icon="sparkles" label={t('plus.ai.result.source')} />
+          <Tag icon="sparkles" label={t('recipes.sources.ai')} />
           {draft.dietaryTags.map((tag) => (
             <Tag key={tag} label={formatTag(tag)} />
           ))}
@@ -50,9 +50,9 @@ const RecipePreview = ({ draft }: { draft: RecipeDraft }) => {
       </View>
       <StatTiles stats={stats} />
       <Notice message={t('plus.ai.result.caution')} />
-      <SectionHeader title={t('plus.ai.result.ingredients')} />
+      <SectionHeader title={t('recipes.ingredients')} />
       <IngredientList ingredients={draft.ingredients} />
-      <SectionHeader title={t('plus.ai.result.steps')} />
+      <SectionHeader title={t('recipes.steps')} />
       <StepList steps={draft.steps} />
     </>
   )

@@ -2,7 +2,8 @@ import { StyleSheet } from 'react-native'
 import { BUTTON_HEIGHT, SPACING } from '../../theme/metrics'
 
 export const styles = StyleSheet.create({
-  cravingInput: { minHeight: 64 },
+  intro: { marginBottom: SPACING.xs, gap: SPACING.xs },
+  cravingInput: { minHeight: 48 },
   cancelButton: { alignSelf: 'center', marginTop: SPACING.lg },
   previewHeading: {
     paddingVertical: SPACING.xs,

@@ -144,6 +144,7 @@ describe('the current plan', () => {
     [{ expiresAt }, 'Renews on Feb 3'],
     [{ expiresAt, renewal: 'cancelled' }, 'Ends on Feb 3'],
     [{ expiresAt, renewal: 'paymentFailed' }, /by Feb 3 to keep Plus/],
+    [{ tier: 'free', hasPendingPurchase: true }, 'Your purchase is pending'],
     [{ active: false }, 'Your Individual plan has ended'],
     [{ expiresAt: '2027-01-01T00:00:00Z' }, 'Go online to unlock Plus again'],
   ])('%j shows %s', async (fields, expected) => {

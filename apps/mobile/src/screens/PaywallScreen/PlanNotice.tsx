@@ -6,7 +6,6 @@ import { useEntitlement, usePlanStatus } from '../../store/entitlement'
 import { useExpiryDate } from './useExpiryDate'
 
 const NOTICE_STYLES = {
-  pending: { tone: 'accent', icon: 'time' },
   familyMember: { tone: 'savings', icon: 'people' },
   paymentFailed: { tone: 'danger', icon: 'card' },
   unconfirmed: { tone: 'accent', icon: 'cloud-offline' },
@@ -15,12 +14,11 @@ const NOTICE_STYLES = {
 } satisfies Record<string, Partial<ComponentProps<typeof Notice>>>
 
 interface Props {
-  isPurchasePending: boolean
   isStoreUnavailable: boolean
 }
 
 /** The most pressing fact about the plan or the store, if there is one. */
-const PlanNotice = ({ isPurchasePending, isStoreUnavailable }: Props) => {
+const PlanNotice = ({ isStoreUnavailable }: Props) => {
   const { t } = useTranslation()
   const store = useStoreLabel()
   const date = useExpiryDate()
@@ -28,7 +26,6 @@ const PlanNotice = ({ isPurchasePending, isStoreUnavailable }: Props) => {
   const { state } = usePlanStatus()
 
   const chooseNotice = (): keyof typeof NOTICE_STYLES | null => {
-    if (isPurchasePending || entitlement?.hasPendingPurchase) return 'pending'
     if (state === 'active') {
       if (entitlement?.isFamilyMember) return 'familyMember'
       if (entitlement?.renewal === 'paymentFailed') return 'paymentFailed'

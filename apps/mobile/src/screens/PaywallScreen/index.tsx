@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import Button from '../../components/Button'
 import Screen from '../../components/Screen'
 import ScreenHeader from '../../components/ScreenHeader'
@@ -16,14 +17,16 @@ import { useAppDispatch } from '../../store/hooks'
 import { useGetPlanOffersQuery } from '../../store/planOffers'
 import FeatureList from './FeatureList'
 import FooterLinks from './FooterLinks'
+import OutcomeNotice from './OutcomeNotice'
 import PlanHero from './PlanHero'
 import PlanNotice from './PlanNotice'
 import PlanPicker from './PlanPicker'
-import StoreFailureNotice from './StoreFailureNotice'
+import { useStyles } from './styles'
 import { useStoreActions } from './useStoreActions'
 
 const PaywallScreen = ({ navigation, route }: StackScreenProps<'Paywall'>) => {
   const { t } = useTranslation()
+  const styles = useStyles()
   const dispatch = useAppDispatch()
   const storeLabel = useStoreLabel()
   const status = usePlanStatus()
@@ -82,34 +85,14 @@ const PaywallScreen = ({ navigation, route }: StackScreenProps<'Paywall'>) => {
     )
   }
 
+  const outcome =
+    actions.failure ?? (actions.isPurchasePending ? 'pending' : null)
+  const isSelling = !isFamilyMember && !showsCurrentPlan
+
   return (
-    <Screen
-      header={<ScreenHeader exit="close" />}
-      footer={
-        <>
-          {actions.failure && <StoreFailureNotice failure={actions.failure} />}
-          {renderMainButton()}
-          {!isFamilyMember && !showsCurrentPlan && (
-            <Text variant="caption" color="textMuted" align="center">
-              {t('plus.paywall.renewalTerms', { store: storeLabel })}
-            </Text>
-          )}
-          <FooterLinks
-            onRestore={actions.restorePlan}
-            onManage={
-              isFamilyMember || showsCurrentPlan
-                ? undefined
-                : actions.managePlan
-            }
-          />
-        </>
-      }
-    >
+    <Screen header={<ScreenHeader exit="close" />}>
       <PlanHero />
-      <PlanNotice
-        isPurchasePending={actions.isPurchasePending}
-        isStoreUnavailable={offersQuery.isError}
-      />
+      <PlanNotice isStoreUnavailable={offersQuery.isError} />
       <FeatureList />
       {!isFamilyMember && !offersQuery.isError && (
         <PlanPicker
@@ -119,6 +102,20 @@ const PaywallScreen = ({ navigation, route }: StackScreenProps<'Paywall'>) => {
           onSelect={setChosenTier}
         />
       )}
+      {/* Not pinned, so that a small screen shows any warning before the button. */}
+      <View style={styles.actions}>
+        {outcome && <OutcomeNotice outcome={outcome} />}
+        {renderMainButton()}
+        {isSelling && offer && (
+          <Text variant="caption" color="textMuted" align="center">
+            {t('plus.paywall.renewalTerms', { store: storeLabel })}
+          </Text>
+        )}
+        <FooterLinks
+          onRestore={actions.restorePlan}
+          onManage={isSelling ? actions.managePlan : undefined}
+        />
+      </View>
     </Screen>
   )
 }

@@ -32,9 +32,11 @@ export const useStyles = createStyleHook((colors) => ({
     columnGap: SPACING.sm,
   },
   planDetails: { flexDirection: 'row', gap: SPACING.sm },
-  // The links' touch targets already supply the footer's spacing.
+  actions: { marginTop: 'auto', gap: SPACING.sm },
+  // The links' touch targets already supply their spacing.
   links: {
-    marginVertical: -SPACING.sm,
+    marginTop: -SPACING.xs,
+    marginBottom: -SPACING.md,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-evenly',

@@ -4,7 +4,7 @@ import { showToast } from '../../components/toast/showToast'
 import type { PaidTier } from '../../domain/plus/entitlement'
 import { useSingleFlight } from '../../hooks/useSingleFlight'
 import { useServices } from '../../services/ServicesContext'
-import { usePlanStatus } from '../../store/entitlement'
+import { useEntitlement, usePlanStatus } from '../../store/entitlement'
 import { useAppDispatch } from '../../store/hooks'
 import {
   managePlan,
@@ -29,6 +29,7 @@ export const useStoreActions = (onUnlock: () => void): StoreActions => {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const { haptics } = useServices()
+  const entitlement = useEntitlement()
   const status = usePlanStatus()
   const activeTier = status.state === 'active' ? status.tier : null
   const [failure, setFailure] = useState<StoreFailure | null>(null)
@@ -63,6 +64,8 @@ export const useStoreActions = (onUnlock: () => void): StoreActions => {
     restorePlan: () => runAction(restorePlan()),
     managePlan: () => runAction(managePlan()),
     failure,
-    isPurchasePending: pendingTier !== undefined && pendingTier !== activeTier,
+    isPurchasePending:
+      !!entitlement?.hasPendingPurchase ||
+      (pendingTier !== undefined && pendingTier !== activeTier),
   }
 }

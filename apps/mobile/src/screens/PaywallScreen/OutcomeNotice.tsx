@@ -4,22 +4,25 @@ import { useStoreLabel } from '../../hooks/useStoreLabel'
 import type { StoreFailure } from '../../store/planActions'
 
 const TONES = {
+  pending: 'accent',
   cancelled: 'neutral',
   nothingToRestore: 'neutral',
   purchaseFailed: 'danger',
   storeUnavailable: 'danger',
 } as const
 
-const StoreFailureNotice = ({ failure }: { failure: StoreFailure }) => {
+/** Says why a purchase or a restore has not changed the plan. */
+const OutcomeNotice = ({ outcome }: { outcome: StoreFailure | 'pending' }) => {
   const { t } = useTranslation()
   const store = useStoreLabel()
   return (
     <Notice
-      tone={TONES[failure]}
-      title={t(`plus.paywall.failures.${failure}.title`, { store })}
-      message={t(`plus.paywall.failures.${failure}.message`, { store })}
+      tone={TONES[outcome]}
+      icon={outcome === 'pending' ? 'time' : undefined}
+      title={t(`plus.paywall.outcomes.${outcome}.title`, { store })}
+      message={t(`plus.paywall.outcomes.${outcome}.message`, { store })}
     />
   )
 }
 
-export default StoreFailureNotice
+export default OutcomeNotice
