@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures'
-import { fillMeal, logMeal } from '../support/meals'
+import { fillMeal, logMeal, swipeLeft } from '../support/meals'
 
 const expectHomeAfterReload = async (app, total, stamps) => {
   const expectHome = async () => {
@@ -111,3 +111,20 @@ test(
     await expectHomeAfterReload(app, '$56.00', '2/10')
   }
 )
+
+test('a swipe deletes a meal, and Undo restores it', async ({ app, page }) => {
+  await app.launchOnboarded()
+  await logMeal(app, 'Risotto', '10', '40', 'Yesterday')
+  await logMeal(app, 'Pad thai', '6', '34')
+  await app.tap('History')
+
+  await swipeLeft(page, app.getControl(/^Pad thai, Today/))
+  await expect(app.getText('Deleted Pad thai')).toBeVisible()
+  await expect(app.getControl(/^Risotto, Yesterday/)).toBeInViewport({
+    ratio: 0.9,
+  })
+  await app.tap('Undo')
+  await expect(app.getControl(/^Pad thai, Today/)).toBeInViewport({
+    ratio: 0.9,
+  })
+})

@@ -10,6 +10,11 @@ const setReadsFailing = (page, isFailing) =>
     isFailing
   )
 
+const openHistory = async (app) => {
+  await app.tap('History')
+  await expect(app.getText('Aug')).toBeVisible()
+}
+
 test('savings without meals', async ({ app, capture }) => {
   await app.launchOnboarded()
   await expect(app.getText('Welcome')).toBeVisible()
@@ -66,7 +71,7 @@ test('History and Stamp Book with meals', async ({ app, capture }) => {
   await capture('stamp-book', WITH_VARIANTS)
   await app.tap('Back')
 
-  await app.tap('History')
+  await openHistory(app)
   await capture('history', WITH_VARIANTS)
   await app.tap('Weeks')
   await capture('history-weeks')
@@ -97,7 +102,7 @@ test('savings with long content', async ({ app, capture }) => {
   await app.tap('Close')
   await app.tap('Discard')
 
-  await app.tap('History')
+  await openHistory(app)
   await capture('history-long', WITH_VARIANTS)
   await app.tap('Back')
 
@@ -129,7 +134,7 @@ for (const [name, locale, homeCost, outsidePrice] of [
     await logMeal(app, 'Udon', homeCost, outsidePrice, 'Yesterday')
     await logMeal(app, 'Curry', homeCost, outsidePrice)
     await capture(`home-${name}`)
-    await app.tap('History')
+    await openHistory(app)
     await capture(`history-${name}`)
     await app.tap(/^Curry, Today/)
     await capture(`log-meal-${name}`)

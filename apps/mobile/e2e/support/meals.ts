@@ -25,3 +25,18 @@ export const logMeal = async (
   await app.dismissToast()
   await expect(app.page.getByTestId('toast')).toBeHidden()
 }
+
+/** Drags a finger from the right edge of `locator` to its left edge. */
+export const swipeLeft = async (page, locator) => {
+  const { x, y, width, height } = await locator.boundingBox()
+  const session = await page.context().newCDPSession(page)
+  const sendTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints })
+  const getPoint = (ratio) => ({ x: x + width * ratio, y: y + height / 2 })
+
+  await sendTouch('touchStart', [getPoint(0.9)])
+  for (let step = 8; step > 0; step -= 1) {
+    await sendTouch('touchMove', [getPoint(step / 10)])
+  }
+  await sendTouch('touchEnd', [])
+}

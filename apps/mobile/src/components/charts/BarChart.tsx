@@ -20,6 +20,7 @@ interface Props {
   /** The text alternative, which states every value. */
   accessibilityLabel: string
   height: number
+  /** Bars that are not highlighted take a tint of this colour. */
   barColor?: ColorName
   highlightColor?: ColorName
 }
@@ -31,6 +32,7 @@ const CHARACTER_WIDTH = 7.2
 const MIN_BAR_HEIGHT = 4
 const MAX_BAR_WIDTH = 56
 const BAR_WIDTH_RATIO = 0.76
+const TINT_OPACITY = 0.3
 
 const estimateWidth = (text = ''): number => text.length * CHARACTER_WIDTH
 
@@ -42,7 +44,7 @@ const BarChart = ({
   bars,
   accessibilityLabel,
   height,
-  barColor = 'savingsSoft',
+  barColor = 'savings',
   highlightColor = 'savings',
 }: Props) => {
   const { colors } = useTheme()
@@ -94,6 +96,7 @@ const BarChart = ({
           height={barHeight}
           rx={Math.min(8, barWidth / 3, barHeight / 2)}
           fill={colors[bar.isHighlighted ? highlightColor : barColor]}
+          fillOpacity={bar.isHighlighted ? 1 : TINT_OPACITY}
         />
         {!!bar.valueText &&
           isValueShown &&

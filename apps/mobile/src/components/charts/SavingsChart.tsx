@@ -14,7 +14,7 @@ interface Props {
 
 const COMPACT_APPEARANCE = {
   height: 48,
-  barColor: 'savingsCardBar',
+  barColor: 'onSavingsCardMuted',
   highlightColor: 'savingsCardHighlight',
 } as const
 

@@ -1,13 +1,18 @@
 import { useNavigation } from '@react-navigation/native'
-import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { MealSummary } from '../../domain/savings/meal'
 import { useFormat } from '../../hooks/useFormat'
 import DishTile from '../DishTile'
 import SavingsRow from './SavingsRow'
 
+interface Props {
+  meal: MealSummary
+  /** Offered to screen readers, which cannot swipe the row. */
+  onDelete?: () => void
+}
+
 /** A logged meal with its savings. It opens the meal for editing. */
-const MealRow = ({ meal }: { meal: MealSummary }) => {
+const MealRow = ({ meal, onDelete }: Props) => {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { formatMoney, formatRelativeDay } = useFormat()
@@ -31,9 +36,15 @@ const MealRow = ({ meal }: { meal: MealSummary }) => {
         detail,
         amount,
       })}
+      accessibilityActions={
+        onDelete && [{ name: 'delete', label: t('common.delete') }]
+      }
+      onAccessibilityAction={({ nativeEvent }) =>
+        nativeEvent.actionName === 'delete' && onDelete?.()
+      }
       onPress={() => navigation.navigate('LogMeal', { mealId: meal.id })}
     />
   )
 }
 
-export default memo(MealRow)
+export default MealRow

@@ -2,9 +2,12 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { SPACING } from '../../theme/metrics'
 import Text from '../Text'
-import Touchable from '../Touchable'
+import Touchable, { type TouchableProps } from '../Touchable'
 
-interface Props {
+interface Props extends Pick<
+  TouchableProps,
+  'accessibilityActions' | 'onAccessibilityAction'
+> {
   leading: ReactNode
   title: string
   subtitle: string
@@ -23,6 +26,7 @@ const SavingsRow = ({
   isAmountMuted,
   accessibilityLabel,
   onPress,
+  ...accessibilityProps
 }: Props) => {
   const content = (
     <>
@@ -52,6 +56,7 @@ const SavingsRow = ({
       aria-label={accessibilityLabel}
       onPress={onPress}
       style={styles.row}
+      {...accessibilityProps}
     >
       {content}
     </Touchable>

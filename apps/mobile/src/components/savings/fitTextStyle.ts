@@ -1,8 +1,17 @@
 import type { TextStyle } from 'react-native'
 import { getMaxFontScale, TEXT_STYLES } from '../../theme/typography'
 
-/** The width of a digit of the display serif, relative to its font size. */
-const DIGIT_WIDTH_EM = 0.62
+/** Character widths of the display serif, relative to its font size. */
+const SEPARATOR_WIDTH_EM = 0.28
+const CHARACTER_WIDTH_EM = 0.63
+
+const estimateWidthEm = (text: string): number =>
+  [...text].reduce(
+    (width, character) =>
+      width +
+      (/[.,\s]/.test(character) ? SEPARATOR_WIDTH_EM : CHARACTER_WIDTH_EM),
+    0
+  )
 
 /**
  * Returns the font size at which `text` fits `availableWidth` on one line.
@@ -16,6 +25,6 @@ export const fitTextStyle = (
   fontScale: number
 ): TextStyle => {
   const scale = Math.min(fontScale, getMaxFontScale(variant))
-  const fittingSize = availableWidth / (text.length * DIGIT_WIDTH_EM * scale)
+  const fittingSize = availableWidth / (estimateWidthEm(text) * scale)
   return { fontSize: Math.min(TEXT_STYLES[variant].fontSize ?? 0, fittingSize) }
 }

@@ -1,19 +1,17 @@
-import { useNavigation } from '@react-navigation/native'
 import { FlashList, type ListRenderItem } from '@shopify/flash-list'
 import { memo, useMemo } from 'react'
-import { useTranslation } from 'react-i18next'
-import Button from '../../components/Button'
-import EmptyState from '../../components/EmptyState'
 import QueryFallback from '../../components/QueryFallback'
 import RowGroupItem from '../../components/RowGroupItem'
-import MealRow from '../../components/savings/MealRow'
+import { useMealWrites } from '../../components/savings/useMealWrites'
 import { useBottomInset } from '../../components/Screen'
 import { useGetHistoryInfiniteQuery } from '../../store/meals'
 import { SPACING } from '../../theme/metrics'
 import ChartCard from './ChartCard'
+import EmptyHistory from './EmptyHistory'
 import { buildHistoryItems, type HistoryItem } from './historyItems'
 import MonthHeader from './MonthHeader'
 import { styles } from './styles'
+import SwipeableMealRow from './SwipeableMealRow'
 
 interface Props {
   /** Null while the search field is closed. */
@@ -21,18 +19,8 @@ interface Props {
   onClearSearch: () => void
 }
 
-const renderItem: ListRenderItem<HistoryItem> = ({ item }) =>
-  item.type === 'month' ? (
-    <MonthHeader month={item.month} savings={item.savings} />
-  ) : (
-    <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}>
-      <MealRow meal={item.meal} />
-    </RowGroupItem>
-  )
-
 const MealList = ({ search, onClearSearch }: Props) => {
-  const { t } = useTranslation()
-  const navigation = useNavigation()
+  const { deleteMeal } = useMealWrites()
   const bottomInset = useBottomInset()
   const historyQuery = useGetHistoryInfiniteQuery(search ?? '')
   const { data, isError, hasNextPage, fetchNextPage } = historyQuery
@@ -40,32 +28,14 @@ const MealList = ({ search, onClearSearch }: Props) => {
 
   if (!data || isError) return <QueryFallback query={historyQuery} />
 
-  if (items.length === 0) {
-    return search ? (
-      <EmptyState
-        icon="search"
-        title={t('history.noMatchTitle')}
-        message={t('history.noMatchMessage', { search })}
-      >
-        <Button
-          variant="secondary"
-          label={t('history.showAll')}
-          onPress={onClearSearch}
-        />
-      </EmptyState>
+  const renderItem: ListRenderItem<HistoryItem> = ({ item }) =>
+    item.type === 'month' ? (
+      <MonthHeader month={item.month} savings={item.savings} />
     ) : (
-      <EmptyState
-        icon="receipt-outline"
-        title={t('history.emptyTitle')}
-        message={t('history.emptyMessage')}
-      >
-        <Button
-          label={t('savings.logMeal')}
-          onPress={() => navigation.navigate('LogMeal')}
-        />
-      </EmptyState>
+      <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}>
+        <SwipeableMealRow meal={item.meal} onDelete={deleteMeal} />
+      </RowGroupItem>
     )
-  }
 
   return (
     <FlashList
@@ -73,7 +43,12 @@ const MealList = ({ search, onClearSearch }: Props) => {
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      ListHeaderComponent={search === null ? ChartCard : null}
+      ListHeaderComponent={
+        search === null && items.length > 0 ? ChartCard : null
+      }
+      ListEmptyComponent={
+        <EmptyHistory search={search} onClearSearch={onClearSearch} />
+      }
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

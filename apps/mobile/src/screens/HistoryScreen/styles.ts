@@ -11,5 +11,7 @@ export const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   chart: { minHeight: SAVINGS_CHART_HEIGHT },
+  // Near the top, so that the keyboard does not cover the button.
+  empty: { paddingTop: SPACING.xxl },
   monthHeader: { paddingTop: SPACING.sm },
 })

@@ -1,15 +1,16 @@
 import { useWindowDimensions } from 'react-native'
+import { fitTextStyle } from '../../components/savings/fitTextStyle'
 import Text from '../../components/Text'
 import { useFormat } from '../../hooks/useFormat'
 import { SPACING } from '../../theme/metrics'
-import { fitTextStyle } from '../../components/savings/fitTextStyle'
+import { getMaxFontScale } from '../../theme/typography'
 import { TOTAL_CARD_PADDING } from './styles'
 import { useCountUp } from './useCountUp'
 
 /** Its own component, so that counting re-renders only this text. */
 const TotalAmount = ({ total }: { total: number }) => {
   const { formatMoney } = useFormat()
-  const { width, fontScale } = useWindowDimensions()
+  const { width } = useWindowDimensions()
   const amount = useCountUp(total)
   const availableWidth = width - 2 * (SPACING.lg + TOTAL_CARD_PADDING)
 
@@ -21,7 +22,7 @@ const TotalAmount = ({ total }: { total: number }) => {
         'total',
         formatMoney(total),
         availableWidth,
-        fontScale
+        getMaxFontScale('total')
       )}
     >
       {formatMoney(amount)}

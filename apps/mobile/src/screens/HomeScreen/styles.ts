@@ -39,5 +39,5 @@ export const useStyles = createStyleHook((colors) => ({
   stampSlots: { justifyContent: 'space-between' },
   recentHeader: { marginTop: SPACING.sm },
   historyButton: { marginRight: -SPACING.sm },
-  firstMealCard: { paddingHorizontal: SPACING.sm, paddingVertical: 0 },
+  firstMealCard: { paddingVertical: 0 },
 }))

@@ -1,9 +1,9 @@
-import { useController, useWatch } from 'react-hook-form'
+import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import ControlledField from '../../components/ControlledField'
 import Row from '../../components/Row'
 import RowGroup from '../../components/RowGroup'
 import Stepper from '../../components/Stepper'
-import TextField from '../../components/TextField'
 import {
   MAX_MEAL_SERVINGS,
   MIN_MEAL_SERVINGS,
@@ -11,26 +11,7 @@ import {
 } from '../../domain/savings/meal'
 import DateRow from './DateRow'
 import RecipeRow from './RecipeRow'
-import type { MealFormApi, MealFormController } from './useMealForm'
-
-const NoteField = ({ form }: { form: MealFormApi }) => {
-  const { t } = useTranslation()
-  const {
-    field: { ref, value, onChange },
-    fieldState: { error },
-  } = useController({ control: form.control, name: 'note' })
-  return (
-    <TextField
-      ref={ref}
-      label={t('savings.form.note')}
-      placeholder={t('savings.form.notePlaceholder')}
-      multiline
-      value={value}
-      error={error?.message}
-      onChangeText={onChange}
-    />
-  )
-}
+import type { MealFormController } from './useMealForm'
 
 interface Props extends MealFormController {
   storedMeal: Meal | null
@@ -65,7 +46,13 @@ const DetailRows = ({
         linkRecipe={linkRecipe}
         unlinkRecipe={unlinkRecipe}
       />
-      <NoteField form={form} />
+      <ControlledField
+        control={form.control}
+        name="note"
+        label={t('savings.form.note')}
+        placeholder={t('savings.form.notePlaceholder')}
+        multiline
+      />
     </RowGroup>
   )
 }

@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import Button from '../../components/Button'
 import IconButton from '../../components/IconButton'
+import { useMealWrites } from '../../components/savings/useMealWrites'
 import Screen from '../../components/Screen'
 import ScreenHeader from '../../components/ScreenHeader'
 import type { MealPrefill } from '../../database/savings/prefill'
@@ -12,7 +13,6 @@ import NameField from './NameField'
 import PriceSection from './PriceSection'
 import SavingsPreview from './SavingsPreview'
 import { useMealForm } from './useMealForm'
-import { useMealWrites } from './useMealWrites'
 
 interface Props {
   title: string

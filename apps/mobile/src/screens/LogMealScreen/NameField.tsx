@@ -1,6 +1,6 @@
-import { useController } from 'react-hook-form'
+import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import TextField from '../../components/TextField'
+import ControlledField from '../../components/ControlledField'
 import DishSuggestions from './DishSuggestions'
 import type { MealFormController } from './useMealForm'
 
@@ -13,30 +13,26 @@ interface Props extends Pick<
 
 const NameField = ({ form, dishName, selectDish, isEditing }: Props) => {
   const { t } = useTranslation()
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState: { error, isDirty },
-  } = useController({ control: form.control, name: 'name' })
+  const { control } = form
+  const initialName = form.formState.defaultValues?.name
+  const name = useWatch({ control, name: 'name' })
 
   return (
     <>
-      <TextField
-        ref={ref}
+      <ControlledField
+        control={control}
+        name="name"
         label={t('savings.form.name')}
         placeholder={t('savings.form.namePlaceholder')}
         variant="headline"
-        autoFocus={form.formState.defaultValues?.name === ''}
+        autoFocus={initialName === ''}
         returnKeyType="next"
         submitBehavior="submit"
-        value={value}
-        error={error?.message}
-        onChangeText={onChange}
-        onBlur={onBlur}
         onSubmitEditing={() => form.setFocus('homeCost')}
       />
-      {(!isEditing || isDirty) && (
+      {(!isEditing || name !== initialName) && (
         <DishSuggestions
-          name={value}
+          name={name}
           selectedName={dishName}
           onSelect={selectDish}
         />

@@ -7,22 +7,18 @@ import { scaleAmount } from '../../domain/money/currency'
 import { useFormat } from '../../hooks/useFormat'
 import { SPACING } from '../../theme/metrics'
 import type { PriceFieldName } from './formValues'
-import { useStyles } from './styles'
 import type { MealFormController } from './useMealForm'
 
 interface Props extends Pick<MealFormController, 'form' | 'amountInput'> {
   name: PriceFieldName
   label: string
+  width: number
 }
 
-/** Two gutters, the gap between the two fields, and their four paddings. */
-const ROW_SPACING = 6 * SPACING.lg + SPACING.md
-
-const PriceField = ({ form, amountInput, name, label }: Props) => {
+const PriceField = ({ form, amountInput, name, label, width }: Props) => {
   const { t } = useTranslation()
-  const styles = useStyles()
   const { formatMoney } = useFormat()
-  const { width, fontScale } = useWindowDimensions()
+  const { fontScale } = useWindowDimensions()
   const { control } = form
   const basisName = `${name}Basis` as const
   const [servings, basis] = useWatch({ control, name: ['servings', basisName] })
@@ -58,11 +54,11 @@ const PriceField = ({ form, amountInput, name, label }: Props) => {
       }}
       // A blank price is an error only once the cook saves.
       onBlur={() => value !== '' && void form.trigger(name)}
-      containerStyle={styles.priceField}
+      containerStyle={{ width }}
       style={fitTextStyle(
         'amount',
         formatMoney(amount ?? 0),
-        (width - ROW_SPACING) / 2,
+        width - 2 * SPACING.lg,
         fontScale
       )}
     />

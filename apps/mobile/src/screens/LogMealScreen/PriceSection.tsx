@@ -1,14 +1,18 @@
 import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import Notice from '../../components/Notice'
 import SegmentedControl from '../../components/SegmentedControl'
 import { scaleAmount } from '../../domain/money/currency'
 import { COMPARISONS } from '../../domain/savings/meal'
 import { useRecipeFormat } from '../../hooks/useRecipeFormat'
+import { SPACING } from '../../theme/metrics'
 import PriceField from './PriceField'
 import { useStyles } from './styles'
 import type { MealFormController } from './useMealForm'
+
+/** At the default font scale. Narrower fields are stacked instead. */
+const MIN_FIELD_WIDTH = 120
 
 const PriceSection = (
   props: Pick<MealFormController, 'form' | 'amountInput'>
@@ -22,6 +26,12 @@ const PriceSection = (
     field: { value: comparison, onChange },
   } = useController({ control, name: 'comparison' })
 
+  const { width, fontScale } = useWindowDimensions()
+  const rowWidth = width - 2 * SPACING.lg
+  const halfWidth = (rowWidth - SPACING.md) / 2
+  const isStacked = halfWidth < MIN_FIELD_WIDTH * fontScale
+  const fieldProps = { ...props, width: isStacked ? rowWidth : halfWidth }
+
   return (
     <>
       <SegmentedControl
@@ -33,14 +43,14 @@ const PriceSection = (
         value={comparison}
         onChange={onChange}
       />
-      <View style={styles.priceRow}>
+      <View style={[styles.prices, !isStacked && styles.pricesInRow]}>
         <PriceField
-          {...props}
+          {...fieldProps}
           name="homeCost"
           label={t('savings.form.homeCost')}
         />
         <PriceField
-          {...props}
+          {...fieldProps}
           name="outsidePrice"
           label={t(`savings.form.outsidePrice.${comparison}`)}
         />

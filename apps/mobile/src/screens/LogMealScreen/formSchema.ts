@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next'
 import { z } from 'zod'
+import { createAmountSchema } from '../../components/fieldSchemas'
 import { getCalendarDay, type CalendarDay } from '../../domain/calendar'
 import {
   COMPARISONS,
@@ -17,12 +18,7 @@ export const createMealFormSchema = (
   amountInput: AmountInput,
   isDayAllowed: (day: CalendarDay) => boolean
 ) => {
-  const priceSchema = z.string().transform((text, context) => {
-    const { amount, error } = amountInput.parseAmount(text)
-    if (error === undefined) return amount
-    context.addIssue(amountInput.describeError(error))
-    return z.NEVER
-  })
+  const priceSchema = createAmountSchema(amountInput)
   const createTextSchema = (
     count: number,
     normalize: (text: string) => string

@@ -2,8 +2,8 @@ import { RADII, SPACING } from '../../theme/metrics'
 import { createStyleHook } from '../../theme/theme'
 
 export const useStyles = createStyleHook((colors) => ({
-  priceRow: { flexDirection: 'row', gap: SPACING.md },
-  priceField: { flex: 1 },
+  prices: { gap: SPACING.md },
+  pricesInRow: { flexDirection: 'row' },
   rowError: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   preview: {
     paddingHorizontal: SPACING.lg,

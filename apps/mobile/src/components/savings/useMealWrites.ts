@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next'
-import { awaitWrite, showToast } from '../../components/toast/showToast'
 import type { MealInput } from '../../domain/savings/meal'
 import { isStampAwarded, MAX_STAMPS_PER_DAY } from '../../domain/savings/stamps'
 import { useFormat } from '../../hooks/useFormat'
@@ -9,6 +8,7 @@ import {
   useRestoreMealMutation,
   useSaveMealMutation,
 } from '../../store/meals'
+import { awaitWrite, showToast } from '../toast/showToast'
 
 /** Each write reports its result to the cook and resolves to its success. */
 export interface MealWrites {
