@@ -128,3 +128,24 @@ test('a swipe deletes a meal, and Undo restores it', async ({ app, page }) => {
     ratio: 0.9,
   })
 })
+
+test('the total counts up to a new amount', async ({ app, page }) => {
+  await app.launchOnboarded()
+  await app.getText('$0.00').evaluate((element) => {
+    globalThis.shownTotals = []
+    const observer = new MutationObserver(() =>
+      globalThis.shownTotals.push(element.textContent)
+    )
+    observer.observe(element, {
+      characterData: true,
+      childList: true,
+      subtree: true,
+    })
+  })
+
+  await logMeal(app, 'Feast', '0', '1284.60')
+
+  const readTotals = () => page.evaluate(() => globalThis.shownTotals)
+  await expect.poll(async () => (await readTotals()).at(-1)).toBe('$1,284.60')
+  expect((await readTotals()).length).toBeGreaterThan(1)
+})

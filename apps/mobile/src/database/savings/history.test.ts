@@ -86,6 +86,19 @@ describe('totals', () => {
     ])
   })
 
+  test('a period is clipped to the range', async () => {
+    await logSavings({ '2026-12-31': 100, '2027-01-01': 20, '2027-01-03': 3 })
+    const range = {
+      unit: 'week',
+      from: '2027-01-01',
+      to: '2027-01-02',
+      firstWeekday: 1,
+    }
+    expect(await database.callRepository(getSavingsByPeriod, range)).toEqual([
+      { start: '2026-12-28', savings: 20, mealCount: 1 },
+    ])
+  })
+
   test('years are summed', async () => {
     await logSavings({ '2026-01-01': 100, '2026-12-31': 20, '2027-01-01': 3 })
     expect(await sumPeriods('year', 2, TODAY, 1)).toEqual([

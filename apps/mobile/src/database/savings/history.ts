@@ -1,16 +1,11 @@
-import { and, between, desc, eq, sql, type SQL } from 'drizzle-orm'
-import {
-  getMonth,
-  getMonthEnd,
-  getMonthStart,
-  type CalendarMonth,
-} from '../../domain/calendar'
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm'
+import { getMonth, type CalendarMonth } from '../../domain/calendar'
 import type { Meal, MealSummary, RecentDish } from '../../domain/savings/meal'
 import { foldText } from '../../domain/text'
 import { containsWords } from '../conditions'
 import type { Transaction } from '../database'
 import { meals } from '../schema'
-import { TOTAL_COLUMNS } from './totals'
+import { getMonthSavings } from './totals'
 
 export const HISTORY_PAGE_SIZE = 40
 
@@ -52,33 +47,19 @@ export const getHistoryPage = async (
   search: string,
   cursor: MealCursor | null
 ): Promise<HistoryPage> => {
+  const nameFilter = containsWords(meals.nameKey, search)
   const isAfterCursor = cursor
     ? sql`(day, cooked_at, id) < (${cursor.day}, ${cursor.cookedAt}, ${cursor.id})`
     : undefined
   const pageMeals = await listMeals(
     transaction,
     HISTORY_PAGE_SIZE,
-    and(isAfterCursor, containsWords(meals.nameKey, search))
+    and(isAfterCursor, nameFilter)
   )
-  const newest = pageMeals.at(0)
-  const oldest = pageMeals.at(-1)
-  if (!newest || !oldest) return { meals: [], monthSavings: {} }
-
-  const month = sql<CalendarMonth>`substr(${meals.day}, 1, 7)`
-  const from = getMonthStart(getMonth(oldest.day))
-  const to = getMonthEnd(getMonth(newest.day))
-  const totals = await transaction
-    .select({ month, savings: TOTAL_COLUMNS.savings })
-    .from(meals)
-    .where(
-      and(between(meals.day, from, to), containsWords(meals.nameKey, search))
-    )
-    .groupBy(month)
+  const months = [...new Set(pageMeals.map(({ day }) => getMonth(day)))]
   return {
     meals: pageMeals,
-    monthSavings: Object.fromEntries(
-      totals.map((total) => [total.month, total.savings])
-    ),
+    monthSavings: await getMonthSavings(transaction, months, nameFilter),
   }
 }
 

@@ -29,6 +29,12 @@ export interface PeriodRange {
   firstWeekday: Weekday
 }
 
+export interface PeriodBounds {
+  start: CalendarDay
+  from: CalendarDay
+  to: CalendarDay
+}
+
 const MONTHS_PER_YEAR = 12
 
 const getPeriodStart = (
@@ -68,21 +74,23 @@ export const getRecentRange = (
   }
 }
 
-/** Sums daily totals into every period of `range`, empty periods included. */
-export const sumByPeriod = (
-  dayTotals: (SavingsTotal & { day: CalendarDay })[],
-  { unit, from, to, firstWeekday }: PeriodRange
-): PeriodSavings[] => {
-  const periods = new Map<CalendarDay, PeriodSavings>()
+/** Lists each period of `range` with its first and last day inside the range. */
+export const listPeriods = ({
+  unit,
+  from,
+  to,
+  firstWeekday,
+}: PeriodRange): PeriodBounds[] => {
+  const periods: PeriodBounds[] = []
   let start = getPeriodStart(from, unit, firstWeekday)
-  for (; start <= to; start = addPeriods(start, unit, 1)) {
-    periods.set(start, { start, savings: 0, mealCount: 0 })
+  while (start <= to) {
+    const nextStart = addPeriods(start, unit, 1)
+    periods.push({
+      start,
+      from: start < from ? from : start,
+      to: nextStart > to ? to : addDays(nextStart, -1),
+    })
+    start = nextStart
   }
-  for (const { day, savings, mealCount } of dayTotals) {
-    const period = periods.get(getPeriodStart(day, unit, firstWeekday))
-    if (!period) continue
-    period.savings += savings
-    period.mealCount += mealCount
-  }
-  return [...periods.values()]
+  return periods
 }
