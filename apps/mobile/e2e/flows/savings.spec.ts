@@ -149,3 +149,13 @@ test('the total counts up to a new amount', async ({ app, page }) => {
   await expect.poll(async () => (await readTotals()).at(-1)).toBe('$1,284.60')
   expect((await readTotals()).length).toBeGreaterThan(1)
 })
+
+test('a new stamp comes to rest in its slot', async ({ app, page }) => {
+  await app.launchOnboarded()
+  await logMeal(app, 'Pad thai', '6', '34')
+  await app.tap(/^1\/10 stamps/)
+
+  const stamp = page.getByTestId('stamp').last()
+  await expect(stamp).toHaveCSS('opacity', '1')
+  await expect(stamp).toHaveCSS('transform', /^matrix\(0\.99/)
+})

@@ -50,6 +50,7 @@ const Stamp = ({ glyph, size, tiltDegrees, hasEntryAnimation }: Props) => {
 
   return (
     <Animated.View
+      testID="stamp"
       style={[styles.stamp, { width: size, height: size }, entryStyle]}
     >
       {size >= MIN_SIZE_WITH_INNER_RING && <View style={styles.innerRing} />}

@@ -16,6 +16,13 @@ const openHistory = async (meals = MEALS) => {
   await app.navigate('History')
 }
 
+const searchMeals = async (text) => {
+  await press('Search')
+  await act(async () =>
+    fireEvent.changeText(screen.getByLabelText('Search meals'), text)
+  )
+}
+
 test('each month has a heading with its total', async () => {
   await openHistory()
   for (const text of ['January', '$38.00', 'December 2026', '$5.00']) {
@@ -40,16 +47,14 @@ test('the chart switches to weeks', async () => {
 
 test('search narrows the meals and their total', async () => {
   await openHistory()
-  await press('Search')
-  await fillField('Search meals', 'crepe')
+  await searchMeals('crepe')
   await expectText('$10.00')
   expect(screen.queryByText('Pad thai')).toBeNull()
 })
 
 test('a search without matches offers all meals', async () => {
   await openHistory()
-  await press('Search')
-  await fillField('Search meals', 'sushi')
+  await searchMeals('sushi')
   await press('Show all meals')
   await expectText('$38.00')
 })

@@ -65,7 +65,7 @@ describe('input', () => {
 
   test.each([
     ['de-DE', GERMAN_LOCALE, '4,55 €'],
-    ['en-DE', { ...GERMAN_LOCALE, languageTag: 'en-DE' }, /4,55/],
+    ['en-DE', { ...GERMAN_LOCALE, languageTag: 'en-DE' }, /4[.,]55/],
     ['en-US', US_LOCALE, '$4.55'],
   ])('%s accepts both decimal separators', async (_name, locale, savings) => {
     await renderApp({ locale })

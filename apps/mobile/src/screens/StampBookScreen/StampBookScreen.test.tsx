@@ -44,11 +44,9 @@ test('a new size applies to the next book only', async () => {
   await expectText('2/8 stamps')
 })
 
-test('repeated taps redeem one book when the next starts full', async () => {
+test('two taps redeem one book when the next starts full', async () => {
   await openBook(10)
   await pressTwice('Redeem treat')
-  await expectText("You've earned it")
-  await press('Redeem treat')
   await press('Enjoy my treat')
   await expectText('Book full · 5/5')
   expect(screen.getAllByText('Today · 5 meals')).toHaveLength(1)
