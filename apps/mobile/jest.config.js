@@ -16,9 +16,13 @@ const createPlatformProject = (platform) => ({
     '<rootDir>/test/setup/hermesIntl.ts',
     '<rootDir>/test/setup/nativeModules.ts',
   ],
-  // Metro takes this package's source; Jest would take its CommonJS build,
+  // Metro takes these packages' source; Jest would take their CommonJS builds,
   // whose worklets cannot be compiled.
-  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+  moduleNameMapper: {
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   setupFilesAfterEnv: ['<rootDir>/test/setup/screenTests.ts'],
   transformIgnorePatterns,
 })

@@ -29,7 +29,7 @@ export const pressInAlert = async (name) => {
 export const fillField = async (label, text) => {
   const field = (await screen.findAllByLabelText(label)).at(-1)
   const event = { nativeEvent: {} }
-  await act(async () => fireEvent(field, 'focus', event))
+  await act(async () => field.props.onFocus?.(event))
   await act(async () => fireEvent.changeText(field, text))
-  await act(async () => fireEvent(field, 'blur', event))
+  await act(async () => field.props.onBlur?.(event))
 }

@@ -28,9 +28,16 @@ export const expectAccessible = async (page, stateName) => {
 /** Doubles text as a phone would, within the limits of theme/typography.ts. */
 const enlargeText = () => {
   const elements = [
-    ...document.querySelectorAll('[dir="auto"], input, textarea'),
+    ...document.querySelectorAll(
+      '[dir="auto"], [dir="auto"] span, input, textarea'
+    ),
   ]
-    .filter((element) => !element.closest('[data-testid="icon"], [role="tab"]'))
+    .filter(
+      (element) =>
+        !element.closest(
+          '[data-testid="icon"], [data-testid="day-badge"], [role="tab"]'
+        )
+    )
     .map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element)
       return { element, fontSize, lineHeight, style: element.style.cssText }

@@ -61,6 +61,7 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: RADII.pill,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACING.xs,
     backgroundColor: colors.fill,
   },

@@ -6,7 +6,7 @@ import type { RecipeDraft } from '../domain/recipes/recipe'
 export type TabParamList = {
   Home: undefined
   Recipes: undefined
-  Planner: undefined
+  Planner: { weekStart: CalendarDay } | undefined
   Shopping: { weekStart: CalendarDay } | undefined
   Settings: undefined
 }
