@@ -9,13 +9,12 @@ const tapAiRecipe = async (app) => {
   await app.tap(/^AI recipe/)
 }
 
-const generateAsSubscriber = async (app, craving) => {
+const openConsentSheet = async (app, craving) => {
   await app.launchOnboarded()
   await controlStore(app.page, 'setPlan', { tier: 'solo' })
   await tapAiRecipe(app)
   await app.fill(CRAVING, craving)
   await app.tap('Generate recipe')
-  await app.tap('Agree')
 }
 
 test('buy Plus, consent, generate a recipe and save it', async ({ app }) => {
@@ -53,8 +52,9 @@ test('a bought plan survives a reload', async ({ app }) => {
 })
 
 test('cancelling the wait aborts the request', async ({ app, page }) => {
+  await openConsentSheet(app, 'A curry [hang]')
   const sentRequest = page.waitForRequest('**/ai/recipe')
-  await generateAsSubscriber(app, 'A curry [hang]')
+  await app.tap('Agree')
   const request = await sentRequest
 
   await app.tap('Cancel')
@@ -67,7 +67,8 @@ test.describe('malformed model output', () => {
   test.use({ expectedConsoleError: /status of 422/ })
 
   test('asks to rephrase', async ({ app }) => {
-    await generateAsSubscriber(app, 'A curry [malformed]')
+    await openConsentSheet(app, 'A curry [malformed]')
+    await app.tap('Agree')
     await expect(app.getText('Try rephrasing')).toBeVisible()
   })
 })

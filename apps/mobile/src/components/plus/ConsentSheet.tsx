@@ -71,17 +71,13 @@ const ConsentSheet = ({ input, onAgree, onDecline }: Props) => {
       <Text variant="caption" color="textMuted">
         {t('plus.consent.footer', { store })}
       </Text>
+      {/* Decline is last, where a double tap on Generate would land. */}
       <View style={styles.buttons}>
+        <Button label={t('plus.consent.agree')} onPress={recordConsent} />
         <Button
           variant="secondary"
           label={t('plus.consent.decline')}
           onPress={onDecline}
-          style={styles.button}
-        />
-        <Button
-          label={t('plus.consent.agree')}
-          onPress={recordConsent}
-          style={styles.button}
         />
       </View>
     </Sheet>
@@ -90,7 +86,4 @@ const ConsentSheet = ({ input, onAgree, onDecline }: Props) => {
 
 export default ConsentSheet
 
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1, minWidth: '40%' },
-})
+const styles = StyleSheet.create({ buttons: { gap: SPACING.sm } })
