@@ -3,15 +3,15 @@ import { expect, test } from '../support/fixtures'
 
 const PAGE_URL = `http://127.0.0.1:${API_PORT}/dev/pages/lemon-chicken-orzo`
 
-/** The page's ingredients that the typical sample has no price for. */
+/** The name, amount bought and price of what the typical sample has not priced. */
 const MISSING_PRICES = [
-  ['bone-in chicken thighs', '5.40'],
-  ['dried oregano', '0.10'],
-  ['salt', '0.01'],
-  ['orzo', '1.20'],
-  ['chicken stock', '1.50'],
-  ['lemon', '0.50'],
-  ['baby spinach', '1'],
+  ['bone-in chicken thighs', '6', '5.40'],
+  ['dried oregano', '2', '0.10'],
+  ['salt', '1', '0.01'],
+  ['orzo', '300', '1.20'],
+  ['chicken stock', '750', '1.50'],
+  ['lemon', '1', '0.50'],
+  ['baby spinach', '100', '1'],
 ]
 
 test(
@@ -28,8 +28,9 @@ test(
     await expect(app.getText('At least $2.50, 5 of 12 priced')).toBeVisible()
 
     await app.tap('Price the rest')
-    for (const [name, price] of MISSING_PRICES) {
+    for (const [name, quantity, price] of MISSING_PRICES) {
       await expect(app.getText(`Price of ${name}`)).toBeVisible()
+      await app.fill('Amount bought', quantity)
       await app.fill('Price paid', price)
       await app.tap('Save price')
     }

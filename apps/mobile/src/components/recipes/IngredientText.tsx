@@ -1,9 +1,10 @@
-import { StyleSheet } from 'react-native'
+import { Text as NativeText, StyleSheet } from 'react-native'
 import {
   formatAmount,
   formatIngredientLine,
 } from '../../domain/ingredients/formatIngredient'
 import type { ParsedIngredient } from '../../domain/ingredients/ingredient'
+import { FONTS } from '../../theme/typography'
 import Text from '../Text'
 
 /** An ingredient's line with its amount in bold. */
@@ -16,7 +17,7 @@ const IngredientText = ({ ingredient }: { ingredient: ParsedIngredient }) => {
       .find((text) => line.startsWith(text)) ?? ''
   return (
     <Text style={styles.line}>
-      <Text variant="bodyStrong">{amount}</Text>
+      <NativeText style={styles.amount}>{amount}</NativeText>
       {line.slice(amount.length)}
     </Text>
   )
@@ -24,4 +25,7 @@ const IngredientText = ({ ingredient }: { ingredient: ParsedIngredient }) => {
 
 export default IngredientText
 
-const styles = StyleSheet.create({ line: { flex: 1 } })
+const styles = StyleSheet.create({
+  line: { flex: 1 },
+  amount: { fontFamily: FONTS.semibold },
+})

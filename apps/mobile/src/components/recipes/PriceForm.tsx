@@ -3,7 +3,6 @@ import type { ReactNode } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import type { StoredPrice } from '../../database/prices/prices'
-import { formatQuantity } from '../../domain/ingredients/formatIngredient'
 import { getPluralUnit, isContainerUnit } from '../../domain/ingredients/units'
 import type { CostableLine } from '../../domain/prices/ingredientPrice'
 import { useAmountInput } from '../../hooks/useAmountInput'
@@ -31,7 +30,7 @@ interface Props {
 const SUGGESTED_UNITS = {
   weight: ['g', 'kg', 'oz', 'lb'],
   volume: ['ml', 'l', 'fl oz', 'cup', 'tbsp', 'tsp'],
-  any: ['', 'g', 'kg', 'lb', 'oz', 'ml', 'l', 'can'],
+  any: ['', 'g', 'kg', 'lb', 'ml', 'l'],
 }
 
 /** Asks for an amount bought and its price, and remembers them. */
@@ -49,13 +48,13 @@ const PriceForm = ({
   const isUnitFixed = ingredient !== undefined && dimension === null
 
   const line: CostableLine | undefined = storedPrice ?? ingredient
-  const quantity = line?.quantityMax ?? line?.quantity ?? 1
+  const quantity = line?.quantityMax ?? line?.quantity ?? (dimension ? null : 1)
   const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(createPriceSchema(t, amountInput, dimension)),
     defaultValues: {
       name: line?.name ?? defaultName,
       packageSize: line?.packageSize ?? '',
-      quantity: formatQuantity(quantity, line?.unit),
+      quantity: quantity === null ? '' : String(Number(quantity.toFixed(3))),
       unit: line?.unit ?? '',
       price: storedPrice ? amountInput.formatInput(storedPrice.price) : '',
     },

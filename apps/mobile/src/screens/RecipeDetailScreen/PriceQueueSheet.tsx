@@ -19,6 +19,9 @@ const PriceQueueSheet = ({ lines, onClose }: Props) => {
   const line = lines[index]
   if (line === undefined) return null
 
+  // A jar's price typed beside a prefilled "2 tsp" would inflate every cost.
+  const ingredient = { ...line, quantity: null, quantityMax: null }
+
   const advance = (): void => {
     if (index + 1 < lines.length) setIndex(index + 1)
     else onClose()
@@ -33,7 +36,7 @@ const PriceQueueSheet = ({ lines, onClose }: Props) => {
           amount: formatAmount(line),
         })}
       </Text>
-      <PriceForm key={index} ingredient={line} onSaved={advance}>
+      <PriceForm key={index} ingredient={ingredient} onSaved={advance}>
         <Button variant="plain" label={t('prices.skip')} onPress={advance} />
       </PriceForm>
     </Sheet>

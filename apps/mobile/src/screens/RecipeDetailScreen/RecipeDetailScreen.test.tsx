@@ -83,6 +83,14 @@ test('pricing the rest completes the cost', async () => {
   expect(await screen.findByText(/^\$0\.80 a serving/)).toBeOnTheScreen()
 })
 
+test('the amount bought of a measured line is not prefilled', async () => {
+  await openDetail()
+  await press('Price the rest')
+  await press('Skip')
+  await screen.findByText('Price of oil')
+  expect(screen.getByLabelText('Amount bought')).toHaveDisplayValue('')
+})
+
 test('a price by weight is refused for a line by volume', async () => {
   await openDetail()
   await press('Price the rest')
@@ -90,7 +98,7 @@ test('a price by weight is refused for a line by volume', async () => {
   await fillField('Unit', 'kg')
   await fillField('Price paid', '5')
   await press('Save price')
-  expect(await screen.findByText(/measured by volume/)).toBeOnTheScreen()
+  expect(await screen.findByText(/^Use a volume/)).toBeOnTheScreen()
 })
 
 test('a double tap on the heart makes it a favourite', async () => {

@@ -1,7 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { getStringAsync } from 'expo-clipboard'
 import { insertSampleRecipes } from '../../../dev/sampleData/sampleRecipes'
-import { fillField, findControl, press } from '../../../test/actions'
+import { findControl, press } from '../../../test/actions'
 import { renderApp } from '../../../test/renderApp'
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }))
@@ -13,6 +13,11 @@ const openRecipes = async (options = { seed }) => {
   const app = await renderApp(options)
   await press('Recipes')
   return app
+}
+
+const searchFor = async (text) => {
+  const field = await screen.findByLabelText('Search recipes or ingredients')
+  await act(async () => fireEvent.changeText(field, text))
 }
 
 const getCardTitles = () =>
@@ -34,13 +39,13 @@ test('a card shows its source and its cost a serving', async () => {
 
 test('a search finds recipes by an ingredient', async () => {
   await openRecipes()
-  await fillField('Search recipes or ingredients', 'FETA')
+  await searchFor('FETA')
   await waitFor(() => expect(getCardTitles()).toEqual(['Greek salad']))
 })
 
 test('a search without matches offers all recipes', async () => {
   await openRecipes()
-  await fillField('Search recipes or ingredients', 'durian')
+  await searchFor('durian')
   await press('Show all recipes')
   expect(await findControl(/^Pad thai/)).toBeOnTheScreen()
 })
