@@ -80,6 +80,9 @@ def test_reads_lines_separated_by_line_breaks():
         f"<div>{build_rows('<div><div>{}</div><div>{}</div></div>')}</div>",
         f"<ul>{build_rows('<li><p>{}</p><p>{}</p></li>')}</ul>",
         f"<ul>{build_rows('<li><span class=a>{}</span><span class=b>{}</span></li>')}</ul>",
+        f"<dl>{build_rows('<dd>{} {}</dd>')}</dl>",
+        f"<ul>{build_rows('<li><b>{}</b> - {}</li>')}</ul>",
+        f"<ul>{build_rows('<li>{} {} <a class=add-to-list>Add</a></li>')}</ul>",
         f"<ul>{build_rows('<li><span class=sr-only>Tick</span>{} {}</li>')}</ul>",
     ],
 )
@@ -97,6 +100,40 @@ def test_omits_second_copy_in_other_units():
     imperial_list = build_list("ul", ["2 leeks", "10 oz potatoes", "1 quart stock", "Salt"])
     lists = f"<h3>Soup</h3>{INGREDIENT_LIST}<h3>Soup</h3>{imperial_list}"
     assert get_lines(extract_body(f"<h2>Ingredients</h2>{lists}{STEP_SECTION}")) == INGREDIENTS
+
+
+def test_repeated_heading_over_other_ingredients_continues_list():
+    lists = f"<h3>Add</h3>{INGREDIENT_LIST}<h3>Add</h3>{build_list('ul', ['50 g cheddar'])}"
+    recipe = extract_body(f"<h2>Ingredients</h2>{lists}{STEP_SECTION}")
+    assert get_lines(recipe) == [*INGREDIENTS, "50 g cheddar"]
+
+
+@pytest.mark.parametrize(
+    "following", ["<p>Auf die Einkaufsliste</p>", "<h3>Utensilien</h3><p>1 Topf</p>"]
+)
+def test_omits_shopping_control_and_utensils(following):
+    body = f"<h2>Zutaten</h2>{build_paragraphs(INGREDIENTS)}{following}{STEP_SECTION}"
+    assert get_lines(extract_body(body)) == INGREDIENTS
+
+
+@pytest.mark.parametrize(
+    ("following", "expected"),
+    [
+        ("<p>Order these online</p>", INGREDIENTS),
+        ("<h3>Garnish</h3><p>Chives</p>", [*INGREDIENTS, "Chives"]),
+    ],
+)
+def test_text_after_rows_is_ingredient_only_under_heading(following, expected):
+    rows = f"<div>{build_paragraphs(INGREDIENTS)}</div>"
+    body = f"<h2>Ingredients</h2>{rows}{following}{STEP_SECTION}"
+    assert get_lines(extract_body(body)) == expected
+
+
+def test_joins_amount_to_name_that_contains_number():
+    cells = [("Leeks", "400 g"), ("Cream 30%", "10 cl"), ("Stock", "1 l")]
+    rows = "".join(f"<div><p>{name}</p><p>{amount}</p></div>" for name, amount in cells)
+    recipe = extract_body(f"<h2>Ingredients</h2>{rows}{STEP_SECTION}")
+    assert get_lines(recipe) == ["Leeks 400 g", "Cream 30% 10 cl", "Stock 1 l"]
 
 
 def test_prefers_quantified_list_to_discussion_of_ingredients():
@@ -138,6 +175,11 @@ def test_reads_displayed_yield_and_time():
 def test_title_omits_site_name():
     body = f"<h1>The Kitchen</h1>{INGREDIENT_SECTION}{STEP_SECTION}"
     html = build_page(body, head="<title>Leek soup | The Kitchen</title>")
+    assert extract_html(html).title == "Leek soup"
+
+
+def test_title_of_page_without_title_is_first_subheading():
+    html = build_page(f"<h2>Leek soup</h2>{INGREDIENT_SECTION}{STEP_SECTION}")
     assert extract_html(html).title == "Leek soup"
 
 

@@ -4,6 +4,7 @@ from .pages import (
     INGREDIENTS,
     STEP_SECTION,
     build_list,
+    build_paragraphs,
     extract_body,
     extract_node,
     get_groups,
@@ -44,6 +45,11 @@ def test_ignores_groups_of_another_list():
     assert get_groups(extract_node(body, recipeYield="4")) == [None] * 4
 
 
+def test_step_label_is_not_group():
+    body = f"<h2>Ingredients</h2>{BASE_LIST}<h2>Method</h2><p>Add stock.</p><p>Add salt.</p>"
+    assert get_groups(extract_node(body)) == [None] * 4
+
+
 def test_heading_over_every_ingredient_is_not_group():
     body = f"<h2>Ingredients</h2><h4>Soup</h4>{build_list('ul', INGREDIENTS)}"
     assert get_groups(extract_node(body)) == [None] * 4
@@ -52,3 +58,16 @@ def test_heading_over_every_ingredient_is_not_group():
 def test_reads_groups_of_headed_list():
     body = f"<h2>Ingredients</h2><h3>Base</h3>{BASE_LIST}<p>Broth</p>{BROTH_LIST}{STEP_SECTION}"
     assert get_groups(extract_body(body)) == GROUPS
+
+
+def test_serving_phrase_becomes_group():
+    recipe = extract_node(recipeIngredient=["2 leeks", "TO SERVE", "Bread"])
+    assert get_groups(recipe) == [None, "TO SERVE"]
+
+
+@pytest.mark.parametrize("class_name", ["ingredient_heading", "card-group-name"])
+def test_reads_heading_marked_by_class(class_name):
+    heading = f'<div class="{class_name}">Broth</div>'
+    rows = build_paragraphs(INGREDIENTS[:2]) + heading + build_paragraphs(INGREDIENTS[2:])
+    recipe = extract_body(f"<h2>Ingredients</h2>{rows}{STEP_SECTION}")
+    assert get_groups(recipe) == [None, None, "Broth", "Broth"]

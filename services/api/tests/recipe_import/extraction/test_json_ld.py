@@ -91,6 +91,8 @@ def test_selects_recipe_named_like_page():
         build_paragraphs(STEPS).replace("<", "&lt;"),
         [STEPS],
         [f"Step {number}: {step}" for number, step in enumerate(STEPS, 1)],
+        "".join(f"{number}: <p>{step}</p>" for number, step in enumerate(STEPS, 1)),
+        STEPS * 2,
         [{"@type": "HowToStep", "text": step} for step in STEPS],
         [{"@type": "HowToStep", "name": step} for step in STEPS],
         [{"@type": "HowToStep", "name": f"{step[:12]}...", "text": step} for step in STEPS],
@@ -114,6 +116,12 @@ def test_keeps_quantity_at_start_of_step(step):
     assert extract_node(recipeInstructions=[step]).steps == [step]
 
 
+def test_prefixes_name_of_section_and_step_once():
+    step = {"@type": "HowToStep", "name": "Topping", "text": "Toast."}
+    section = {"@type": "HowToSection", "name": "Topping", "itemListElement": [step]}
+    assert extract_node(recipeInstructions=[section]).steps == ["Topping: Toast."]
+
+
 def test_keeps_long_step_whole():
     step = "Stir the soup. " * 100 + "Serve."
     assert extract_node(recipeInstructions=[step]).steps == [step]
@@ -126,6 +134,7 @@ def test_keeps_long_step_whole():
         "<br>".join(INGREDIENTS),
         [INGREDIENTS[:2], INGREDIENTS[2:]],
         ["", None, *INGREDIENTS],
+        INGREDIENTS * 2,
         [f"• {line}" for line in INGREDIENTS],
         [line.replace(" ", "\n ", 1) for line in INGREDIENTS],
         [{"name": line} for line in INGREDIENTS],
@@ -139,6 +148,33 @@ def test_reads_ingredient_shape(ingredients):
 def test_reads_ingredient_property_value():
     value = {"@type": "PropertyValue", "value": 1.5, "unitText": "kg", "name": "leeks"}
     assert get_lines(extract_node(recipeIngredient=[value])) == ["1.5 kg leeks"]
+
+
+def test_removes_space_before_comma():
+    assert get_lines(extract_node(recipeIngredient=["1 leek , sliced"])) == ["1 leek, sliced"]
+
+
+@pytest.mark.parametrize("line", ["2 eggs - beaten", "2 - 3 leeks", "1 - ½ tsp salt"])
+def test_keeps_dash_in_note_or_range(line):
+    assert get_lines(extract_node(recipeIngredient=[line])) == [line]
+
+
+def test_keeps_equal_lines_of_different_groups():
+    ingredients = ["Day one:", *INGREDIENTS, "Day two:", *INGREDIENTS]
+    assert get_lines(extract_node(recipeIngredient=ingredients)) == INGREDIENTS * 2
+
+
+@pytest.mark.parametrize(
+    ("name", "expected"),
+    [
+        ("Leek soup | Kitchen", "Leek soup"),
+        ("Leek soup | Kitchen.example", "Leek soup"),
+        ("Leek soup | Recipes", "Leek soup"),
+        ("Cawl | Leek soup", "Cawl | Leek soup"),
+    ],
+)
+def test_removes_site_name_from_title(name, expected):
+    assert extract_node(name=name).title == expected
 
 
 def test_removes_doubled_parentheses():

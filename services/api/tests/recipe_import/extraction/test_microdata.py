@@ -26,6 +26,7 @@ def extract_scope(content):
     "ingredients",
     [
         INGREDIENT_LIST,
+        INGREDIENT_LIST + f'<p itemprop="recipeIngredient">{" ".join(INGREDIENTS)}</p>',
         build_list("ul", INGREDIENTS, 'itemprop="ingredients"'),
         f'<p itemprop="recipeIngredient">{"<br>".join(INGREDIENTS)}</p>',
         "".join(f'<meta itemprop="recipeIngredient" content="{line}">' for line in INGREDIENTS),

@@ -1,12 +1,19 @@
 """The order in which sources are read, and the rules that combine them."""
 
+from .application_state import read_application_state
 from .displayed_recipe import read_displayed_recipe
 from .document import Document
-from .ingredient_groups import find_groups
+from .ingredient_comparison import confirm_ingredients, reconcile_ingredients
 from .ingredients import has_quantity
 from .json_ld import read_json_ld
 from .microdata import read_microdata
-from .page_metadata import read_meta_content, read_page_language, read_page_title, resolve_image_url
+from .page_metadata import (
+    read_meta_content,
+    read_page_language,
+    read_page_title,
+    remove_site_name,
+    resolve_image_url,
+)
 from .recipe import ExtractedIngredient, ExtractedRecipe, RecipeFields
 from .servings import parse_servings
 from .site_scrapers import read_supported_site
@@ -28,6 +35,7 @@ def extract_recipe(body: bytes, url: str, charset: str | None) -> ExtractedRecip
         scraped.yield_texts = fields.yield_texts or scraped.yield_texts
         scraped.dietary_tags = list(dict.fromkeys(fields.dietary_tags + scraped.dietary_tags))
         scraped.image_urls += fields.image_urls
+        scraped.ingredients = reconcile_ingredients(scraped.ingredients, fields.ingredients)
         scraped.fill_from(fields)
         fields = scraped
     return _build_recipe(fields, document, url)
@@ -40,22 +48,43 @@ def extract_generic_recipe(body: bytes, url: str, charset: str | None) -> Extrac
 
 
 def _read_page(document: Document) -> RecipeFields:
-    """Read JSON-LD, then microdata, then displayed text, until the recipe is complete."""
+    """Read JSON-LD, microdata, displayed text and application state, as far as needed."""
     fields = _select_candidate(read_json_ld(document.html), document)
     if not (fields.ingredients and fields.steps):
         fields.fill_from(_select_candidate(read_microdata(document.root), document))
-    if not _is_complete(fields):
-        displayed = read_displayed_recipe(
-            document.root, is_declared=bool(fields.title or fields.ingredients)
-        )
-        # Without a declaration, a list with no steps is not evidence of a recipe.
-        if fields.title or fields.ingredients or displayed.steps:
-            if _is_more_detailed(displayed.ingredients, fields.ingredients):
-                fields.ingredients = displayed.ingredients
-            if _is_truncated(fields.steps, displayed.steps):
-                fields.steps = displayed.steps
-            fields.fill_from(displayed)
+    has_declared_ingredients = bool(fields.ingredients)
+    confirmed = confirm_ingredients(fields.ingredients, document.html)
+    fields.ingredients = confirmed or fields.ingredients
+    if not (confirmed and _is_complete(fields)):
+        _merge_displayed_recipe(fields, document, is_confirmed=bool(confirmed))
+    if not has_declared_ingredients:
+        fields.fill_from(_read_embedded_recipe(document))
     return fields
+
+
+def _merge_displayed_recipe(
+    fields: RecipeFields, document: Document, *, is_confirmed: bool
+) -> None:
+    """Complete and correct `fields`. `is_confirmed` says that its ingredients are as displayed."""
+    displayed = read_displayed_recipe(document.root, declared=fields)
+    # Without a declaration, a list with no steps is not evidence of a recipe.
+    if not (fields.title or fields.ingredients or displayed.steps):
+        return
+    if _is_more_detailed(displayed.ingredients, fields.ingredients):
+        fields.ingredients = displayed.ingredients
+    elif not is_confirmed:
+        fields.ingredients = reconcile_ingredients(fields.ingredients, displayed.ingredients)
+    if _is_truncated(fields.steps, displayed.steps):
+        fields.steps = displayed.steps
+    fields.fill_from(displayed)
+
+
+def _read_embedded_recipe(document: Document) -> RecipeFields:
+    """Return the recipe in the application state that is named like the page, if there is one."""
+    embedded = _select_candidate(read_application_state(document.html), document)
+    words = get_words(embedded.title)
+    is_own_recipe = bool(words) and words <= get_words(read_page_title(document.root))
+    return embedded if is_own_recipe else RecipeFields()
 
 
 def _select_candidate(candidates: list[RecipeFields], document: Document) -> RecipeFields:
@@ -116,13 +145,13 @@ def _build_recipe(fields: RecipeFields, document: Document, url: str) -> Extract
     if not title:
         return None
     return ExtractedRecipe(
-        title=title,
+        title=remove_site_name(title, url),
         servings=parse_servings(fields.yield_texts),
         total_minutes=fields.total_minutes,
         language=fields.language or read_page_language(document),
         image_url=resolve_image_url(fields.image_urls, url)
         or resolve_image_url([read_meta_content(document.root, "og:image")], url),
         dietary_tags=fields.dietary_tags,
-        ingredients=find_groups(fields.ingredients, document.html),
+        ingredients=fields.ingredients,
         steps=fields.steps,
     )

@@ -4,15 +4,14 @@ import math
 import re
 from collections.abc import Iterable, Iterator
 from dataclasses import replace
-from itertools import islice, pairwise
+from itertools import islice, pairwise, zip_longest
 from statistics import multimode
 
-from .ingredients import has_quantity, is_group_heading
+from .ingredients import AMOUNT, UNIT, has_quantity, is_group_heading, is_same_ingredient
 from .lines import EMPHASIS_LEVEL, Line
 from .vocabulary import (
-    KITCHEN_UNITS,
-    MEASURE_UNITS,
     SERVING_WORDS,
+    SHOPPING_LIST_WORDS,
     YIELD_WORDS,
     is_ingredient_label,
     is_other_label,
@@ -30,15 +29,14 @@ UNQUANTIFIED_LINE_SCORE = -0.2
 MAX_PREAMBLE_LINE_COUNT = 12
 MIN_PROSE_WORD_COUNT = 10
 
-AMOUNT = r"[\d¼-¾⅐-⅞][\d¼-¾⅐-⅞ .,/⁄–-]{0,12}"
-UNIT = rf"(?:{MEASURE_UNITS}|{KITCHEN_UNITS})\b"
 BARE_AMOUNT_PATTERN = re.compile(rf"{AMOUNT}(?:{UNIT}\.?)?|{UNIT}\.?", re.IGNORECASE)
 MEASUREMENT_PATTERN = re.compile(rf"[\d¼-¾⅐-⅞] ?{UNIT}|[大小]さじ", re.IGNORECASE)
 LEADING_QUANTITY_PATTERN = re.compile(r"[^\w(]{0,3}[\d¼-¾⅐-⅞](?!\d?[.)-] \D)")
 CONTROL_PATTERN = re.compile(
     rf"\W*(?:(?:\w+ )?{AMOUNT}(?:{SERVING_WORDS}|min\w*|kcal)\W*|(?:{YIELD_WORDS})\b.*"
     rf"|(?:{SERVING_WORDS})[\W\d]*|(?:[\d./½]+ ?x ?)+|metric|imperial|us(?: customary)?|units?"
-    r"|scale|cook mode.*|(?:add to|print|copy|save)\b.*)",
+    r"|scale|cook mode.*|(?:add to|print|copy|save)\b.*"
+    rf"|.*\b(?:{SHOPPING_LIST_WORDS})\b.*)",
     re.IGNORECASE,
 )
 
@@ -70,11 +68,12 @@ def iterate_unlabelled_sections(lines: list[Line]) -> Iterator[list[Line]]:
 
 def select_ingredient_lines(section: Iterable[Line]) -> list[Line]:
     """Return the ingredients and group headings in `section`, without controls or prose."""
-    lines = _merge_cells(_cut_at_section_end(islice(section, MAX_SECTION_LINE_COUNT)))
+    lines = _merge_cells(_cut_at_section_end(list(islice(section, MAX_SECTION_LINE_COUNT))))
     lines = [line for line in lines if not _is_control(line.text)]
     quantified = [line for line in lines if _is_quantified(line.text)]
     if 2 * sum(line.list_tag is not None for line in quantified) < len(quantified):
-        return [line for line in lines if line.list_tag is None and not _is_prose(line)]
+        rows = [line for line in lines if line.list_tag is None and not _is_prose(line)]
+        return _cut_after_last_row(rows)
     # Beside a list, other short lines are its headings.
     return [
         line if line.list_tag else replace(line, heading_level=EMPHASIS_LEVEL)
@@ -90,6 +89,11 @@ def score_ingredient_lines(lines: list[Line]) -> float:
         for line in lines
         if not is_group_heading(line)
     )
+
+
+def is_certain_ingredient(text: str) -> bool:
+    """Return whether `text` has a quantity and is not a control, such as a serving count."""
+    return _is_quantified(text) and not _is_control(text) and not text.isdigit()
 
 
 def _is_quantified(text: str) -> bool:
@@ -112,7 +116,7 @@ def _is_prose(line: Line) -> bool:
 
 
 def _starts_run(window: list[Line]) -> bool:
-    if window[0].heading_level or not _is_certain_ingredient(window[0].text):
+    if window[0].heading_level or not is_certain_ingredient(window[0].text):
         return False
     short_texts = (line.text for line in window if len(line.text) <= MAX_SHORT_LINE_LENGTH)
     return sum(MEASUREMENT_PATTERN.search(text) is not None for text in short_texts) > 1
@@ -135,7 +139,7 @@ def _cut_at_scope_end(label: Line, lines: list[Line], margin: int = 0) -> list[L
         (
             index
             for index, line in enumerate(lines[:MAX_PREAMBLE_LINE_COUNT])
-            if _is_certain_ingredient(line.text)
+            if is_certain_ingredient(line.text)
         ),
         0,
     )
@@ -148,22 +152,34 @@ def _cut_at_scope_end(label: Line, lines: list[Line], margin: int = 0) -> list[L
     return lines
 
 
-def _cut_at_section_end(lines: Iterable[Line]) -> list[Line]:
+def _cut_at_section_end(lines: list[Line]) -> list[Line]:
     """Keep the `lines` before another section, or before a second copy in other units."""
     section: list[Line] = []
     last_ingredient: Line | None = None
-    for line in lines:
+    for line, following in zip_longest(lines, lines[1:], fillvalue=Line("")):
         if last_ingredient is None:
             if is_ingredient_label(line.text):
                 section = []
             elif is_step_label(line.text) and line.heading_level:
                 break
-        elif _ends_section(line, last_ingredient) or _repeats_heading(line, section):
+        elif _ends_section(line, last_ingredient) or _starts_second_copy(line, following, section):
             break
         section.append(line)
-        if _is_certain_ingredient(line.text):
+        if is_certain_ingredient(line.text):
             last_ingredient = line
     return section
+
+
+def _cut_after_last_row(lines: list[Line]) -> list[Line]:
+    """Remove the unquantified text, such as an advertisement, after the element with the rows."""
+    indexes = [index for index, line in enumerate(lines) if _is_quantified(line.text)]
+    row_depth = min((lines[index].shared_depth for index in indexes[1:]), default=0)
+    for index in range(max(indexes, default=0) + 1, len(lines)):
+        if is_group_heading(lines[index]):
+            break
+        if lines[index].shared_depth < row_depth:
+            return lines[:index]
+    return lines
 
 
 def _ends_section(line: Line, last_ingredient: Line) -> bool:
@@ -174,13 +190,12 @@ def _ends_section(line: Line, last_ingredient: Line) -> bool:
     return line.list_tag is None and _is_prose(line) and not line.text.startswith("*")
 
 
-def _repeats_heading(line: Line, section: list[Line]) -> bool:
-    headings = (other.text for other in section if other.heading_level)
-    return line.heading_level not in (None, EMPHASIS_LEVEL) and line.text in headings
-
-
-def _is_certain_ingredient(text: str) -> bool:
-    return _is_quantified(text) and not _is_control(text) and not text.isdigit()
+def _starts_second_copy(line: Line, following: Line, section: list[Line]) -> bool:
+    """Return whether `line` and `following` repeat a heading in `section` and its first line."""
+    if line.heading_level in (None, EMPHASIS_LEVEL):
+        return False
+    first = next((first for heading, first in pairwise(section) if heading.text == line.text), None)
+    return first is not None and is_same_ingredient(first.text, following.text)
 
 
 def _merge_cells(lines: list[Line]) -> list[Line]:
@@ -208,6 +223,10 @@ def _is_cell(line: Line, row: Line, row_depth: float) -> bool:
         return False
     if BARE_AMOUNT_PATTERN.fullmatch(row.text):
         return line.shared_depth >= row.shared_depth
-    is_next_ingredient = has_quantity(row.text) and LEADING_QUANTITY_PATTERN.match(line.text)
-    is_heading = row.heading_level not in (None, EMPHASIS_LEVEL) or row.text.endswith(":")
+    is_next_ingredient = (
+        has_quantity(row.text)
+        and LEADING_QUANTITY_PATTERN.match(line.text)
+        and not BARE_AMOUNT_PATTERN.fullmatch(line.text)
+    )
+    is_heading = row.heading_level not in (None, EMPHASIS_LEVEL) or is_group_heading(Line(row.text))
     return line.shared_depth > row_depth and not is_next_ingredient and not is_heading

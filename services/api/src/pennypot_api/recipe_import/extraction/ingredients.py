@@ -5,18 +5,24 @@ from collections.abc import Iterable
 
 from .lines import Line
 from .recipe import ExtractedIngredient
-from .text import get_words
-from .vocabulary import is_ingredient_label
+from .text import get_words, remove_second_copy
+from .vocabulary import KITCHEN_UNITS, MEASURE_UNITS, is_ingredient_label
 
 MAX_HEADING_LENGTH = 60
+MAX_COMPARED_LENGTH = 250
 
 QUANTITY_PATTERN = re.compile(r"[\d¼-¾⅐-⅞]")
 BULLET_PATTERN = re.compile(r"^(?:[▢☐□✓✔•·●▪◦・]|[-–—*] |-(?=\w))\s*")
+AMOUNT = r"[\d¼-¾⅐-⅞][\d¼-¾⅐-⅞ .,/⁄–-]{0,12}"
+UNIT = rf"(?:{MEASURE_UNITS}|{KITCHEN_UNITS})\b"
+MEASURE_PREFIX_PATTERN = re.compile(rf"^{AMOUNT}{UNIT}", re.IGNORECASE)
+AMOUNT_DASH_PATTERN = re.compile(rf"^({AMOUNT}(?:{UNIT})?) [-–] (?=[^\W\d¼-¾⅐-⅞])")
 PARENTHESIS = r"\((?:[^()]|\([^()]*+\))*+\)"
 DOUBLE_PARENTHESES_PATTERN = re.compile(rf"\(({PARENTHESIS}(?:[^()]*+{PARENTHESIS})*+)\)")
 HEADING_PATTERN = re.compile(
     r"[^:：]+[:：]|(?:for the|für (?:den|die|das)|pour (?:le|la|les)|voor (?:de|het)"
-    r"|para (?:el|la|los|las|o|a)|per (?:il|la|lo|i|le)) [^:,]+|[#=*-]{2,}.+|【.+】",
+    r"|para (?:el|la|los|las|o|a)|per (?:il|la|lo|i|le)) [^:,]+|[#=*-]{2,}.+|【.+】"
+    r"|to (?:serve|garnish|finish|decorate|assemble)",
     re.IGNORECASE,
 )
 
@@ -45,7 +51,16 @@ def build_ingredients(lines: Iterable[Line]) -> list[ExtractedIngredient]:
             group = format_group(line.text)
         elif text := _clean_ingredient(line.text):
             ingredients.append(ExtractedIngredient(text, group))
-    return ingredients
+    return remove_second_copy(ingredients)
+
+
+def is_same_ingredient(text: str, other_text: str) -> bool:
+    """Return whether two lines share half of the words of the shorter one, units aside."""
+    if text == other_text:
+        return True
+    words, other_words = _get_name_words(text), _get_name_words(other_text)
+    shared_count = len(words & other_words)
+    return shared_count > 0 and 2 * shared_count >= min(len(words), len(other_words))
 
 
 def format_group(heading: str) -> str | None:
@@ -54,9 +69,15 @@ def format_group(heading: str) -> str | None:
     return name if get_words(name) and not is_ingredient_label(name) else None
 
 
+def _get_name_words(text: str) -> set[str]:
+    text = text[:MAX_COMPARED_LENGTH]
+    return get_words(MEASURE_PREFIX_PATTERN.sub("", text)) or get_words(text)
+
+
 def _clean_ingredient(text: str) -> str:
-    """Remove a bullet, and the second pair of parentheses that templates put around a note."""
-    text = BULLET_PATTERN.sub("", text)
+    """Remove a bullet, and the separators that templates put around an amount or a note."""
+    text = BULLET_PATTERN.sub("", text).replace(" , ", ", ")
+    text = AMOUNT_DASH_PATTERN.sub(r"\1 ", text)
     if "((" in text:
         text = DOUBLE_PARENTHESES_PATTERN.sub(r"\1", text)
     return text if any(map(str.isalpha, text)) else ""

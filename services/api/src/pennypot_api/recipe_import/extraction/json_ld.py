@@ -2,7 +2,7 @@
 
 import json
 import re
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from itertools import islice
 
 from .recipe import RecipeFields
@@ -30,9 +30,13 @@ DECODER = json.JSONDecoder(
 
 def read_json_ld(html: str) -> list[RecipeFields]:
     """Return the recipes that the JSON-LD scripts in `html` declare, in document order."""
-    nodes = [
-        node for source in _iterate_scripts(html) for node in _iterate_nodes(_decode_script(source))
-    ]
+    sources = iterate_scripts(html, _is_json_ld)
+    return read_recipes([value for source in sources for value in _decode_script(source)])
+
+
+def read_recipes(values: list[object]) -> list[RecipeFields]:
+    """Return the recipes at any depth in the decoded JSON `values`."""
+    nodes = list(_iterate_nodes(values))
     nodes_by_id = {
         node_id: node
         for node in nodes
@@ -44,8 +48,11 @@ def read_json_ld(html: str) -> list[RecipeFields]:
     ]
 
 
-def _iterate_scripts(html: str) -> Iterator[str]:
-    """Yield the source of each JSON-LD script that is outside a comment and within the limit."""
+def iterate_scripts(html: str, is_selected: Callable[[str, str], bool]) -> Iterator[str]:
+    """Yield the source of each selected script that is outside a comment and within the limit.
+
+    `is_selected` receives the attribute text and the source of a script.
+    """
     remaining_length = MAX_TOTAL_SCRIPT_LENGTH
     offset = 0
     while opening := OPENING_PATTERN.search(html, offset):
@@ -55,9 +62,15 @@ def _iterate_scripts(html: str) -> Iterator[str]:
         closing = closing_pattern.search(html, opening.end())
         offset = closing.start() if closing else len(html)
         length = offset - opening.start()
-        if length <= remaining_length and JSON_LD_TYPE_PATTERN.search(opening["attributes"] or ""):
-            remaining_length -= length
-            yield html[opening.end() : offset]
+        if opening["attributes"] is not None and length <= remaining_length:
+            source = html[opening.end() : offset]
+            if is_selected(opening["attributes"], source):
+                remaining_length -= length
+                yield source
+
+
+def _is_json_ld(attributes: str, _source: str) -> bool:
+    return JSON_LD_TYPE_PATTERN.search(attributes) is not None
 
 
 def _decode_script(source: str) -> list[object]:

@@ -1,36 +1,23 @@
 """Conversion of elements to the lines of text that a browser would display."""
 
-import re
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
-from functools import lru_cache
 
 from lxml import etree
 
 from .document import Element
+from .element_roles import LIST_TAGS, Role, classify_element
 from .text import normalize_text
-
-MAX_CLASS_LENGTH = 300
 
 HEADING_LEVELS = {f"h{level}": level for level in range(1, 7)}
 # The level of a line that is entirely bold, or a caption: below every heading element.
 EMPHASIS_LEVEL = 7
-EMPHASIS_TAGS = {"b", "strong", "u", "th", "caption", "legend", "summary"}
-LIST_TAGS = {"ul", "ol"}
 SPACED_TAGS = {"td", "th", "dd"}
 BLOCK_TAGS = {
     *("address", "article", "aside", "blockquote", "body", "br", "caption", "center", "details"),
     *("div", "dl", "dt", "fieldset", "figure", "footer", "form", "header", "hr", "legend", "main"),
     *("p", "pre", "section", "summary", "table", "tr"),
 }
-SKIPPED_TAGS = {
-    *("audio", "button", "canvas", "figcaption", "head", "iframe", "nav", "noscript", "script"),
-    *("select", "style", "svg", "template", "textarea", "video"),
-}
-SKIPPED_CLASS_PATTERN = re.compile(
-    r"sr-only|screen-reader|visually-?hidden|tooltip-?(?:text|content)|wp-caption"
-    r"|material-(?:icons|symbols)|(?:^| )(?:ads?|advert\w*|comments?(?:-area|-?list)?)(?: |$)"
-)
 
 
 @dataclass(frozen=True, slots=True)
@@ -50,10 +37,18 @@ class Line:
 def read_lines(elements: Iterable[Element]) -> Iterator[Line]:
     """Yield the lines of `elements` in order. A list item is one line, whatever blocks it has."""
     builder = _LineBuilder()
-    for event, element in _iterate_events(elements):
-        line = builder.open_element(element) if event == "start" else builder.close_element(element)
-        if line:
-            yield line
+    for root in elements:
+        walker = etree.iterwalk(root, events=("start", "end"))
+        for event, element in walker:
+            if event == "start":
+                role = classify_element(element)
+                if role is Role.SKIPPED:
+                    walker.skip_subtree()
+                line = builder.open_element(element, role)
+            else:
+                line = builder.close_element(element)
+            if line:
+                yield line
     if line := builder.finish_line():
         yield line
 
@@ -63,27 +58,10 @@ def read_text(element: Element) -> str:
     return " ".join(line.text for line in read_lines([element]))
 
 
-def _iterate_events(elements: Iterable[Element]) -> Iterator[tuple[str, Element]]:
-    for root in elements:
-        walker = etree.iterwalk(root, events=("start", "end"))
-        for event, element in walker:
-            if event == "start" and _is_skipped(element):
-                walker.skip_subtree()
-            yield event, element
-
-
-def _is_skipped(element: Element) -> bool:
-    if element.tag in SKIPPED_TAGS:
-        return True
-    class_names = element.get("class")
-    return bool(
-        class_names and element.tag != "body" and _has_skipped_class(class_names[:MAX_CLASS_LENGTH])
-    )
-
-
-@lru_cache(maxsize=1024)
-def _has_skipped_class(class_names: str) -> bool:
-    return SKIPPED_CLASS_PATTERN.search(class_names) is not None
+def _follows_description(element: Element) -> bool:
+    """Return whether `element` follows a dd. Only the first dd is on its term's line."""
+    previous = element.getprevious()
+    return previous is not None and previous.tag == "dd"
 
 
 class _LineBuilder:
@@ -94,28 +72,29 @@ class _LineBuilder:
         self._depth = 0
         self._minimum_depth = 0
         self._shared_depth = 0
+        self._roles: list[Role] = []
         self._emphasis_depth = 0
         self._has_plain_text = False
         self._heading_level: int | None = None
         self._list_tags: list[str] = []
 
-    def open_element(self, element: Element) -> Line | None:
+    def open_element(self, element: Element, role: Role) -> Line | None:
         tag = str(element.tag)
-        line = self._separate_text(tag)
+        line = self._separate_text("p" if tag == "dd" and _follows_description(element) else tag)
         self._depth += 1
+        self._roles.append(role)
+        self._emphasis_depth += role is Role.EMPHASIS
         if tag == "li":
             parent = element.getparent()
             self._list_tags.append("ol" if parent is not None and parent.tag == "ol" else "ul")
         elif tag in HEADING_LEVELS:
             self._heading_level = HEADING_LEVELS[tag]
-        elif tag in EMPHASIS_TAGS:
-            self._emphasis_depth += 1
         elif tag == "span" and self._parts and self._parts[-1][-1].isalnum():
             # Style sheets space out the quantity, unit and name of an ingredient.
             is_styled = element.get("class") or element.get("itemprop")
             if is_styled or self._parts[-1][-1].isnumeric():
                 self._parts.append(" ")
-        if element.text and not _is_skipped(element):
+        if element.text and role is not Role.SKIPPED:
             self._append_text(element.text)
         return line
 
@@ -123,13 +102,12 @@ class _LineBuilder:
         tag = str(element.tag)
         line = self._separate_text(tag)
         self._depth -= 1
+        self._emphasis_depth -= self._roles.pop() is Role.EMPHASIS
         self._minimum_depth = min(self._minimum_depth, self._depth)
         if tag == "li":
             self._list_tags.pop()
         elif tag in HEADING_LEVELS:
             self._heading_level = None
-        elif tag in EMPHASIS_TAGS:
-            self._emphasis_depth -= 1
         if element.tail and self._depth > 0:
             self._append_text(element.tail)
         return line

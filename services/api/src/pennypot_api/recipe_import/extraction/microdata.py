@@ -96,4 +96,6 @@ def _read_ingredient_lines(elements: list[Element]) -> list[Line]:
             lines.extend(content)
         elif content:
             lines.append(Line(" ".join(line.text for line in content)))
-    return lines
+    # A second layout can mark the whole list as one more ingredient.
+    is_repeated = len(lines) > 2 and lines[-1].text.startswith(f"{lines[0].text} {lines[1].text}")
+    return lines[:-1] if is_repeated else lines

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterable
-from itertools import islice
+from itertools import chain, islice
 from urllib.parse import urljoin, urlsplit
 
 from .document import Document, Element
@@ -14,6 +14,7 @@ MAX_URL_LENGTH = 2_048
 
 LANGUAGE_PATTERN = re.compile(r"([a-zA-Z]{2,3})((?:[-_][a-zA-Z0-9]{2,8}){0,3})")
 LANG_ATTRIBUTE_PATTERN = re.compile(r"""<(?i:html)\b[^<>]*?\s(?i:lang)=["']?([\w-]+)""")
+HOST_PATTERN = re.compile(r"https?://(?:www\.)?([\w.]+)")
 TITLE_SEPARATOR_PATTERN = re.compile(r" [|–—•·»-] ")
 
 
@@ -41,7 +42,17 @@ def read_page_title(root: Element) -> str:
     is_site_heading = len(segments) > 1 and best == segments[-1]
     if best and not is_site_heading:
         return best
-    return segments[0] if segments else ""
+    subheadings = map(read_text, islice(root.iter("h2"), MAX_HEADING_COUNT))
+    return next(filter(None, chain(segments[:1], subheadings)), "")
+
+
+def remove_site_name(title: str, page_url: str) -> str:
+    """Return `title` without a last segment that repeats the host of `page_url`."""
+    name, _, suffix = title.rpartition(" | ")
+    site_name = "".join(filter(str.isalnum, suffix.lower()))
+    host = HOST_PATTERN.match(page_url.lower().replace("-", ""))
+    labels = host[1].split(".") if host else []
+    return name if name and site_name in (*labels, "".join(labels), "recipes") else title
 
 
 def read_page_language(document: Document) -> str | None:

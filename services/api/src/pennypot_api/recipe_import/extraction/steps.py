@@ -5,13 +5,14 @@ from collections.abc import Iterable
 from itertools import pairwise
 
 from .lines import Line
+from .text import remove_second_copy
 from .vocabulary import STEP_WORDS, is_step_label
 
 MAX_HEADING_LENGTH = 80
 
 STEP_NUMBER_PATTERN = re.compile(
     rf"^(?:(?:{STEP_WORDS}) ?\d{{1,2}}(?:(?:/| of )\d{{1,2}})?(?:$| ?[.:)–-] ?| )"
-    rf"|\d{{1,2}}\.? (?:{STEP_WORDS})\W*$|\d{{1,2}}(?:[.)、](?!\d) ?|- (?!\d)|$)|[•·●▪*-] )",
+    rf"|\d{{1,2}}\.? (?:{STEP_WORDS})\W*$|\d{{1,2}}(?:[.)、](?!\d) ?|- (?!\d)|:?$)|[•·●▪*-] )",
     re.IGNORECASE,
 )
 # Removing the tags between steps leaves no space after the period.
@@ -35,10 +36,12 @@ def build_steps(lines: Iterable[Line]) -> list[str]:
         if len(text) <= MAX_HEADING_LENGTH and (is_marked or text.endswith(":")):
             headings.append(text)
         else:
-            steps.append(" ".join([*map(_punctuate_heading, headings), text]))
+            # A section and its first step can have the same name.
+            prefixes = dict.fromkeys(map(_punctuate_heading, headings))
+            steps.append(" ".join([*prefixes, text]))
             headings = []
     # A list of short bold lines has no text to prefix: the lines are the steps.
-    return steps or headings
+    return remove_second_copy(steps or headings)
 
 
 def split_joined_steps(text: str) -> list[str]:

@@ -2,6 +2,9 @@
 
 import html
 import re
+from typing import TypeVar
+
+Item = TypeVar("Item")
 
 # Control characters, soft hyphen, zero-width space, byte order mark and lone surrogates.
 UNPRINTABLE_PATTERN = re.compile(
@@ -12,6 +15,7 @@ BLOCK_TAG_PATTERN = re.compile(r"</?(?:br|p|div|li|ul|ol|tr|h[1-6])\b[^<>]*+>", 
 # `html.unescape` alone also expands names without a semicolon, as in "salt&notes".
 ENTITY_PATTERN = re.compile(r"&(?:#\d{1,7}|#[xX][0-9a-fA-F]{1,6}|[a-zA-Z][a-zA-Z0-9]{1,31});")
 MAX_ESCAPE_DEPTH = 3
+MIN_COPY_LENGTH = 3
 WORD_PATTERN = re.compile(r"[^\W\d_¼-¾⅐-⅞]+")
 
 
@@ -44,3 +48,9 @@ def clean_markup(markup: str) -> str:
 def get_words(text: str) -> set[str]:
     """Return the case-folded alphabetic words of `text`."""
     return set(WORD_PATTERN.findall(text.casefold()))
+
+
+def remove_second_copy(items: list[Item]) -> list[Item]:
+    """Return half of `items` if a page repeats them whole, as for a print or mobile layout."""
+    half = items[: len(items) // 2]
+    return half if len(half) >= MIN_COPY_LENGTH and items == half * 2 else items

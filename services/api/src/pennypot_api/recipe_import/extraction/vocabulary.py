@@ -27,20 +27,20 @@ STEP_LABELS = (
     r"|modo de (?:preparo|fazer|preparação|preparación)|preparação|preparo|instruções"
     r"|fremgangsmåde|fre?a?mgangsmåte|sådan gør du|slik gjør du|gör så här|instruktioner"
     r"|tillagning|przygotowanie(?: krok po kroku)?|sposób przygotowania|wykonanie"
-    r"|postup(?: přípravy| prípravy)?|elkészítés\w*|priprema|priprava|mod de preparare"
+    r"|příprava|postup(?: přípravy| prípravy)?|elkészítés\w*|priprema|priprava|mod de preparare"
     r"|valmistus(?:ohje)?|ohje|(?:hazırlanışı|yapılışı)|εκτέλεση|μέθοδος|διαδικασία"
     r"|(?:способ |пошаговое )?приготовлени[ея]|приготування|начин на приготвяне"
     r"|cara membuat(?: .*)?|cách làm|วิธีทำ|विधि|طريقة التحضير|אופן ה?הכנה"
-    r"|作り方|手順|做法|作法|步骤|步驟|만드는 ?법|조리 ?순서"
+    r"|(?:.*の)?作り方|手順|(?:.*的)?做法(?:步骤)?|作法|步骤|步驟|만드는 ?법|조리 ?순서"
 )
 # Labels of the sections that follow ingredients or steps.
 OTHER_LABELS = (
     r"(?:recipe |cook.s |chef.s |top )?(?:notes?|tips?)|(?:\w+ ){1,2}tips"
-    r"|storage|variations|nutrition\w*(?: .*)?"
+    r"|(?:notes|tips)(?:,| &| and) .*|storage|variations|nutrition\w*(?: .*)?"
     r"|(?:\w+ )?(?:equipment|tools)(?: .*)?"
     r"|(?:\d+ )?(?:comments?|reviews?)|leave a (?:reply|comment)|share(?: this.*)?|video|tags"
     r"|related(?: .*)?|you (?:may|might) also.*|more recipes.*|did you (?:make|try|like).*"
-    r"|nährwert\w*|tipps?|kommentare|voedingswaarde\w*|reacties|ustensiles|matériel|conseils?"
+    r"|utensilien|nährwert\w*|tipps?|kommentare|voedingswaarde\w*|reacties|ustensiles|matériel|conseils?"
     r"|astuces?|commentaires|notas?|consejos|comentarios|dicas?|comentários|consigli|commenti"
 )
 STEP_WORDS = (
@@ -51,6 +51,10 @@ SERVING_WORDS = (
     r"|parts|slices|osob\w*|osób|adag|főre|annosta|kişilik|порци\w*|μερίδες|人分|人前|人份|인분"
 )
 YIELD_WORDS = r"serves|servings?|yields?|makes|feeds|portion(?:s|en|er)?|porciones|personnes"
+SHOPPING_LIST_WORDS = (
+    r"shopping list|einkaufsliste|boodschappenlijst\w*|liste de courses|lista de (?:la )?compras?"
+    r"|lista della spesa|inköpslistan?|indkøbslisten?|handlelisten?"
+)
 TOTAL_TIME_WORDS = (
     r"total(?: time)?|ready in|temps total|gesamtzeit|totale tijd|tiempo total|tempo totale?"
 )
@@ -79,7 +83,7 @@ STEP_LABEL_PATTERN = _compile_label(
     STEP_LABELS, suffix=r"(?: (?:of|de|del|della|dei|delle|di|du|des|van|do|da) [^.]*)?"
 )
 OTHER_LABEL_PATTERN = _compile_label(
-    OTHER_LABELS, suffix=r"(?: (?:for|für|pour|para|per|voor) [^.:]*)?"
+    OTHER_LABELS, suffix=r"(?: (?:for|from|für|pour|para|per|voor) [^.:]*)?"
 )
 
 
