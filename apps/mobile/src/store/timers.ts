@@ -52,8 +52,8 @@ export const timersSlice = createSlice({
     }),
 })
 
-const { timerSaved, timersElapsed, permissionRead } = timersSlice.actions
-export const { timerRemoved } = timersSlice.actions
+const { timersElapsed, permissionRead } = timersSlice.actions
+export const { timerSaved, timerRemoved } = timersSlice.actions
 
 export const useTimers = (): Timer[] =>
   useAppSelector((state) => state.timers.items)

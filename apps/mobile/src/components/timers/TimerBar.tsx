@@ -2,9 +2,15 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import type { Timer } from '../../domain/cooking/timer'
 import { useAppDispatch } from '../../store/hooks'
-import { pauseTimer, startTimer, timerRemoved } from '../../store/timers'
+import {
+  pauseTimer,
+  startTimer,
+  timerRemoved,
+  timerSaved,
+} from '../../store/timers'
 import { SPACING } from '../../theme/metrics'
 import IconButton from '../IconButton'
+import { showToast } from '../toast/showToast'
 import TimerButton from './TimerButton'
 import { formatTimerLength } from './timerText'
 import { useCountdown } from './useCountdown'
@@ -16,6 +22,17 @@ const TimerBar = ({ timer }: { timer: Timer }) => {
   const countdown = useCountdown(timer)
   const duration = formatTimerLength(timer.durationSeconds)
   const removeTimer = () => dispatch(timerRemoved(timer.id))
+
+  const cancelTimer = (): void => {
+    removeTimer()
+    showToast({
+      title: t('cook.timers.cancelled'),
+      action: {
+        label: t('common.undo'),
+        onPress: () => dispatch(timerSaved(timer)),
+      },
+    })
+  }
 
   if (timer.status === 'finished') {
     return (
@@ -35,7 +52,6 @@ const TimerBar = ({ timer }: { timer: Timer }) => {
       <TimerButton
         isActive={isRunning}
         icon={isRunning ? 'pause' : 'play'}
-        caption={isRunning ? undefined : t('cook.timers.paused')}
         value={countdown}
         accessibilityLabel={t(
           isRunning ? 'cook.timers.pauseLabel' : 'cook.timers.resumeLabel',
@@ -50,7 +66,7 @@ const TimerBar = ({ timer }: { timer: Timer }) => {
         isFilled
         icon="close"
         label={t('cook.timers.cancelLabel', { duration })}
-        onPress={removeTimer}
+        onPress={cancelTimer}
       />
     </View>
   )

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
 import type { Timer } from '../../domain/cooking/timer'
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics'
 import { createStyleHook } from '../../theme/theme'
@@ -17,16 +17,26 @@ const STATUS_ICONS = {
   finished: 'alarm',
 } as const
 
+const MAX_FONT_SCALE = 1.3
+
+/** A narrower chip puts its label above the countdown. */
+const MIN_INLINE_WIDTH = 240
+
+/** The fraction leaves the next chip's edge in view, as a cue to scroll. */
+const MAX_VISIBLE_CHIPS = 2.2
+
 interface ChipProps {
   timer: Timer
   label: string
+  width: number
   onPress: () => void
 }
 
-const TimerChip = ({ timer, label, onPress }: ChipProps) => {
+const TimerChip = ({ timer, label, width, onPress }: ChipProps) => {
   const { t } = useTranslation()
   const styles = useStyles()
   const countdown = useCountdown(timer)
+  const isNarrow = width < MIN_INLINE_WIDTH
   return (
     <Touchable
       aria-label={t('cook.timers.chipLabel', {
@@ -34,15 +44,28 @@ const TimerChip = ({ timer, label, onPress }: ChipProps) => {
         countdown,
       })}
       onPress={onPress}
-      style={styles.chip}
+      style={[styles.chip, { width }]}
     >
       <Icon name={STATUS_ICONS[timer.status]} size={20} color="accent" />
-      <Text variant="callout" numberOfLines={1} style={styles.label}>
-        {label}
-      </Text>
-      <Text variant="headline" color="accent" isTabular>
-        {countdown}
-      </Text>
+      <View style={isNarrow ? styles.stackedText : styles.inlineText}>
+        <Text
+          variant={isNarrow ? 'caption' : 'callout'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+        <Text
+          variant="headline"
+          color="accent"
+          isTabular
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {countdown}
+        </Text>
+      </View>
     </Touchable>
   )
 }
@@ -58,6 +81,10 @@ const TimerChips = ({ timers, recipeId }: Props) => {
   const { t } = useTranslation()
   const styles = useStyles()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
+
+  const visibleCount = Math.min(timers.length, MAX_VISIBLE_CHIPS)
+  const rowWidth = useWindowDimensions().width - 2 * SPACING.lg
+  const chipWidth = (rowWidth + SPACING.sm) / visibleCount - SPACING.sm
 
   const getLabel = (timer: Timer): string =>
     timer.recipeId === recipeId
@@ -76,6 +103,7 @@ const TimerChips = ({ timers, recipeId }: Props) => {
             key={timer.id}
             timer={timer}
             label={getLabel(timer)}
+            width={chipWidth}
             onPress={() => setIsSheetOpen(true)}
           />
         ))}
@@ -94,21 +122,27 @@ export default TimerChips
 
 const useStyles = createStyleHook((colors) => ({
   row: {
-    flexGrow: 1,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm,
     gap: SPACING.sm,
   },
   chip: {
-    flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.tile,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    paddingVertical: SPACING.xs,
     gap: SPACING.sm,
     backgroundColor: colors.accentSoft,
   },
-  label: { maxWidth: 160, marginRight: 'auto' },
+  stackedText: { flex: 1 },
+  inlineText: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  label: { flexShrink: 1 },
 }))

@@ -61,6 +61,7 @@ interface Props {
 
 const CookControls = ({ stepIndex, stepCount, voice, onMove }: Props) => {
   const { t } = useTranslation()
+  const isFinished = stepIndex === stepCount
   const isOnLastStep = stepIndex >= stepCount - 1
   return (
     <View style={styles.row}>
@@ -71,17 +72,13 @@ const CookControls = ({ stepIndex, stepCount, voice, onMove }: Props) => {
         onPress={() => onMove(-1)}
       />
       <MicrophoneButton voice={voice} />
-      {/* Left empty on the finish page, where a second tap would land. */}
-      {stepIndex === stepCount ? (
-        <View style={styles.button} />
-      ) : (
-        <StepButton
-          isProminent
-          label={t(isOnLastStep ? 'cook.finish' : 'cook.next')}
-          trailingIcon={isOnLastStep ? 'checkmark' : 'chevron-forward'}
-          onPress={() => onMove(1)}
-        />
-      )}
+      <StepButton
+        isProminent={!isFinished}
+        isDisabled={isFinished}
+        label={t(isOnLastStep ? 'cook.finish' : 'cook.next')}
+        trailingIcon={isOnLastStep ? 'checkmark' : 'chevron-forward'}
+        onPress={() => onMove(1)}
+      />
     </View>
   )
 }

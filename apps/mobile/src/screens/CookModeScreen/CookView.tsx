@@ -38,6 +38,7 @@ const CookView = ({ recipe, options, onLogMeal }: Props) => {
   const { haptics } = useServices()
   const timers = useTimers()
   const [openSheet, setOpenSheet] = useState<'textSize' | 'ingredients'>()
+  const [isPageOverflowing, setIsPageOverflowing] = useState(false)
   const session = useCookSession(recipe, options)
   const { stepIndex, ingredients, servings, planEntryId } = session
   const stepCount = recipe.steps.length
@@ -64,7 +65,10 @@ const CookView = ({ recipe, options, onLogMeal }: Props) => {
   })
 
   const stepTimerIds = step?.timers.map(({ source }) => getTimerId(source))
-  const otherTimers = timers.filter(({ id }) => !stepTimerIds?.includes(id))
+  // The step's own timers are pinned too when they may be scrolled out of view.
+  const pinnedTimers = timers.filter(
+    ({ id }) => isPageOverflowing || !stepTimerIds?.includes(id)
+  )
   const closeSheet = (): void => setOpenSheet(undefined)
 
   const header = (
@@ -119,7 +123,12 @@ const CookView = ({ recipe, options, onLogMeal }: Props) => {
       {session.isResumed && (
         <ResumeNotice onStartOver={() => session.setStepIndex(0)} />
       )}
-      <SwipePage pageIndex={stepIndex} notices={notices} onSwipe={moveByOffset}>
+      <SwipePage
+        pageIndex={stepIndex}
+        notices={notices}
+        onSwipe={moveByOffset}
+        onOverflowChange={setIsPageOverflowing}
+      >
         {step ? (
           <StepPage step={step} stepCount={stepCount} />
         ) : (
@@ -129,8 +138,8 @@ const CookView = ({ recipe, options, onLogMeal }: Props) => {
           />
         )}
       </SwipePage>
-      {otherTimers.length > 0 && (
-        <TimerChips timers={otherTimers} recipeId={recipe.id} />
+      {pinnedTimers.length > 0 && (
+        <TimerChips timers={pinnedTimers} recipeId={recipe.id} />
       )}
       {openSheet === 'textSize' && <TextSizeSheet onClose={closeSheet} />}
       {openSheet === 'ingredients' && (

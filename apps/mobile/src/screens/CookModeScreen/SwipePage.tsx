@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react'
+import { useEffect, useRef, useState, type ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import Animated, {
@@ -12,6 +12,7 @@ import { styles } from './styles'
 interface Props {
   pageIndex: number
   onSwipe: (offset: 1 | -1) => unknown
+  onOverflowChange: (isOverflowing: boolean) => void
   /** Shown above the page; they stay when the page changes. */
   notices: ReactNode
   children: ReactNode
@@ -23,12 +24,26 @@ const SWIPE_DISTANCE = 56
 const DRAG_RATIO = 0.4
 
 /** Scrolls vertically and reports a horizontal swipe. */
-const SwipePage = ({ pageIndex, onSwipe, notices, children }: Props) => {
+const SwipePage = ({
+  pageIndex,
+  onSwipe,
+  onOverflowChange,
+  notices,
+  children,
+}: Props) => {
   const scrollRef = useRef<ScrollView>(null)
   const offsetX = useSharedValue(0)
   const dragStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offsetX.get() }],
   }))
+
+  const [viewportHeight, setViewportHeight] = useState(0)
+  const [contentHeight, setContentHeight] = useState(0)
+  // The tolerance absorbs rounding to physical pixels.
+  const isOverflowing = contentHeight > viewportHeight + 1
+  useEffect(() => {
+    onOverflowChange(isOverflowing)
+  }, [onOverflowChange, isOverflowing])
 
   const scrollToTop = (): void =>
     scrollRef.current?.scrollTo({ y: 0, animated: false })
@@ -50,7 +65,13 @@ const SwipePage = ({ pageIndex, onSwipe, notices, children }: Props) => {
   return (
     <ScrollView
       ref={scrollRef}
+      testID="step-scroll"
       tabIndex={0}
+      persistentScrollbar
+      onLayout={({ nativeEvent }) =>
+        setViewportHeight(nativeEvent.layout.height)
+      }
+      onContentSizeChange={(_width, height) => setContentHeight(height)}
       contentContainerStyle={styles.scrollContent}
     >
       {/* A notice that appears is scrolled into view. */}

@@ -19,8 +19,15 @@ const VoiceStatus = ({ activity }: { activity: VoiceActivity }) => {
     <Card style={styles.voiceStatus}>
       <IconBadge {...BADGES[activity]} />
       <View style={styles.rowText}>
-        <Text variant="bodyStrong">{t(`cook.voice.activity.${activity}`)}</Text>
-        <Text variant="caption" color="textMuted" numberOfLines={3}>
+        <Text variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+          {t(`cook.voice.activity.${activity}`)}
+        </Text>
+        <Text
+          variant="caption"
+          color="textMuted"
+          maxFontSizeMultiplier={1.4}
+          numberOfLines={2}
+        >
           {t('cook.voice.commands')}
         </Text>
       </View>
