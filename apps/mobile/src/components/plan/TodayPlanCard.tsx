@@ -15,6 +15,7 @@ import RowGroup from '../RowGroup'
 import Text from '../Text'
 import Touchable from '../Touchable'
 import { useEntryNavigation } from './useEntryNavigation'
+import { useCurrentWeekStart } from './useWeekLabel'
 
 interface OpenEntryCardProps {
   entry: PlannedMeal
@@ -81,9 +82,10 @@ const TodayPlanCard = () => {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { data: entries, isError, refetch } = useGetDayPlanQuery(useToday())
+  const weekStart = useCurrentWeekStart()
 
   const openPlanner = (): void =>
-    navigation.navigate('Tabs', { screen: 'Planner' })
+    navigation.navigate('Tabs', { screen: 'Planner', params: { weekStart } })
 
   if (isError) {
     return (

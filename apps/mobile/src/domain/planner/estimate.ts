@@ -1,3 +1,4 @@
+import { scaleAmount } from '../money/currency'
 import { calculateSavings } from '../savings/meal'
 import type { PlannedMeal } from './planEntry'
 
@@ -19,16 +20,17 @@ export const estimatePlannedMeal = (
   servings: number,
   { recipe, pastMeal }: KnownPrices
 ): Pick<PlannedMeal, 'expectedCost' | 'expectedSavings'> => {
-  const scaleAmount = (amount: number, baseServings: number): number =>
-    Math.round((amount * servings) / baseServings)
-
   const expectedCost = recipe
-    ? scaleAmount(recipe.cost, recipe.servings)
-    : pastMeal && scaleAmount(pastMeal.homeCost, pastMeal.servings)
+    ? scaleAmount(recipe.cost, recipe.servings, servings)
+    : pastMeal && scaleAmount(pastMeal.homeCost, pastMeal.servings, servings)
   if (expectedCost === null || pastMeal === null) {
     return { expectedCost, expectedSavings: null }
   }
-  const outsidePrice = scaleAmount(pastMeal.outsidePrice, pastMeal.servings)
+  const outsidePrice = scaleAmount(
+    pastMeal.outsidePrice,
+    pastMeal.servings,
+    servings
+  )
   return {
     expectedCost,
     expectedSavings: calculateSavings(expectedCost, outsidePrice),

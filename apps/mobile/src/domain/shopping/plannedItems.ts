@@ -2,6 +2,7 @@ import type { CalendarDay } from '../calendar'
 import type { Amount } from '../ingredients/ingredient'
 import { getIngredientKey, needsPrice } from '../ingredients/ingredientKey'
 import { canonicalizeUnit, isCountUnit } from '../ingredients/units'
+import { scaleAmount } from '../money/currency'
 import type { DailyQuantity, PlannedItem } from './shoppingItem'
 
 /** One ingredient of one plan entry, unscaled. */
@@ -80,7 +81,11 @@ const addLine = (item: PlannedItem, line: PlannedLine): void => {
     item.typed.isComplete = false
   } else {
     item.typed.quantity += quantity ?? 0
-    item.typed.cost += Math.round(line.cost * factor)
+    item.typed.cost += scaleAmount(
+      line.cost,
+      line.recipeServings,
+      line.plannedServings
+    )
   }
 }
 
@@ -109,10 +114,19 @@ export const mergePlannedLines = (
   checks: ShoppingCheck[]
 ): PlannedItem[] => {
   const itemsById = new Map<string, PlannedItem>()
-  for (const line of lines) {
+  const findOrCreateItem = (line: PlannedLine): PlannedItem => {
     const newItem = createItem(line)
     const item = itemsById.get(newItem.id) ?? newItem
     itemsById.set(item.id, item)
+    return item
+  }
+
+  // Computing an item's key parses its name, so each spelling does that once.
+  const itemsBySpelling = new Map<string, PlannedItem>()
+  for (const line of lines) {
+    const spelling = [line.name, line.packageSize, line.unit].join('\n')
+    const item = itemsBySpelling.get(spelling) ?? findOrCreateItem(line)
+    itemsBySpelling.set(spelling, item)
     addLine(item, line)
   }
 

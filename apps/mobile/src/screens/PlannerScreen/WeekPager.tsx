@@ -28,6 +28,7 @@ const listWeekStarts = (center: CalendarDay): CalendarDay[] =>
  */
 const WeekPager = ({ weekStart, onChange, renderWeek }: Props) => {
   const { width } = useWindowDimensions()
+  const [height, setHeight] = useState<number>()
   const [swipedWeekStart, setSwipedWeekStart] = useState(weekStart)
   const [pages, setPages] = useState({ center: weekStart, width, revision: 0 })
   const weekStarts = useMemo(() => listWeekStarts(pages.center), [pages.center])
@@ -41,6 +42,8 @@ const WeekPager = ({ weekStart, onChange, renderWeek }: Props) => {
   const handleScroll = ({
     nativeEvent,
   }: NativeSyntheticEvent<NativeScrollEvent>): void => {
+    // A list that was resized or replaced reports offsets that mean nothing.
+    if (Math.abs(nativeEvent.layoutMeasurement.width - width) > 1) return
     const index = Math.round(nativeEvent.contentOffset.x / width)
     const visibleWeekStart = weekStarts[index]
     if (!visibleWeekStart || visibleWeekStart === weekStart) return
@@ -56,14 +59,11 @@ const WeekPager = ({ weekStart, onChange, renderWeek }: Props) => {
       data={weekStarts}
       index={PAGE_RADIUS}
       windowSize={3}
-      extraData={weekStart}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       scrollEventThrottle={16}
       onScroll={handleScroll}
       renderItem={({ item }) => (
-        <View
-          aria-hidden={item !== weekStart}
-          style={{ width, height: '100%' }}
-        >
+        <View aria-hidden={item !== weekStart} style={{ width, height }}>
           {renderWeek(item)}
         </View>
       )}

@@ -27,7 +27,7 @@ interface Props {
 // By default FlashList would scroll after a row that moves to the basket.
 const FIXED_SCROLL_OFFSET = { disabled: true }
 
-const EmptyList = () => {
+const EmptyList = ({ weekStart }: Pick<Props, 'weekStart'>) => {
   const { t } = useTranslation()
   const navigation = useNavigation()
   return (
@@ -38,7 +38,12 @@ const EmptyList = () => {
     >
       <Button
         label={t('shopping.empty.action')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Planner' })}
+        onPress={() =>
+          navigation.navigate('Tabs', {
+            screen: 'Planner',
+            params: { weekStart },
+          })
+        }
       />
     </EmptyState>
   )
@@ -75,7 +80,7 @@ const ItemList = ({ weekStart, list, onOpenSheet }: Props) => {
           />
         ) : null
       }
-      ListEmptyComponent={EmptyList}
+      ListEmptyComponent={<EmptyList weekStart={weekStart} />}
       ListFooterComponent={
         staples.length > 0 ? (
           <View style={styles.block}>

@@ -11,7 +11,7 @@ const CHECKBOX_SIZE = 24
 export const useStyles = createStyleHook((colors) => ({
   addField: {
     marginHorizontal: SPACING.lg,
-    marginBottom: SPACING.xs,
+    marginBottom: SPACING.sm,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
     borderRadius: RADII.card,
@@ -26,7 +26,7 @@ export const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingBottom: FLOATING_BUTTON_CLEARANCE,
   },
-  progress: { paddingBottom: SPACING.xs },
+  progress: { marginTop: -SPACING.xs },
   progressLabels: {
     paddingVertical: SPACING.md,
     flexDirection: 'row',

@@ -1,0 +1,254 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { insertPrices } from '../../../dev/sampleData/sampleRecipes'
+import {
+  fillField,
+  findControl,
+  press,
+  pressTwice,
+} from '../../../test/actions'
+import { addTestItem, planTestRecipe } from '../../../test/planFixtures'
+import { renderApp } from '../../../test/renderApp'
+
+const RICE = /^rice 200 g/
+const RICE_OPTIONS = 'Options for rice 200 g'
+const MILK_OPTIONS = 'Options for milk 2 l'
+
+const seedList = async (transaction) => {
+  await planTestRecipe(transaction, {
+    title: 'Curry',
+    ingredients: ['200 g rice', '1 onion'],
+  })
+  await addTestItem(transaction, '2 l milk')
+}
+
+const openShopping = async (seed = seedList) => {
+  const app = await renderApp({ seed })
+  await press('Shopping')
+  return { ...app, connection: app.services.databaseFile.connection }
+}
+
+const openEmptyList = () => openShopping(async () => {})
+
+const expectNoText = (text) =>
+  waitFor(() => expect(screen.queryByText(text)).toBeNull())
+
+test('an empty list leads to the same week in the Planner', async () => {
+  await openEmptyList()
+  await press('Show the next week')
+  await press('Plan meals')
+  expect(await findControl('Add dinner, Monday, January 18')).toBeVisible()
+})
+
+test('an arrow shows the list of another week', async () => {
+  await openShopping()
+  await press('Show the next week')
+  expect(await screen.findByText('Nothing to buy yet')).toBeVisible()
+})
+
+describe('checking', () => {
+  test('the check mark shows before the write finishes', async () => {
+    const { connection } = await openShopping()
+    await findControl(RICE)
+    connection.executeStatement = () => new Promise(() => {})
+    await press(RICE)
+    expect(await findControl(RICE)).toBeChecked()
+  })
+
+  test('a checked item stays in its aisle before it moves', async () => {
+    await openShopping()
+    await press(RICE)
+    expect(screen.getByText('Pantry')).toBeVisible()
+    expect(await screen.findByText('In the basket')).toBeVisible()
+  })
+
+  test('a check survives a restart', async () => {
+    const app = await openShopping()
+    await pressTwice(RICE)
+    await app.restart()
+    await press('Shopping')
+    expect(await findControl(RICE)).toBeChecked()
+  })
+
+  test('a write that fails part-way takes the check back', async () => {
+    const { connection } = await openShopping()
+    connection.failWriteAfter(1)
+    await press(RICE)
+    await screen.findByText("Couldn't save that", {
+      includeHiddenElements: true,
+    })
+    expect(await findControl(RICE)).not.toBeChecked()
+  })
+
+  test('planning more shows how much more is needed', async () => {
+    await openShopping()
+    await press(RICE)
+    await press('Planner')
+    await press('Add dinner, Friday, January 15')
+    await press('Curry')
+    await findControl(/^Curry, Dinner · Friday/)
+    await press('Shopping')
+    expect(
+      await findControl(/^rice 400 g, 200 g more needed/)
+    ).not.toBeChecked()
+  })
+})
+
+describe('manual items', () => {
+  test('a typed line is added once on a double tap', async () => {
+    await openEmptyList()
+    await fillField('Add an item', ' 6  eggs ')
+    await pressTwice('Add to list')
+    expect(await screen.findAllByText('eggs 6')).toHaveLength(1)
+  })
+
+  test('the field clears for the next item', async () => {
+    await openEmptyList()
+    await fillField('Add an item', 'soap')
+    await press('Add to list')
+    await screen.findByText('soap')
+    expect(screen.getByLabelText('Add an item')).toHaveDisplayValue('')
+  })
+
+  test('a failed write keeps the typed line', async () => {
+    const { connection } = await openEmptyList()
+    await fillField('Add an item', 'soap')
+    connection.failWriteAfter(0)
+    await press('Add to list')
+    await screen.findByText("Couldn't save that", {
+      includeHiddenElements: true,
+    })
+    expect(screen.getByLabelText('Add an item')).toHaveDisplayValue('soap')
+  })
+
+  test('a line over 120 characters is refused', async () => {
+    await openEmptyList()
+    await fillField('Add an item', 'a'.repeat(121))
+    await press('Add to list')
+    expect(await screen.findByText('Use 120 characters or fewer')).toBeVisible()
+  })
+
+  test('a line is edited', async () => {
+    await openShopping()
+    await press(MILK_OPTIONS)
+    await fillField('Item', '1 l oat milk')
+    await press('Save')
+    expect(await findControl('oat milk 1 l')).toBeVisible()
+  })
+
+  test('a blank edit is refused', async () => {
+    await openShopping()
+    await press(MILK_OPTIONS)
+    await fillField('Item', ' ')
+    await press('Save')
+    expect(await screen.findByText('Type what to buy')).toBeVisible()
+  })
+
+  test('a deletion can be undone', async () => {
+    await openShopping()
+    await press(MILK_OPTIONS)
+    await pressTwice('Delete item')
+    await expectNoText('milk 2 l')
+    await pressTwice('Undo')
+    expect(await screen.findAllByText('milk 2 l')).toHaveLength(1)
+  })
+})
+
+describe('aisles and staples', () => {
+  test('an item moves to the chosen aisle', async () => {
+    await openShopping()
+    await press(RICE_OPTIONS)
+    await press('Aisle, Pantry')
+    await pressTwice('Bakery')
+    await expectNoText('Pantry')
+    expect(screen.getByRole('heading', { name: 'Bakery' })).toBeVisible()
+  })
+
+  test('marking a staple can be undone', async () => {
+    await openShopping()
+    await press(RICE_OPTIONS)
+    await pressTwice(/^I always have this/)
+    await expectNoText('rice 200 g')
+    await press('Undo')
+    expect(await findControl(RICE)).toBeVisible()
+  })
+
+  test('a staple is switched off later', async () => {
+    await openShopping()
+    await press(RICE_OPTIONS)
+    await press(/^I always have this/)
+    await press('Always have, 1 item')
+    const toggle = await screen.findByLabelText('rice')
+    await act(async () => fireEvent(toggle, 'valueChange', false))
+    expect(
+      await screen.findByText('rice 200 g', { includeHiddenElements: true })
+    ).toBeOnTheScreen()
+  })
+})
+
+describe('prices', () => {
+  const seedPrices =
+    (prices) =>
+    async (transaction, { now }) => {
+      await seedList(transaction)
+      await insertPrices(transaction, prices, now)
+    }
+
+  test('a price on a checked item gives a partial total', async () => {
+    await openShopping()
+    await press(RICE)
+    await press('Add a price for rice')
+    await fillField('Amount bought', '1')
+    await fillField('Unit', 'kg')
+    await fillField('Price paid', '3')
+    await press('Save price')
+    expect(await findControl('At least $0.60, 1 of 3 priced')).toBeVisible()
+  })
+
+  test('a partial total offers the unpriced items', async () => {
+    await openShopping(seedPrices({ '1 kg rice': 300, '1 l milk': 100 }))
+    await press(/^At least/)
+    await press('onion 1')
+    expect(await screen.findByLabelText('Price paid')).toBeVisible()
+  })
+
+  test('a fully priced list shows its total', async () => {
+    await openShopping(
+      seedPrices({ '1 kg rice': 300, '1 l milk': 100, '1 onion': 45 })
+    )
+    expect(await screen.findByText('About $3.05')).toBeVisible()
+  })
+})
+
+describe('sharing', () => {
+  test('the text lists what is left to buy, by aisle', async () => {
+    const { services } = await openShopping()
+    await press(/^onion 1/)
+    await pressTwice('Share list')
+    expect(services.sharing.shareText.mock.calls).toEqual([
+      [
+        'Shopping list · Jan 11–17\n\nDairy and chilled\n- 2 l milk\n\nPantry\n- rice 200 g',
+      ],
+    ])
+  })
+
+  test('a failure is shown', async () => {
+    const { services } = await openShopping()
+    await findControl(RICE)
+    services.sharing.shareText.mockRejectedValue(new Error('no activity'))
+    await press('Share list')
+    expect(await screen.findByText("Couldn't share that")).toBeOnTheScreen()
+  })
+})
+
+test.each([
+  ['deleting', [MILK_OPTIONS], 'Delete item'],
+  ['choosing an aisle', [RICE_OPTIONS, 'Aisle, Pantry'], 'Bakery'],
+  ['marking a staple', [RICE_OPTIONS], /^I always have this/],
+])('a failure in %s is shown and can be retried', async (_, path, action) => {
+  const { connection } = await openShopping()
+  for (const name of path) await press(name)
+  connection.failWriteAfter(0)
+  await press(action)
+  await screen.findByText("Couldn't save that", { includeHiddenElements: true })
+  expect(await findControl(action)).toBeEnabled()
+})
