@@ -96,9 +96,10 @@ const enlargeDish = (dish: Dish, index: number): Dish => ({
 const logDish = async (
   transaction: Transaction,
   dish: Dish,
-  day: CalendarDay
+  day: CalendarDay,
+  time = '19:15'
 ): Promise<Date> => {
-  const cookedAt = new Date(`${day}T19:15`)
+  const cookedAt = new Date(`${day}T${time}`)
   const recipe = await transaction
     .select({ id: recipes.id })
     .from(recipes)
@@ -151,7 +152,8 @@ export const insertSampleMeals = async (
     await logDish(
       transaction,
       enlargeDish(SOUP, index),
-      addDays(today, index < 3 ? -2 : -1)
+      addDays(today, index < 3 ? -2 : -1),
+      `20:0${index}`
     )
   }
 }

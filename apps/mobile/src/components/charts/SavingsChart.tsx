@@ -45,7 +45,7 @@ const SavingsChart = ({ unit, periods, isCompact }: Props) => {
         isHighlighted: index === periods.length - 1,
         ...(!isCompact && {
           label: formatPeriod(start),
-          valueText: formatRoundedMoney(savings),
+          valueText: savings > 0 ? formatRoundedMoney(savings) : undefined,
         }),
       }))}
     />

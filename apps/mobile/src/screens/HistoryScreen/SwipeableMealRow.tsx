@@ -1,6 +1,6 @@
 import { useLayoutEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable'
@@ -17,6 +17,9 @@ interface Props {
   onDelete: (mealId: string) => Promise<boolean>
 }
 
+/** Leaves every drag to the right to the system's back gesture. */
+const UNREACHABLE_OFFSET = 10_000
+
 const DeleteHint = () => {
   const { t } = useTranslation()
   return (
@@ -32,7 +35,6 @@ const DeleteHint = () => {
 /** A meal row that a long swipe to the left deletes. */
 const SwipeableMealRow = ({ meal, onDelete }: Props) => {
   const styles = useStyles()
-  const { width } = useWindowDimensions()
   const swipeableRef = useRef<SwipeableMethods>(null)
 
   // The list recycles a swiped row for another meal.
@@ -45,8 +47,7 @@ const SwipeableMealRow = ({ meal, onDelete }: Props) => {
   return (
     <Swipeable
       ref={swipeableRef}
-      // A drag to the right is left to the system's back gesture.
-      dragOffsetFromLeftEdge={width}
+      dragOffsetFromLeftEdge={UNREACHABLE_OFFSET}
       overshootRight={false}
       renderRightActions={() => <DeleteHint />}
       onSwipeableOpen={() => void deleteMeal()}

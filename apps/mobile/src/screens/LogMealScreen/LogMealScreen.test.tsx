@@ -110,7 +110,7 @@ describe('the stamp', () => {
   test('a fifth meal of a day is told of the limit', async () => {
     await renderApp({ seed: seedMeals([{}, {}, {}, {}]) })
     await typeMeal()
-    await expectText('No stamp: that day already has 4')
+    await expectText('No stamp: the limit is 4 a day')
   })
 
   test('a full book is named as the reason to wait', async () => {

@@ -41,6 +41,7 @@ const PriceField = ({ form, amountInput, name, label, width }: Props) => {
     <AmountField
       ref={ref}
       label={label}
+      testID="fitted-text"
       variant="amount"
       returnKeyType="done"
       amountInput={amountInput}

@@ -16,5 +16,6 @@ export const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.fill,
   },
   previewWithSavings: { backgroundColor: colors.savingsSoft },
-  previewText: { flexGrow: 1, flexBasis: 110 },
+  // An amount that would take over half the width wraps below the text.
+  previewText: { flexGrow: 1, flexBasis: '45%' },
 }))

@@ -1,0 +1,48 @@
+import { View } from 'react-native'
+import Text from '../../components/Text'
+import { useStyles } from './styles'
+
+interface Props {
+  title: string
+  detail: string | undefined
+  amount?: string
+  hasSavings?: boolean
+}
+
+/** The card is pinned above the keyboard, so it must leave room for a field. */
+const MAX_FONT_SCALE = 1.4
+
+const PreviewCard = ({ title, detail, amount, hasSavings }: Props) => {
+  const styles = useStyles()
+  const color = hasSavings ? 'savings' : 'textMuted'
+  return (
+    <View
+      role="status"
+      style={[styles.preview, hasSavings && styles.previewWithSavings]}
+    >
+      <View style={styles.previewText}>
+        <Text
+          variant="bodyStrong"
+          color={hasSavings ? color : 'text'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {title}
+        </Text>
+        <Text
+          variant="caption"
+          color={color}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {detail}
+        </Text>
+      </View>
+      {amount && (
+        <Text variant="amount" color={color}>
+          {amount}
+        </Text>
+      )}
+    </View>
+  )
+}
+
+export default PreviewCard
