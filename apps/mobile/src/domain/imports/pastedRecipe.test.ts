@@ -111,6 +111,13 @@ test.each(['3 bean chilli', '15-minute pasta', 'Stir fry'])(
   }
 )
 
+test('finds the title below a greeting', () => {
+  const greeting = 'Here is the one you asked for!'
+  expect(
+    parseLines(greeting, '', DAL.title, '', INGREDIENTS, STEPS)
+  ).toMatchObject({ ...DAL, notes: greeting })
+})
+
 test('leaves the title blank when the text starts with an ingredient', () => {
   expect(parseLines(INGREDIENTS, STEPS)).toMatchObject({ ...DAL, title: '' })
 })

@@ -120,23 +120,34 @@ function readLines(text: string): { lines: Line[]; details: RecipeDetails } {
   return { lines, details }
 }
 
-function isTitle(
-  line: Line | undefined,
-  nextLine: Line | undefined
-): line is Line {
+function startsBlock(line: Line | undefined): line is Line {
+  return line !== undefined && (line.followsBlankLine || line.section !== null)
+}
+
+function isTitle(line: Line | undefined, nextLine: Line | undefined): boolean {
   if (!line || line.section !== null || line.text.length > MAX_TITLE_LENGTH)
     return false
   if (/^(?:[-*•] |for the )/i.test(line.text)) return false
 
-  const standsApart =
-    nextLine !== undefined &&
-    (nextLine.followsBlankLine || nextLine.section !== null)
   // "3 bean chilli" is a title only when it stands apart; "Four cheese pizza" always is.
   if (line.kind === 'ingredient' && AMOUNT_PATTERN.test(line.text))
-    return standsApart && nextLine.kind !== 'instruction'
+    return startsBlock(nextLine) && nextLine.kind !== 'instruction'
   if (line.kind === 'instruction')
     return nextLine?.kind === 'ingredient' && !line.text.endsWith('.')
   return line.kind !== 'prose' || !line.text.endsWith('.')
+}
+
+/** Returns the first line, or the line after a greeting, if it is a title. */
+function findTitleLine([first, second, third]: readonly Line[]):
+  Line | undefined {
+  const followsGreeting =
+    first?.kind === 'prose' &&
+    /[.!?]$/.test(first.text) &&
+    second?.kind === 'unknown' &&
+    second.followsBlankLine
+  if (followsGreeting && startsBlock(third) && isTitle(second, third))
+    return second
+  return isTitle(first, second) ? first : undefined
 }
 
 function cleanTitle(text: string): string {
@@ -226,14 +237,13 @@ function assignSections(lines: readonly Line[]): Record<Section, string[]> {
  */
 export function parsePastedRecipe(text: string): RecipeDraft {
   const { lines, details } = readLines(text)
-  const [firstLine, secondLine] = lines
-  const title = isTitle(firstLine, secondLine) ? cleanTitle(firstLine.text) : ''
+  const titleLine = findTitleLine(lines)
   const { ingredients, steps, notes } = assignSections(
-    title ? lines.slice(1) : lines
+    lines.filter((line) => line !== titleLine)
   )
   return {
     ...EMPTY_RECIPE_DRAFT,
-    title,
+    title: titleLine ? cleanTitle(titleLine.text) : '',
     servings: parseServings(details.servings),
     sourceUrl: details.link || null,
     totalMinutes: getTotalMinutes(details),

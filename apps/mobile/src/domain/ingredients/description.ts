@@ -31,7 +31,7 @@ const LEADING_SIZE_PATTERN = new RegExp(
   'i'
 )
 const LEADING_REMARK_PATTERN =
-  /^(\([^()]*\)|(?:plus|\+) (?:[\d¼-¾/. ]+ )?[\p{L}.]+),? (?=\S)/u
+  /^(\([^()]*\)|(?:plus|\+) (?:[\d¼-¾/. ]+ )?[\p{L}.]+|or \d+ (?:small|medium|large)),? (?=\S)/u
 const LEADING_ADJECTIVE_PATTERN = new RegExp(`^${NAME_ADJECTIVE},? `, 'i')
 const PREPARED_PRODUCT_PATTERN = new RegExp(`^${PREPARED_PRODUCT}`, 'i')
 const NOTE_START_PATTERN = new RegExp(

@@ -1,4 +1,8 @@
-import { formatAmount, formatQuantityRange } from './formatAmount'
+import {
+  formatAmount,
+  formatQuantity,
+  formatQuantityRange,
+} from './formatAmount'
 import type { Match, QuantityRange } from './ingredient'
 import { readQuantity, readUpperBound } from './quantity'
 import {
@@ -74,9 +78,12 @@ function addSecondPart({ value, rest }: Match<Measure>): Match<Measure> | null {
   const isRemainder =
     converted.value < 1 &&
     readMeasureUnit(addend.rest)?.value === SUBUNITS.get(value.unit)
-  if (!operator && !isRemainder) return null
+  const sum = value.quantity + converted.value
+  // "⅓ cup plus 1 tbsp" can be measured and "0.4 cup" cannot, so it stays apart.
+  const isMeasurable = !formatQuantity(sum, value.unit).includes('.')
+  if (!isRemainder && !(operator && isMeasurable)) return null
   return {
-    value: { ...value, quantity: value.quantity + converted.value },
+    value: { ...value, quantity: sum },
     rest: converted.rest,
   }
 }

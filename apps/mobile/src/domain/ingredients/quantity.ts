@@ -13,7 +13,9 @@ const FRACTION = String.raw`(?:${VULGAR_FRACTION}|\d{1,2} ?/ ?[1-9]\d?(?![\d.]))
 const MIXED_NUMBER_PATTERN = new RegExp(
   String.raw`^(?:(\d{1,4})(?: (?:and|&|e|y|et) |[ と-]|(?=${VULGAR_FRACTION})))?(${FRACTION})`
 )
-const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}(?:,\d{3}|[. ]000)(?![\d.,]\d|\d)/
+/** "1.500 g" and "1,500 g" are thousands; "1.500 kg" and "1,500 kg" are not. */
+const GROUPED_INTEGER_PATTERN =
+  /^[1-9]\d{0,2}(?:,\d{3}(?! ?(?:kg|kilo|l\b|lit))|\.\d{3}(?= ?(?:g|gr|gram\w*|ml)\b)| 000)(?![.,]?\d)/i
 const DECIMAL_PATTERN = /^(?:\d{1,7}(?:[.,]\d+)?|[.,]\d+)(?!\d)/
 const NUMBER_WORD_PATTERN = /^([a-z]+)( and a half)?(?= |$)/i
 const RANGE_SEPARATOR_PATTERN =

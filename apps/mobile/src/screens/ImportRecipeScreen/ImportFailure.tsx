@@ -9,9 +9,15 @@ interface Props {
   cause: FailureCause
   onCreateManually: () => void
   onPasteText: () => void
+  onRetry: () => void
 }
 
-const ImportFailure = ({ cause, onCreateManually, onPasteText }: Props) => {
+const ImportFailure = ({
+  cause,
+  onCreateManually,
+  onPasteText,
+  onRetry,
+}: Props) => {
   const { t } = useTranslation()
   const title = t('imports.link.failed')
   const message = t(`imports.link.causes.${cause}`)
@@ -37,6 +43,7 @@ const ImportFailure = ({ cause, onCreateManually, onPasteText }: Props) => {
         variant="secondary"
         onPress={onPasteText}
       />
+      <Button label={t('common.retry')} variant="plain" onPress={onRetry} />
     </EmptyState>
   )
 }

@@ -56,24 +56,14 @@ const ImportRecipeScreen = ({
     void startImport(link.url)
   }
 
-  const footer = {
-    idle: (
-      <Button
-        label={t(
-          savedRecipe ? 'imports.link.submitAgain' : 'imports.link.submit'
-        )}
-        onPress={submitLink}
-      />
-    ),
-    reading: null,
-    failed: (
-      <Button
-        label={t('common.retry')}
-        variant="neutral"
-        onPress={submitLink}
-      />
-    ),
-  }[state.status]
+  const footer = state.status === 'idle' && (
+    <Button
+      label={t(
+        savedRecipe ? 'imports.link.submitAgain' : 'imports.link.submit'
+      )}
+      onPress={submitLink}
+    />
+  )
 
   return (
     <Screen
@@ -127,6 +117,7 @@ const ImportRecipeScreen = ({
       {state.status === 'failed' && (
         <ImportFailure
           cause={state.cause}
+          onRetry={submitLink}
           onCreateManually={() =>
             navigation.replace('RecipeEditor', {
               draft: { ...EMPTY_RECIPE_DRAFT, sourceUrl: state.url },
