@@ -6,16 +6,22 @@ import PreviewDatePicker from './PreviewDatePicker'
 import { previewDatabaseFile } from './previewDatabaseFile'
 import { previewDialogs } from './PreviewDialogHost'
 
+/** As on a phone: no focus outline, growing inputs and a white switch thumb. */
+const PHONE_LIKE_CSS = `
+  input, textarea { outline: none }
+  textarea { field-sizing: content }
+  div:has(+ input[role='switch']) { background-color: white !important }
+`
+
 /** Replaces the services that a browser cannot provide. */
 export const createPreviewServices = (services: Services): Services => {
   // BottomSheetTextInput calls this on blur; react-native-web lacks it.
   TextInput.State.currentlyFocusedInput ??= () =>
     TextInput.State.currentlyFocusedField() as never
 
-  // Fields draw their own focus ring, as on a phone.
   document.head.insertAdjacentHTML(
     'beforeend',
-    '<style>input, textarea { outline: none }</style>'
+    `<style>${PHONE_LIKE_CSS}</style>`
   )
 
   return {

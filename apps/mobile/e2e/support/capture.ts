@@ -35,7 +35,7 @@ const enlargeText = () => {
     .filter(
       (element) =>
         !element.closest(
-          '[data-testid="icon"], [data-testid="day-badge"], [role="tab"]'
+          '[data-testid="icon"], [data-testid="day-badge"], [data-testid="fitted-text"], [role="tab"]'
         )
     )
     .map((element) => {

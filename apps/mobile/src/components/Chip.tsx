@@ -53,6 +53,7 @@ const useStyles = createStyleHook((colors) => ({
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: 280,
+    paddingVertical: SPACING.xs,
     justifyContent: 'center',
   },
   chip: {
