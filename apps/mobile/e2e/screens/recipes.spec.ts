@@ -26,6 +26,11 @@ const openRecipes = async (app, options) => {
   await app.tap(/Recipes$/)
 }
 
+const openDetail = async (app, title) => {
+  await app.tap(title)
+  await expect(app.getControl('More actions')).toBeVisible()
+}
+
 const scrollTo = (locator) =>
   locator.evaluate((element) => element.scrollIntoView({ block: 'center' }))
 
@@ -66,7 +71,7 @@ test('the list', async ({ app, capture }) => {
 
 test('the detail', async ({ app, capture }) => {
   await openRecipes(app, { sampleSet: 'typical' })
-  await app.tap(/^Chickpea curry/)
+  await openDetail(app, /^Chickpea curry/)
   await capture('recipe-detail', { hasVariants: true })
   await scrollTo(app.getText('Notes'))
   await capture('recipe-detail-steps')
@@ -78,7 +83,7 @@ test('the detail', async ({ app, capture }) => {
 
 test('a partly priced recipe', async ({ app, capture }) => {
   await openRecipes(app, { sampleSet: 'typical' })
-  await app.tap(/^Greek salad/)
+  await openDetail(app, /^Greek salad/)
   await scrollTo(app.getControl('Price the rest'))
   await capture('recipe-detail-partial-cost', { hasVariants: true })
   await app.tap('Price the rest')
@@ -89,14 +94,20 @@ test('a partly priced recipe', async ({ app, capture }) => {
   await capture('price-sheet-invalid', { hasVariants: true })
 })
 
-test('the editor', async ({ app, capture }) => {
+test('the editor', async ({ app, page, capture }) => {
   await openRecipes(app, { sampleSet: 'typical' })
-  await app.tap(/^Pad thai/)
+  await openDetail(app, /^Pad thai/)
   await app.tap('More actions')
   await app.tap('Edit recipe')
+  await expect(app.getField('Title')).toBeVisible()
   await capture('recipe-editor', { hasVariants: true })
   await app.tap('Edit 200 g tofu, cubed')
   await capture('recipe-editor-ingredient-sheet', { hasVariants: true })
+  await app.fill('Quantity', 'lots')
+  await page.mouse.click(195, 20)
+  await expect(app.getText(/^Use a number/)).toBeInViewport()
+  await capture('recipe-editor-ingredient-invalid')
+  await app.fill('Quantity', '250')
   await app.tap('Done')
   await app.tap('Reorder ingredients')
   await capture('recipe-editor-reorder')
@@ -126,16 +137,17 @@ test('an imported draft with a photo', async ({ app, page, capture }) => {
 test('long content', async ({ app, capture }) => {
   await openRecipes(app, { sampleSet: 'long', locale: GERMAN_LOCALE })
   await capture('recipes-long-eur', { hasVariants: true })
-  await app.tap(/^Slow-braised lamb/)
+  await openDetail(app, /^Slow-braised lamb/)
   await capture('recipe-detail-long-eur', { hasVariants: true })
   await app.tap('More actions')
   await app.tap('Edit recipe')
+  await expect(app.getField('Title')).toBeVisible()
   await capture('recipe-editor-long-eur', { hasVariants: true })
 })
 
 test('yen', async ({ app, capture }) => {
   await openRecipes(app, { sampleSet: 'long', locale: JAPANESE_LOCALE })
-  await app.tap(/^Chickpea curry/)
+  await openDetail(app, /^Chickpea curry/)
   await capture('recipe-detail-jpy')
 })
 

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { shallowEqual } from 'react-redux'
 import { z } from 'zod'
 import ControlledField from '../../components/ControlledField'
 import FieldRow from '../../components/FieldRow'
@@ -53,20 +54,19 @@ const IngredientSheet = ({ value: entry, rememberedCost, onClose }: Props) => {
     preparation: allowBlank(z.string().trim()),
     cost: allowBlank(createAmountSchema(amountInput)),
   })
-  const {
-    control,
-    handleSubmit,
-    formState: { isDirty },
-  } = useForm({
+  const defaultValues = {
+    range: quantityText,
+    unit: line.unit,
+    name: line.name,
+    packageSize: line.packageSize ?? '',
+    preparation: line.preparation ?? '',
+    cost: line.cost === null ? '' : amountInput.formatInput(line.cost),
+  }
+  const { control, handleSubmit, getValues } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: {
-      range: quantityText,
-      unit: line.unit,
-      name: line.name,
-      packageSize: line.packageSize ?? '',
-      preparation: line.preparation ?? '',
-      cost: line.cost === null ? '' : amountInput.formatInput(line.cost),
-    },
+    defaultValues,
+    // Focusing a field of a sheet that is opening again would interrupt it.
+    shouldFocusError: false,
   })
 
   const applyFields = ({ range, ...fields }: z.output<typeof schema>): void => {
@@ -78,7 +78,9 @@ const IngredientSheet = ({ value: entry, rememberedCost, onClose }: Props) => {
     <RowSheet
       title={t('recipes.editor.ingredient')}
       onSubmit={(onInvalid) =>
-        isDirty ? handleSubmit(applyFields, onInvalid)() : onClose([entry])
+        shallowEqual(getValues(), defaultValues)
+          ? onClose([entry])
+          : handleSubmit(applyFields, onInvalid)()
       }
       onRemove={() => onClose([])}
     >

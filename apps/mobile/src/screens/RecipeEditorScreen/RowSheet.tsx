@@ -7,7 +7,10 @@ import { styles } from './styles'
 
 interface Props {
   title: string
-  /** Applies the fields and closes the sheet, or else calls `onInvalid`. */
+  /**
+   * Applies the fields and closes the sheet, or else calls `onInvalid`. It must
+   * read the form when called: a dismissed sheet calls an earlier render's.
+   */
   onSubmit: (onInvalid?: () => void) => unknown
   onRemove: () => void
   children: ReactNode
@@ -24,7 +27,7 @@ const RowSheet = ({ title, onSubmit, onRemove, children }: Props) => {
     <Sheet
       key={openCount}
       title={title}
-      onClose={() => onSubmit(() => setOpenCount(openCount + 1))}
+      onClose={() => onSubmit(() => setOpenCount((count) => count + 1))}
     >
       {children}
       <View style={styles.sheetButtons}>
