@@ -11,6 +11,7 @@ import {
   createParsedSchema,
 } from '../../components/fieldSchemas'
 import Text from '../../components/Text'
+import { showToast } from '../../components/toast/showToast'
 import { formatQuantityRange } from '../../domain/ingredients/formatAmount'
 import { formatIngredientLine } from '../../domain/ingredients/formatIngredient'
 import { parseQuantity } from '../../domain/ingredients/quantity'
@@ -65,23 +66,38 @@ const IngredientSheet = ({ value: entry, rememberedCost, onClose }: Props) => {
   const { control, handleSubmit, getValues } = useForm({
     resolver: zodResolver(schema),
     defaultValues,
-    // Focusing a field of a sheet that is opening again would interrupt it.
-    shouldFocusError: false,
   })
 
   const applyFields = ({ range, ...fields }: z.output<typeof schema>): void => {
     const quantities = range ?? { quantity: null, quantityMax: null }
-    onClose([{ ...entry, line: { ...line, ...fields, ...quantities } }])
+    const editedLine = { ...line, ...fields, ...quantities }
+    const isUnchanged = shallowEqual(editedLine, line)
+    onClose([isUnchanged ? entry : { ...entry, line: editedLine }])
+  }
+
+  /** An invalid field keeps its previous value, and a toast says why. */
+  const applyValidFields = (): void => {
+    const values = { ...getValues() }
+    for (const { path, message } of schema.safeParse(values).error?.issues ??
+      []) {
+      const fieldName = path[0] as keyof typeof values
+      values[fieldName] = defaultValues[fieldName]
+      showToast({
+        tone: 'error',
+        title: t('recipes.editor.changeSkipped'),
+        message,
+      })
+    }
+    const { data } = schema.safeParse(values)
+    if (data) applyFields(data)
+    else onClose([entry])
   }
 
   return (
     <RowSheet
       title={t('recipes.editor.ingredient')}
-      onSubmit={(onInvalid) =>
-        shallowEqual(getValues(), defaultValues)
-          ? onClose([entry])
-          : handleSubmit(applyFields, onInvalid)()
-      }
+      onDone={handleSubmit(applyFields)}
+      onDismiss={applyValidFields}
       onRemove={() => onClose([])}
     >
       {line.originalLine !== formatIngredientLine(line) && (

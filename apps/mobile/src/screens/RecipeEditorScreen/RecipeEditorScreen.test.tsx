@@ -157,11 +157,13 @@ test('dragging a sheet away keeps what was typed', async () => {
   expect(await findControl('Edit step 1, Simmer.')).toBeOnTheScreen()
 })
 
-test('dragging away an invalid ingredient shows its error', async () => {
+test('dragging away an invalid ingredient applies its valid fields and names the error', async () => {
   await openEditor({ ingredients: ['1 leek'] })
   await press('Edit 1 leek')
   await fillField('Quantity', 'lots')
+  await fillField('Name', 'lime')
   await dragSheetAway()
+  expect(await findControl('Edit 1 lime')).toBeOnTheScreen()
   expect(await screen.findByText(/^Use a number/)).toBeOnTheScreen()
 })
 

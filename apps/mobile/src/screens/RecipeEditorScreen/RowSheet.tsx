@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Button from '../../components/Button'
@@ -7,28 +7,18 @@ import { styles } from './styles'
 
 interface Props {
   title: string
-  /**
-   * Applies the fields and closes the sheet, or else calls `onInvalid`. It must
-   * read the form when called: a dismissed sheet calls an earlier render's.
-   */
-  onSubmit: (onInvalid?: () => void) => unknown
+  onDone: () => unknown
+  /** Must read the form when called: it may be an earlier render's. */
+  onDismiss: () => unknown
   onRemove: () => void
   children: ReactNode
 }
 
-/**
- * Edits one row. Dragging it away applies the fields like Done, so nothing typed
- * is lost; while a field is invalid, it opens again with the error.
- */
-const RowSheet = ({ title, onSubmit, onRemove, children }: Props) => {
+/** Edits one row. Dragging it away applies the fields too, so none is lost. */
+const RowSheet = ({ title, onDone, onDismiss, onRemove, children }: Props) => {
   const { t } = useTranslation()
-  const [openCount, setOpenCount] = useState(1)
   return (
-    <Sheet
-      key={openCount}
-      title={title}
-      onClose={() => onSubmit(() => setOpenCount((count) => count + 1))}
-    >
+    <Sheet title={title} onClose={onDismiss}>
       {children}
       <View style={styles.sheetButtons}>
         <Button
@@ -39,7 +29,7 @@ const RowSheet = ({ title, onSubmit, onRemove, children }: Props) => {
         />
         <Button
           label={t('common.done')}
-          onPress={() => onSubmit()}
+          onPress={onDone}
           style={styles.sheetButton}
         />
       </View>

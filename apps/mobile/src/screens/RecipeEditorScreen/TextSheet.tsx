@@ -15,10 +15,12 @@ const TextSheet = ({ title, initialText, onClose, ...fieldProps }: Props) => {
   const { control, getValues } = useForm({
     defaultValues: { text: initialText },
   })
+  const applyText = (): void => onClose(getValues('text').trim())
   return (
     <RowSheet
       title={title}
-      onSubmit={() => onClose(getValues('text').trim())}
+      onDone={applyText}
+      onDismiss={applyText}
       onRemove={() => onClose('')}
     >
       <ControlledField control={control} name="text" {...fieldProps} />
