@@ -57,7 +57,8 @@ test('a treat name that fails to save stays in its field', async () => {
   await fillField('Treat', 'Gelato')
   services.databaseFile.connection.failWriteAfter(0)
   await press('Save')
-  await screen.findByText("Couldn't save that")
+  // The open sheet is modal, which hides the toast from accessibility queries.
+  await screen.findByText("Couldn't save that", { includeHiddenElements: true })
   expect(screen.getByDisplayValue('Gelato')).toBeOnTheScreen()
 })
 
