@@ -1,3 +1,4 @@
+import { memoizeByText } from '../memoize'
 import { foldText } from '../text'
 import { splitDescription } from './description'
 import type { ParsedIngredient } from './ingredient'
@@ -54,6 +55,15 @@ function splitNameWords(name: string): string[] {
     : words
 }
 
+/** Costing and shopping ask about one name several times, so it is cached. */
+const analyzeName = memoizeByText((name) => {
+  const words = splitNameWords(name)
+  return {
+    nameKey: words.map(stemWord).join(' ') || name.trim(),
+    isTapWater: TAP_WATER_PATTERN.test(words.join(' ')),
+  }
+})
+
 /**
  * Identifies what is bought. Case, accents, English plural endings and notes
  * do not change the key; words such as "dried" and the package size do.
@@ -65,7 +75,7 @@ export function getIngredientKey({
   name: string
   packageSize?: string | null
 }): string {
-  const nameKey = splitNameWords(name).map(stemWord).join(' ') || name.trim()
+  const nameKey = analyzeName(name).nameKey
   if (!packageSize) return nameKey
   const size = normalizeLine(packageSize).toLowerCase()
   return `${nameKey}|${readPackageSize(size)?.value ?? size}`
@@ -77,5 +87,5 @@ export function needsPrice({
   quantity,
 }: Pick<ParsedIngredient, 'name' | 'quantity'>): boolean {
   if (quantity === null) return false
-  return !TAP_WATER_PATTERN.test(splitNameWords(name).join(' '))
+  return !analyzeName(name).isTapWater
 }
