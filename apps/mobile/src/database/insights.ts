@@ -1,4 +1,4 @@
-import { between, desc, max, min, sql } from 'drizzle-orm'
+import { between, desc, eq, max, min, sql } from 'drizzle-orm'
 import type { CalendarDay, Weekday } from '../domain/calendar'
 import {
   getChartUnit,
@@ -26,36 +26,28 @@ const getMealDayBounds = async (transaction: Transaction) => {
   return { firstDay: first?.day ?? null, lastDay: last?.day ?? null }
 }
 
+/** One pass without GROUP BY, which would sort every meal first. */
 const getTotals = async (transaction: Transaction, range: DayRange | null) => {
-  const rows = await transaction
+  const isDelivery = eq(meals.comparison, 'delivery')
+  const [row] = await transaction
     .select({
       ...TOTAL_COLUMNS,
-      comparison: meals.comparison,
-      homeCost: sql<number>`sum(${meals.homeCost})`,
-      outsidePrice: sql<number>`sum(${meals.outsidePrice})`,
+      homeCost: sql<number>`total(${meals.homeCost})`,
+      outsidePrice: sql<number>`total(${meals.outsidePrice})`,
+      delivery: {
+        savings: sql<number>`total(${meals.savings}) filter (where ${isDelivery})`,
+        mealCount: sql<number>`count(*) filter (where ${isDelivery})`,
+      },
     })
     .from(meals)
     .where(range ? between(meals.day, range.from, range.to) : undefined)
-    .groupBy(meals.comparison)
 
-  const sumColumn = (
-    name: Exclude<keyof (typeof rows)[number], 'comparison'>
-  ) => rows.reduce((sum, row) => sum + row[name], 0)
-  const getComparisonTotal = (comparison: string) => {
-    const row = rows.find((candidate) => candidate.comparison === comparison)
-    return { savings: row?.savings ?? 0, mealCount: row?.mealCount ?? 0 }
+  const { delivery, ...totals } = row as NonNullable<typeof row>
+  const restaurant = {
+    savings: totals.savings - delivery.savings,
+    mealCount: totals.mealCount - delivery.mealCount,
   }
-
-  return {
-    savings: sumColumn('savings'),
-    mealCount: sumColumn('mealCount'),
-    homeCost: sumColumn('homeCost'),
-    outsidePrice: sumColumn('outsidePrice'),
-    byComparison: {
-      restaurant: getComparisonTotal('restaurant'),
-      delivery: getComparisonTotal('delivery'),
-    },
-  }
+  return { ...totals, byComparison: { restaurant, delivery } }
 }
 
 const listTopDishes = (transaction: Transaction, range: DayRange | null) =>
