@@ -1,12 +1,13 @@
 import { DrizzleQueryError } from 'drizzle-orm'
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy'
 import { createTaskQueue } from '../domain/taskQueue'
-import { runAtomically, type SqlConnection } from './connection'
+import { runAtomically, type SqlConnection, type SqlValue } from './connection'
 import { applyMigrations } from './migrate'
 import migrationScripts from './migrations/scripts.json'
 
 /** The query builder, valid only inside the task that received it. */
-export type Transaction = Omit<SqliteRemoteDatabase, 'transaction'>
+export type Transaction = Omit<SqliteRemoteDatabase, 'transaction'> &
+  Pick<SqlConnection, 'executeStatement'>
 
 export interface Database {
   /**
@@ -18,6 +19,9 @@ export interface Database {
   ): Promise<Result>
 }
 
+/** The default of 2 MB is smaller than the indexes of ten years of records. */
+const PAGE_CACHE_KIBIBYTES = 32_768
+
 /** Drizzle's wrapper lists the query's parameters, which hold users' text. */
 const removeQueryParameters = (error: unknown): never => {
   throw error instanceof DrizzleQueryError ? error.cause : error
@@ -27,6 +31,7 @@ export const openDatabase = async (
   connection: SqlConnection
 ): Promise<Database> => {
   await applyMigrations(connection, migrationScripts)
+  await connection.executeScript(`PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES}`)
 
   const queryBuilder = drizzle(
     async (sql, parameters, method) => {
@@ -39,12 +44,17 @@ export const openDatabase = async (
     { casing: 'snake_case' }
   )
 
+  const transaction: Transaction = Object.assign(queryBuilder, {
+    executeStatement: (sql: string, parameters: SqlValue[]) =>
+      connection.executeStatement(sql, parameters),
+  })
+
   // One connection has one transaction at a time, so tasks form a queue.
   const enqueueTask = createTaskQueue()
   return {
     runTransaction: (task) =>
       enqueueTask(() =>
-        runAtomically(connection, () => task(queryBuilder))
+        runAtomically(connection, () => task(transaction))
       ).catch(removeQueryParameters),
   }
 }

@@ -92,7 +92,7 @@ test('onboarding can restore a backup', async () => {
 })
 
 test('preferences of a restore that was killed after its commit apply at launch', async () => {
-  const { backup } = parseBackup(Buffer.from(backupText))
+  const { backup } = await parseBackup(Buffer.from(backupText))
   await renderApp({ seed: (transaction) => writeBackup(transaction, backup) })
   expect(await findControl(RESTORED_TOTAL)).toBeVisible()
 })

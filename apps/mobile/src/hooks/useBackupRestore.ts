@@ -16,6 +16,7 @@ import { formatDay, formatMoney } from '../domain/intl'
 import { calculateSavings } from '../domain/savings/meal'
 import type { FilePickerService } from '../services/filePicker'
 import { useServices } from '../services/ServicesContext'
+import { createProgressReporter } from './createProgressReporter'
 import { useConfirm } from './useConfirm'
 import { useSingleFlight } from './useSingleFlight'
 
@@ -23,15 +24,16 @@ type RestoreError = BackupError | 'tooLarge' | 'unreadable' | 'writeFailed'
 
 const pickBackup = async (
   filePicker: FilePickerService,
-  onPicked: () => void
+  onProgress: ProgressListener
 ): Promise<{ backup?: Backup; error?: RestoreError }> => {
   try {
     const file = await filePicker.pickFile()
     if (!file) return {}
-    onPicked()
+    await onProgress(0)
     try {
       if (file.byteCount > MAX_BACKUP_BYTES) return { error: 'tooLarge' }
-      return parseBackup(await file.readBytes(0, file.byteCount))
+      const bytes = await file.readBytes(0, file.byteCount)
+      return await parseBackup(bytes, onProgress)
     } finally {
       file.release()
     }
@@ -89,7 +91,10 @@ export const useBackupRestore = (
   }
 
   const [startRestore] = useSingleFlight(async () => {
-    const { backup, error } = await pickBackup(filePicker, () => setProgress(0))
+    const { backup, error } = await pickBackup(
+      filePicker,
+      createProgressReporter(setProgress)
+    )
     setProgress(null)
     if (error) return showError(error)
     if (!backup) return
@@ -104,7 +109,7 @@ export const useBackupRestore = (
 
     setProgress(0)
     try {
-      await applyBackup(backup, setProgress)
+      await applyBackup(backup, createProgressReporter(setProgress))
       showToast({ title: t('backup.restored') })
     } catch {
       void showError('writeFailed')

@@ -45,7 +45,7 @@ test('backup, delete all and restore gives equal data', async () => {
       )
       const expectedTables = await runTransaction(readEveryTable)
 
-      const { backup } = parseText(
+      const { backup } = await parseText(
         await runTransaction((transaction) =>
           createBackup(transaction, context)
         )
@@ -61,7 +61,7 @@ test('backup, delete all and restore gives equal data', async () => {
 })
 
 test('a failure at any write of a restore leaves the old data whole', async () => {
-  const { backup } = parseText(await createBackupText())
+  const { backup } = await parseText(await createBackupText())
   const { runTransaction, connection } = await openTestDatabase()
   await runTransaction((transaction) =>
     insertEveryKindOfRecord(transaction, { title: 'Old recipe' })
@@ -105,30 +105,33 @@ describe('parsing', () => {
     ['a byte order mark', (json) => `\ufeff${json}`],
     ['indentation', (json) => JSON.stringify(JSON.parse(json), null, 2)],
     ['a final CRLF', (json) => `${json}\r\n`],
-  ])('a file saved with %s gives the same backup', (_change, resave) => {
-    expect(parseText(resave(text))).toEqual(parseText(text))
+  ])('a file saved with %s gives the same backup', async (_change, resave) => {
+    expect(await parseText(resave(text))).toEqual(await parseText(text))
   })
 
-  test('a file cut anywhere after its header is truncated', () => {
-    fc.assert(
-      fc.property(fc.integer({ min: 30, max: text.length - 1 }), (length) => {
-        const bytes = Buffer.from(text).subarray(0, length)
-        expect(parseBackup(bytes)).toEqual({ error: 'truncated' })
-      }),
+  test('a file cut anywhere after its header is truncated', async () => {
+    await fc.assert(
+      fc.asyncProperty(
+        fc.integer({ min: 30, max: text.length - 1 }),
+        async (length) => {
+          const bytes = Buffer.from(text).subarray(0, length)
+          expect(await parseBackup(bytes)).toEqual({ error: 'truncated' })
+        }
+      ),
       { seed: 1 }
     )
   })
 
   test.each(['', 'Date,Meal', '[]', 'null', '{"format":"other","version":1}'])(
     'the file %j is foreign',
-    (otherText) => {
-      expect(parseText(otherText)).toEqual({ error: 'foreign' })
+    async (otherText) => {
+      expect(await parseText(otherText)).toEqual({ error: 'foreign' })
     }
   )
 
-  test('a later version is newer, whatever else it holds', () => {
+  test('a later version is newer, whatever else it holds', async () => {
     const newerText = '{"format":"pennypot-backup","version":2}'
-    expect(parseText(newerText)).toEqual({ error: 'newer' })
+    expect(await parseText(newerText)).toEqual({ error: 'newer' })
   })
 
   test.each([
@@ -140,8 +143,8 @@ describe('parsing', () => {
     ['recipes', 'servings', 0],
     ['stamps', 'bookId', 'missing'],
     ['stampBooks', 'redeemedAt', null],
-  ])('%s.%s set to %j is invalid', (tableName, column, value) => {
-    const result = parseEdited(({ tables }) => {
+  ])('%s.%s set to %j is invalid', async (tableName, column, value) => {
+    const result = await parseEdited(({ tables }) => {
       const { columns, rows } = tables[tableName]
       rows[0][columns.indexOf(column)] = value
     })
@@ -155,8 +158,23 @@ describe('parsing', () => {
       ({ tables }) => tables.meals.rows.push(tables.meals.rows[0]),
     ],
     ['an unknown currency', ({ preferences }) => (preferences.currency = '$')],
-  ])('a file with %s is invalid', (_fault, editFile) => {
-    expect(parseEdited(editFile)).toEqual({ error: 'invalid' })
+  ])('a file with %s is invalid', async (_fault, editFile) => {
+    expect(await parseEdited(editFile)).toEqual({ error: 'invalid' })
+  })
+
+  test('validating many rows reports increasing progress', async () => {
+    const file = JSON.parse(text)
+    for (let index = 0; index < 1000; index += 1) {
+      file.tables.staples.rows.push([`food ${index}`, 'Food'])
+    }
+    const fractions = []
+
+    await parseBackup(Buffer.from(JSON.stringify(file)), (fraction) => {
+      fractions.push(fraction)
+    })
+
+    expect(fractions).toHaveLength(4)
+    expect(fractions).toEqual([...new Set(fractions)].sort())
   })
 
   test('a file with any cell replaced is restored or refused', async () => {
@@ -168,7 +186,7 @@ describe('parsing', () => {
     )
     await fc.assert(
       fc.asyncProperty(edit, async ([tableName, index, value]) => {
-        const { backup, error } = parseEdited(({ tables }) => {
+        const { backup, error } = await parseEdited(({ tables }) => {
           const [row] = tables[tableName].rows
           row[index % row.length] = value
         })

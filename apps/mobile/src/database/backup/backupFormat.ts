@@ -21,12 +21,16 @@ export const backupFileSchema = backupHeaderSchema.extend({
     z.string(),
     z.object({
       columns: z.array(z.string()),
-      rows: z.array(z.array(z.unknown())),
+      // The cells are validated later, in batches.
+      rows: z.array(z.custom<unknown[]>(Array.isArray)),
     })
   ),
 })
 
 export type BackupFile = z.infer<typeof backupFileSchema>
 
-/** Reports the completed share of a long operation, from 0 to 1. */
-export type ProgressListener = (progress: number) => void
+/**
+ * Receives the completed share of a long operation, from 0 to 1. A restore
+ * waits for a returned promise, which lets the screen update.
+ */
+export type ProgressListener = (progress: number) => Promise<void> | void

@@ -3,11 +3,10 @@ import type {
   CollectionProgress,
   CollectionReport,
 } from '../../database/imports/importCollection'
+import { createProgressReporter } from '../../hooks/createProgressReporter'
 import { useServices } from '../../services/ServicesContext'
 import { useAppDispatch } from '../../store/hooks'
 import { importCollectionFile } from '../../store/imports'
-
-const PROGRESS_INTERVAL_MS = 100
 
 const UNREADABLE_FILE_REPORT: CollectionReport = {
   outcome: 'readFailed',
@@ -42,16 +41,10 @@ export const useCollectionImport = (): CollectionImport => {
     const file = await filePicker.pickFile()
     if (!file) return null
 
-    let nextUpdateTime = 0
-    const showProgress = async (
-      progress: CollectionProgress
-    ): Promise<void> => {
-      if (performance.now() < nextUpdateTime) return
-      setState({ status: 'importing', progress })
-      // File reads are synchronous, so only a timer lets a render or tap through.
-      await new Promise((resolve) => setTimeout(resolve))
-      nextUpdateTime = performance.now() + PROGRESS_INTERVAL_MS
-    }
+    const showProgress = createProgressReporter(
+      (progress: CollectionProgress) =>
+        setState({ status: 'importing', progress })
+    )
 
     await showProgress({ fraction: 0, importedCount: 0 })
     const report = await dispatch(
