@@ -1,16 +1,6 @@
 import { SMALL_PHONE_VIEWPORT } from '../support/environment'
 import { expect, test } from '../support/fixtures'
-
-const swipeToNextWeek = async (page) => {
-  const session = await page.context().newCDPSession(page)
-  const dispatchTouch = (type, touchPoints) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints })
-  await dispatchTouch('touchStart', [{ x: 350, y: 400 }])
-  for (let x = 320; x >= 50; x -= 30) {
-    await dispatchTouch('touchMove', [{ x, y: 400 }])
-  }
-  await dispatchTouch('touchEnd', [])
-}
+import { swipeLeft } from '../support/meals'
 
 test('a swiped week stays in view across tabs', async ({ app, page }) => {
   await app.launchOnboarded()
@@ -19,7 +9,7 @@ test('a swiped week stays in view across tabs', async ({ app, page }) => {
     app.getControl('Add dinner, Monday, January 11')
   ).toBeInViewport()
 
-  await swipeToNextWeek(page)
+  await swipeLeft(page, page.getByTestId('week-pager'))
   await expect(app.getText('Next week · Jan 18–24')).toBeVisible()
   await app.tap('Shopping')
   await app.tap('Planner')

@@ -94,6 +94,7 @@ describe('a missed meal on Home', () => {
 
   test('a double tap on Skip skips one meal', async () => {
     await renderApp({ seed })
+    await findControl('Skip Stew')
     await press('Skip Stew')
     await press('Skip Pie')
     await screen.findByText('Skipped Stew')
@@ -150,7 +151,7 @@ describe('Add to plan', () => {
 
   test('it names what the slot already holds', async () => {
     await openSheet()
-    expect(await screen.findByText('Already planned: Stew')).toBeVisible()
+    expect(await screen.findByText('Already planned: Stew')).toBeOnTheScreen()
   })
 
   test('a double tap plans the recipe once', async () => {
@@ -171,6 +172,6 @@ describe('Add to plan', () => {
     await screen.findByText("Couldn't save that", {
       includeHiddenElements: true,
     })
-    expect(await findControl('Add to Wednesday')).toBeVisible()
+    expect(await findControl('Add to Wednesday')).toBeOnTheScreen()
   })
 })

@@ -1,17 +1,16 @@
 import { insertPrices } from '../../../dev/sampleData/sampleRecipes'
 import { getTestNow, logTestMeal } from '../../../test/mealFixtures'
+import { runOperation } from '../../../test/planDatabase'
 import {
   planTestMeal,
   planTestRecipe,
   TEST_WEEK_START,
 } from '../../../test/planFixtures'
-import { openTestDatabase } from '../../../test/testDatabase'
 import { setTimeZone } from '../../../test/timeZone'
 import { getWeekDays, getWeekEnd, getWeekStart } from '../../domain/calendar'
 import { estimateWeek } from '../../domain/planner/estimate'
 import { deleteRecipe } from '../recipes/writeRecipes'
 import { deleteMeal } from '../savings/meals'
-import { startStampBook } from '../setup'
 import { copyPreviousWeek, updatePlanEntry } from './planEntries'
 import {
   findMissedMeal,
@@ -19,58 +18,48 @@ import {
   listPlannedMeals,
 } from './plannedMeals'
 
-let database
-beforeEach(async () => {
-  database = await openTestDatabase()
-  await run(startStampBook, { size: 10, treatName: 'Coffee' }, getTestNow())
-})
-
-/** Calls a repository function in a transaction of its own. */
-const run = (operation, ...args) =>
-  database.runTransaction((transaction) => operation(transaction, ...args))
-
 const getWeek = (weekStart = TEST_WEEK_START) =>
-  run(listPlannedMeals, weekStart, getWeekEnd(weekStart))
+  runOperation(listPlannedMeals, weekStart, getWeekEnd(weekStart))
 
 const getTitles = async (weekStart) =>
   (await getWeek(weekStart)).map(({ title }) => title)
 
 describe('entries', () => {
   test('a week is ordered by day, slot and time of adding', async () => {
-    await run(planTestMeal, { freeText: 'Stew', date: '2027-01-14' })
-    await run(planTestMeal, { freeText: 'Pie' })
-    await run(planTestMeal, { freeText: 'Cake' })
-    await run(planTestMeal, { freeText: 'Soup', slot: 'lunch' })
-    await run(planTestMeal, { freeText: 'Oats', slot: 'breakfast' })
+    await runOperation(planTestMeal, { freeText: 'Stew', date: '2027-01-14' })
+    await runOperation(planTestMeal, { freeText: 'Pie' })
+    await runOperation(planTestMeal, { freeText: 'Cake' })
+    await runOperation(planTestMeal, { freeText: 'Soup', slot: 'lunch' })
+    await runOperation(planTestMeal, { freeText: 'Oats', slot: 'breakfast' })
     expect(await getTitles()).toEqual(['Oats', 'Soup', 'Pie', 'Cake', 'Stew'])
   })
 
   test('adding the same id twice adds one entry', async () => {
-    await run(planTestMeal, { id: 'entry' })
-    await run(planTestMeal, { id: 'entry' })
+    await runOperation(planTestMeal, { id: 'entry' })
+    await runOperation(planTestMeal, { id: 'entry' })
     expect(await getWeek()).toHaveLength(1)
   })
 
   test('an unknown id finds nothing', async () => {
-    expect(await run(findPlannedMeal, 'unknown')).toBeNull()
+    expect(await runOperation(findPlannedMeal, 'unknown')).toBeNull()
   })
 
   test('a deleted recipe leaves its entry as free text', async () => {
-    const { recipeId } = await run(planTestRecipe, { title: 'Dal' })
-    await run(deleteRecipe, recipeId)
+    const { recipeId } = await runOperation(planTestRecipe, { title: 'Dal' })
+    await runOperation(deleteRecipe, recipeId)
     expect(await getWeek()).toMatchObject([{ recipeId: null, title: 'Dal' }])
   })
 
   test('a logged meal marks its entry with its savings', async () => {
-    await run(planTestMeal, { freeText: 'Pad thai' })
-    await run(logTestMeal, { name: 'Pad thai' })
+    await runOperation(planTestMeal, { freeText: 'Pad thai' })
+    await runOperation(logTestMeal, { name: 'Pad thai' })
     expect(await getWeek()).toMatchObject([{ loggedMeal: { savings: 2800 } }])
   })
 
   test('deleting the meal reopens the entry', async () => {
-    const planEntryId = await run(planTestMeal)
-    const mealId = await run(logTestMeal, { planEntryId })
-    await run(deleteMeal, mealId, getTestNow())
+    const planEntryId = await runOperation(planTestMeal)
+    const mealId = await runOperation(logTestMeal, { planEntryId })
+    await runOperation(deleteMeal, mealId, getTestNow())
     expect(await getWeek()).toMatchObject([{ loggedMeal: null }])
   })
 })
@@ -80,42 +69,54 @@ describe('estimates', () => {
 
   test("the recipe's cost and the last price out scale to the servings", async () => {
     const recipe = { servings: 4, costEstimate: 1000 }
-    const { recipeId } = await run(planTestRecipe, recipe, { servings: 3 })
-    await run(logTestMeal, { recipeId, day: '2027-01-01', outsidePrice: 9900 })
-    await run(logTestMeal, { recipeId, ...pastMeal, servings: 2 })
+    const { recipeId } = await runOperation(planTestRecipe, recipe, {
+      servings: 3,
+    })
+    await runOperation(logTestMeal, {
+      recipeId,
+      day: '2027-01-01',
+      outsidePrice: 9900,
+    })
+    await runOperation(logTestMeal, { recipeId, ...pastMeal, servings: 2 })
     expect(await getWeek()).toMatchObject([
       { expectedCost: 750, expectedSavings: 5100 - 750 },
     ])
   })
 
   test('a dish that was never logged has no expected saving', async () => {
-    await run(planTestRecipe, { costEstimate: 1000 })
+    await runOperation(planTestRecipe, { costEstimate: 1000 })
     expect(await getWeek()).toMatchObject([
       { expectedCost: 1000, expectedSavings: null },
     ])
   })
 
   test('a partly priced recipe has no expected cost', async () => {
-    await run(insertPrices, { '1 kg rice': 300 }, getTestNow())
-    await run(planTestRecipe, { ingredients: ['200 g rice', '1 onion'] })
+    await runOperation(insertPrices, { '1 kg rice': 300 }, getTestNow())
+    await runOperation(planTestRecipe, {
+      ingredients: ['200 g rice', '1 onion'],
+    })
     expect(await getWeek()).toMatchObject([{ expectedCost: null }])
   })
 
   test('free text takes the prices of the last meal of that name', async () => {
-    await run(logTestMeal, { ...pastMeal, name: 'Crêpes' })
-    await run(planTestMeal, { freeText: 'crepes' })
+    await runOperation(logTestMeal, { ...pastMeal, name: 'Crêpes' })
+    await runOperation(planTestMeal, { freeText: 'crepes' })
     expect(await getWeek()).toMatchObject([
       { expectedCost: 600, expectedSavings: 2800 },
     ])
   })
 
   test('a week sums known amounts and counts the meals they cover', async () => {
-    const planEntryId = await run(planTestMeal)
-    await run(logTestMeal, { planEntryId, homeCost: 600, outsidePrice: 3400 })
-    await run(planTestRecipe, { costEstimate: 1000 })
-    await run(planTestMeal, { freeText: 'Leftovers' })
-    const skipped = await run(planTestRecipe, { costEstimate: 5000 })
-    await run(updatePlanEntry, skipped.entryId, { isSkipped: true })
+    const planEntryId = await runOperation(planTestMeal)
+    await runOperation(logTestMeal, {
+      planEntryId,
+      homeCost: 600,
+      outsidePrice: 3400,
+    })
+    await runOperation(planTestRecipe, { costEstimate: 1000 })
+    await runOperation(planTestMeal, { freeText: 'Leftovers' })
+    const skipped = await runOperation(planTestRecipe, { costEstimate: 5000 })
+    await runOperation(updatePlanEntry, skipped.entryId, { isSkipped: true })
 
     expect(estimateWeek(await getWeek())).toEqual({
       mealCount: 3,
@@ -126,10 +127,15 @@ describe('estimates', () => {
 })
 
 describe('copying last week', () => {
-  const copyWeek = () => run(copyPreviousWeek, TEST_WEEK_START, getTestNow())
+  const copyWeek = () =>
+    runOperation(copyPreviousWeek, TEST_WEEK_START, getTestNow())
 
   test('an entry keeps its weekday, slot and servings', async () => {
-    await run(planTestMeal, { date: '2027-01-05', slot: 'lunch', servings: 5 })
+    await runOperation(planTestMeal, {
+      date: '2027-01-05',
+      slot: 'lunch',
+      servings: 5,
+    })
     await copyWeek()
     expect(await getWeek()).toMatchObject([
       { date: '2027-01-12', slot: 'lunch', servings: 5 },
@@ -137,24 +143,24 @@ describe('copying last week', () => {
   })
 
   test('cooked and skipped entries are copied as open', async () => {
-    const planEntryId = await run(planTestMeal, { date: '2027-01-05' })
-    await run(logTestMeal, { planEntryId, day: '2027-01-05' })
-    const skippedId = await run(planTestMeal, { date: '2027-01-05' })
-    await run(updatePlanEntry, skippedId, { isSkipped: true })
+    const planEntryId = await runOperation(planTestMeal, { date: '2027-01-05' })
+    await runOperation(logTestMeal, { planEntryId, day: '2027-01-05' })
+    const skippedId = await runOperation(planTestMeal, { date: '2027-01-05' })
+    await runOperation(updatePlanEntry, skippedId, { isSkipped: true })
     await copyWeek()
     const openEntry = { loggedMeal: null, isSkipped: false }
     expect(await getWeek()).toMatchObject([openEntry, openEntry])
   })
 
   test('a filled slot is left alone', async () => {
-    await run(planTestMeal, { date: '2027-01-06', freeText: 'Old' })
-    await run(planTestMeal, { date: '2027-01-13', freeText: 'New' })
+    await runOperation(planTestMeal, { date: '2027-01-06', freeText: 'Old' })
+    await runOperation(planTestMeal, { date: '2027-01-13', freeText: 'New' })
     await copyWeek()
     expect(await getTitles()).toEqual(['New'])
   })
 
   test('a second copy adds nothing', async () => {
-    await run(planTestMeal, { date: '2027-01-05' })
+    await runOperation(planTestMeal, { date: '2027-01-05' })
     await copyWeek()
     expect(await copyWeek()).toEqual({ copiedIds: [], sourceCount: 1 })
   })
@@ -162,25 +168,28 @@ describe('copying last week', () => {
 
 describe('missed meals', () => {
   const findMissedTitle = async () =>
-    (await run(findMissedMeal, '2027-01-13'))?.title
+    (await runOperation(findMissedMeal, '2027-01-13'))?.title
 
   test('the latest open entry before today is missed', async () => {
-    await run(planTestMeal, { date: '2027-01-07', freeText: 'Thursday' })
-    await run(planTestMeal, { date: '2027-01-11', freeText: 'Monday' })
-    await run(planTestMeal, { date: '2027-01-13', freeText: 'Today' })
+    await runOperation(planTestMeal, {
+      date: '2027-01-07',
+      freeText: 'Thursday',
+    })
+    await runOperation(planTestMeal, { date: '2027-01-11', freeText: 'Monday' })
+    await runOperation(planTestMeal, { date: '2027-01-13', freeText: 'Today' })
     expect(await findMissedTitle()).toBe('Monday')
   })
 
   test('an entry from a week ago is not asked about', async () => {
-    await run(planTestMeal, { date: '2027-01-06' })
+    await runOperation(planTestMeal, { date: '2027-01-06' })
     expect(await findMissedTitle()).toBeUndefined()
   })
 
   test('cooked and skipped entries are not missed', async () => {
-    const planEntryId = await run(planTestMeal, { date: '2027-01-12' })
-    await run(logTestMeal, { planEntryId, day: '2027-01-12' })
-    const skippedId = await run(planTestMeal, { date: '2027-01-11' })
-    await run(updatePlanEntry, skippedId, { isSkipped: true })
+    const planEntryId = await runOperation(planTestMeal, { date: '2027-01-12' })
+    await runOperation(logTestMeal, { planEntryId, day: '2027-01-12' })
+    const skippedId = await runOperation(planTestMeal, { date: '2027-01-11' })
+    await runOperation(updatePlanEntry, skippedId, { isSkipped: true })
     expect(await findMissedTitle()).toBeUndefined()
   })
 })
@@ -196,12 +205,14 @@ describe.each([
   beforeEach(() => setTimeZone(timeZone))
 
   test('saving an entry again never shifts its date', async () => {
-    const id = await run(planTestMeal, { date: '2027-02-24' })
+    const id = await runOperation(planTestMeal, { date: '2027-02-24' })
     for (let count = 0; count < 3; count += 1) {
-      const { date } = await run(findPlannedMeal, id)
-      await run(updatePlanEntry, id, { date })
+      const { date } = await runOperation(findPlannedMeal, id)
+      await runOperation(updatePlanEntry, id, { date })
     }
-    expect(await run(findPlannedMeal, id)).toMatchObject({ date: '2027-02-24' })
+    expect(await runOperation(findPlannedMeal, id)).toMatchObject({
+      date: '2027-02-24',
+    })
   })
 
   // Each Sunday is a daylight saving change in one of the zones.
@@ -212,8 +223,9 @@ describe.each([
     ['2027-08-29', '2027-09-05', '05 06 07 08 09 10 11'],
     ['2027-10-31', '2027-11-07', '07 08 09 10 11 12 13'],
   ])('copying %s to %s fills seven days', async (source, target, expected) => {
-    for (const date of getWeekDays(source)) await run(planTestMeal, { date })
-    await run(copyPreviousWeek, target, getTestNow())
+    for (const date of getWeekDays(source))
+      await runOperation(planTestMeal, { date })
+    await runOperation(copyPreviousWeek, target, getTestNow())
     const days = (await getWeek(target)).map(({ date }) => date.slice(8))
     expect(days.join(' ')).toBe(expected)
   })
@@ -229,7 +241,7 @@ describe.each([
       '2027-01-03',
       '2027-01-04',
     ]) {
-      await run(planTestMeal, { date })
+      await runOperation(planTestMeal, { date })
     }
     const entries = await getWeek(getWeekStart('2027-01-01', weekday))
     expect(entries.map(({ date }) => date)).toEqual(expected)

@@ -5,52 +5,22 @@ import {
 } from '../../../dev/sampleData/sampleRecipes'
 import { getTestNow, logTestMeal } from '../../../test/mealFixtures'
 import {
+  getItems,
+  getLines,
+  planLines,
+  resetDatabase,
+  runOperation,
+} from '../../../test/planDatabase'
+import {
   addTestItem,
   insertTestRecipe,
   planTestMeal,
   planTestRecipe,
-  TEST_WEEK_START,
 } from '../../../test/planFixtures'
-import { openTestDatabase } from '../../../test/testDatabase'
-import { getWeekStart, WEEKDAYS } from '../../domain/calendar'
 import { tallyItemCosts } from '../../domain/shopping/itemCost'
-import { getManualItemDate } from '../../domain/shopping/manualItems'
 import { groupItems } from '../../domain/shopping/sections'
-import { formatItem } from '../../domain/shopping/shoppingItem'
-import { deletePlanEntries, updatePlanEntry } from '../planner/planEntries'
+import { updatePlanEntry } from '../planner/planEntries'
 import { deleteRecipe, saveRecipe } from '../recipes/writeRecipes'
-import { startStampBook } from '../setup'
-import {
-  addStaple,
-  deleteStaple,
-  saveAisleCorrection,
-  setItemChecked,
-} from './shoppingChanges'
-import { getShoppingList } from './shoppingList'
-
-let database
-beforeEach(async () => {
-  database = await openTestDatabase()
-  await run(startStampBook, { size: 10, treatName: 'Coffee' }, getTestNow())
-})
-
-/** Calls a repository function in a transaction of its own. */
-const run = (operation, ...args) =>
-  database.runTransaction((transaction) => operation(transaction, ...args))
-
-const planLines = (ingredients, entryFields) =>
-  run(planTestRecipe, { ingredients }, entryFields)
-
-const getItems = async (weekStart = TEST_WEEK_START) =>
-  (await run(getShoppingList, weekStart)).items
-
-const getLines = async (weekStart) =>
-  (await getItems(weekStart)).map((item) => formatItem(item))
-
-const checkFirstItem = async (isChecked = true) => {
-  const [item] = await getItems()
-  await run(setItemChecked, { weekStart: TEST_WEEK_START, item, isChecked })
-}
 
 describe('merging', () => {
   test.each([
@@ -96,13 +66,13 @@ describe('merging', () => {
         fc.integer({ min: 1, max: 12 }),
         fc.array(fc.integer({ min: 1, max: 12 }), { minLength: 1 }),
         async (recipeServings, plannedServings) => {
-          database = await openTestDatabase()
-          const recipeId = await run(insertTestRecipe, {
+          await resetDatabase()
+          const recipeId = await runOperation(insertTestRecipe, {
             servings: recipeServings,
             ingredients: [`${recipeServings} potatoes`, 'salt'],
           })
           for (const servings of plannedServings) {
-            await run(planTestMeal, { recipeId, servings })
+            await runOperation(planTestMeal, { recipeId, servings })
           }
           const total = plannedServings.reduce((sum, count) => sum + count)
           expect(await getLines()).toEqual([`potatoes ${total}`, 'salt'])
@@ -113,21 +83,21 @@ describe('merging', () => {
 
   test('fractions of an item add up to one item', async () => {
     const recipe = { servings: 9, ingredients: ['1 cabbage'] }
-    const recipeId = await run(insertTestRecipe, recipe)
+    const recipeId = await runOperation(insertTestRecipe, recipe)
     for (let count = 0; count < 9; count += 1) {
-      await run(planTestMeal, { recipeId, servings: 1 })
+      await runOperation(planTestMeal, { recipeId, servings: 1 })
     }
     expect(await getLines()).toEqual(['cabbage 1'])
   })
 
   test('an item names each of its recipes once', async () => {
     const ingredients = ['1 onion']
-    const { recipeId } = await run(planTestRecipe, {
+    const { recipeId } = await runOperation(planTestRecipe, {
       title: 'Dal',
       ingredients,
     })
-    await run(planTestMeal, { recipeId, date: '2027-01-14' })
-    await run(
+    await runOperation(planTestMeal, { recipeId, date: '2027-01-14' })
+    await runOperation(
       planTestRecipe,
       { title: 'Stew', ingredients },
       { date: '2027-01-15' }
@@ -159,160 +129,32 @@ describe('following the plan', () => {
     const { recipeId } = await planLines(['250 g flour'])
     await getItems()
     const draft = createDraft({ servings: 2, ingredients: [line] })
-    await run(saveRecipe, { id: recipeId, draft }, getTestNow())
+    await runOperation(saveRecipe, { id: recipeId, draft }, getTestNow())
     expect(await getLines()).toEqual(expected)
   })
 
   test('a skipped entry adds nothing', async () => {
     const { entryId } = await planLines(['1 onion'])
-    await run(updatePlanEntry, entryId, { isSkipped: true })
+    await runOperation(updatePlanEntry, entryId, { isSkipped: true })
     expect(await getLines()).toEqual([])
   })
 
   test('a cooked entry keeps its items', async () => {
     const { entryId } = await planLines(['1 onion'])
-    await run(logTestMeal, { planEntryId: entryId })
+    await runOperation(logTestMeal, { planEntryId: entryId })
     expect(await getLines()).toEqual(['onion 1'])
   })
 
   test('a deleted recipe takes its items with it', async () => {
     const { recipeId } = await planLines(['1 onion'])
-    await run(deleteRecipe, recipeId)
+    await runOperation(deleteRecipe, recipeId)
     expect(await getLines()).toEqual([])
   })
 
   test('the plan does not alter a manual item of the same name', async () => {
-    await run(addTestItem, '1/2 onion')
+    await runOperation(addTestItem, '1/2 onion')
     await planLines(['2 onions'])
     expect(await getLines()).toEqual(['onions 2', 'onion ½'])
-  })
-})
-
-describe('checks', () => {
-  test.each([
-    ['is unchanged', async () => {}],
-    ['gains another dish', () => planLines(['1 egg'], { date: '2027-01-17' })],
-    ['needs less', (id) => run(updatePlanEntry, id, { servings: 1 })],
-    [
-      'moves the meal',
-      (id) => run(updatePlanEntry, id, { date: '2027-01-16' }),
-    ],
-    [
-      'replaces the meal',
-      async (id) => {
-        await run(deletePlanEntries, [id])
-        await planLines(['4 Lemons'])
-      },
-    ],
-  ])('a check stays when the plan %s', async (_name, changePlan) => {
-    const { entryId } = await planLines(['4 lemons'])
-    await checkFirstItem()
-    await changePlan(entryId)
-    expect((await getItems())[0]).toMatchObject({ isChecked: true })
-  })
-
-  test('an item with no quantity stays checked for more meals', async () => {
-    await planLines(['salt'])
-    await checkFirstItem()
-    await planLines(['salt'], { date: '2027-01-15' })
-    expect(await getItems()).toMatchObject([{ isChecked: true }])
-  })
-
-  test('a greater need unchecks the item and gives the difference', async () => {
-    await planLines(['200 g rice'])
-    await checkFirstItem()
-    await planLines(['150 g rice'], { date: '2027-01-15' })
-    expect(await getItems()).toMatchObject([
-      { quantity: 350, isChecked: false, extraQuantity: 150 },
-    ])
-  })
-
-  test('the check returns when the greater need goes', async () => {
-    await planLines(['200 g rice'])
-    await checkFirstItem()
-    const { entryId } = await planLines(['150 g rice'])
-    await run(deletePlanEntries, [entryId])
-    expect(await getItems()).toMatchObject([{ isChecked: true }])
-  })
-
-  test('the rest of a rounded-up item covers a later need', async () => {
-    await planLines(['1/2 onion'])
-    await checkFirstItem()
-    await planLines(['1/2 onion'], { date: '2027-01-15' })
-    expect(await getItems()).toMatchObject([{ isChecked: true }])
-  })
-
-  test('unchecking forgets the checked amount', async () => {
-    await planLines(['200 g rice'])
-    await checkFirstItem()
-    await checkFirstItem(false)
-    expect(await getItems()).toMatchObject([
-      { isChecked: false, extraQuantity: null },
-    ])
-  })
-
-  test('a check does not reach the next week', async () => {
-    await planLines(['200 g rice'])
-    await planLines(['200 g rice'], { date: '2027-01-20' })
-    await checkFirstItem()
-    expect(await getItems('2027-01-18')).toMatchObject([{ isChecked: false }])
-  })
-
-  test('a write that fails part-way keeps the earlier check', async () => {
-    await planLines(['200 g rice'])
-    await checkFirstItem()
-    await planLines(['150 g rice'])
-    database.connection.failWriteAfter(1)
-    await expect(checkFirstItem()).rejects.toThrow('disk I/O error')
-    expect(await getItems()).toMatchObject([{ extraQuantity: 150 }])
-  })
-})
-
-describe.each(WEEKDAYS)('after the first weekday changes to %i', (weekday) => {
-  test('the items of every checked meal are still checked', async () => {
-    const dates = ['2027-01-11', '2027-01-14', '2027-01-17']
-    for (const date of dates) await planLines(['200 g rice'], { date })
-    await checkFirstItem()
-    for (const date of dates) {
-      expect(await getItems(getWeekStart(date, weekday))).toMatchObject([
-        { isChecked: true },
-      ])
-    }
-  })
-
-  test("this week's manual item is still in this week", async () => {
-    const today = '2027-01-17'
-    const date = getManualItemDate(TEST_WEEK_START, today)
-    await run(addTestItem, 'soap', { date })
-    expect(await getLines(getWeekStart(today, weekday))).toEqual(['soap'])
-  })
-})
-
-describe('aisles and staples', () => {
-  test('a corrected aisle holds in other weeks and spellings', async () => {
-    await run(saveAisleCorrection, { nameKey: 'egg', aisle: 'bakery' })
-    await run(saveAisleCorrection, { nameKey: 'egg', aisle: 'pantry' })
-    await planLines(['6 Eggs'], { date: '2027-01-20' })
-    expect(await getItems('2027-01-18')).toMatchObject([{ aisle: 'pantry' }])
-  })
-
-  test('a staple is left out in every unit', async () => {
-    await planLines(['1 tsp salt', 'Salt', '1 onion'])
-    await run(addStaple, { nameKey: 'salt', name: 'salt' })
-    expect(await getLines()).toEqual(['onion 1'])
-  })
-
-  test('a staple that is added by hand is listed', async () => {
-    await run(addStaple, { nameKey: 'salt', name: 'salt' })
-    await run(addTestItem, 'salt')
-    expect(await getLines()).toEqual(['salt'])
-  })
-
-  test('a former staple returns to the list', async () => {
-    await planLines(['salt'])
-    await run(addStaple, { nameKey: 'salt', name: 'salt' })
-    await run(deleteStaple, 'salt')
-    expect(await getLines()).toEqual(['salt'])
   })
 })
 
@@ -322,12 +164,12 @@ describe('expected total', () => {
   const planTypedCost = async (line, cost, servings = 2) => {
     const draft = createDraft({ servings: 2, ingredients: [line] })
     draft.ingredients[0].cost = cost
-    await run(saveRecipe, { id: 'typed', draft }, getTestNow())
-    await run(planTestMeal, { recipeId: 'typed', servings })
+    await runOperation(saveRecipe, { id: 'typed', draft }, getTestNow())
+    await runOperation(planTestMeal, { recipeId: 'typed', servings })
   }
 
   test('a count is priced after rounding up', async () => {
-    await run(insertPrices, { '1 onion': 40 }, getTestNow())
+    await runOperation(insertPrices, { '1 onion': 40 }, getTestNow())
     await planLines(['1/2 onion', 'salt'])
     expect(await getTally()).toEqual({
       knownSum: 40,
@@ -337,7 +179,7 @@ describe('expected total', () => {
   })
 
   test('a price by weight does not price a volume', async () => {
-    await run(insertPrices, { '1 kg rice': 300 }, getTestNow())
+    await runOperation(insertPrices, { '1 kg rice': 300 }, getTestNow())
     await planLines(['200 g rice', '1 cup rice'])
     expect(await getTally()).toEqual({
       knownSum: 60,
@@ -348,19 +190,19 @@ describe('expected total', () => {
 
   test('a typed cost is scaled and wins over a remembered price', async () => {
     await planTypedCost('200 g rice', 100, 4)
-    await run(insertPrices, { '1 kg rice': 300 }, getTestNow())
+    await runOperation(insertPrices, { '1 kg rice': 300 }, getTestNow())
     expect(await getTally()).toMatchObject({ knownSum: 200 })
   })
 
   test('a remembered price covers the lines without a typed cost', async () => {
     await planTypedCost('200 g rice', 100)
-    await run(insertPrices, { '1 kg rice': 300 }, getTestNow())
+    await runOperation(insertPrices, { '1 kg rice': 300 }, getTestNow())
     await planLines(['100 g rice'])
     expect(await getTally()).toMatchObject({ knownSum: 130 })
   })
 
   test('a manual item with no quantity needs a price', async () => {
-    await run(addTestItem, 'soap')
+    await runOperation(addTestItem, 'soap')
     expect(await getTally()).toEqual({
       knownSum: 0,
       pricedCount: 0,

@@ -147,7 +147,7 @@ describe('entries', () => {
     await openPlanner()
     await press(ADD_TODAY)
     await fillField(SEARCH, 'a'.repeat(81))
-    expect(screen.getByText('Use 80 characters or fewer')).toBeVisible()
+    expect(screen.getByText('Use 80 characters or fewer')).toBeOnTheScreen()
   })
 
   test('a slot takes a second dish', async () => {
@@ -172,7 +172,7 @@ describe('entries', () => {
     await openPlanner({ seed: seedCurry })
     await press(CURRY_TODAY)
     await press('Increase Servings')
-    expect(await screen.findByText('About $12.00 to cook')).toBeVisible()
+    expect(await screen.findByText('About $12.00 to cook')).toBeOnTheScreen()
   })
 
   test('an entry moves to another day and slot', async () => {

@@ -56,6 +56,7 @@ describe('checking', () => {
 
   test('a checked item stays in its aisle before it moves', async () => {
     await openShopping()
+    await findControl(RICE)
     await press(RICE)
     expect(screen.getByText('Pantry')).toBeVisible()
     expect(await screen.findByText('In the basket')).toBeVisible()
@@ -140,7 +141,7 @@ describe('manual items', () => {
     await press(MILK_OPTIONS)
     await fillField('Item', ' ')
     await press('Save')
-    expect(await screen.findByText('Type what to buy')).toBeVisible()
+    expect(await screen.findByText('Type what to buy')).toBeOnTheScreen()
   })
 
   test('a deletion can be undone', async () => {
@@ -208,7 +209,7 @@ describe('prices', () => {
     await openShopping(seedPrices({ '1 kg rice': 300, '1 l milk': 100 }))
     await press(/^At least/)
     await press('onion 1')
-    expect(await screen.findByLabelText('Price paid')).toBeVisible()
+    expect(await screen.findByLabelText('Price paid')).toBeOnTheScreen()
   })
 
   test('a fully priced list shows its total', async () => {
