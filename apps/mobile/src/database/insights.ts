@@ -50,13 +50,15 @@ const getTotals = async (transaction: Transaction, range: DayRange | null) => {
   return { ...totals, byComparison: { restaurant, delivery } }
 }
 
-const listTopDishes = (transaction: Transaction, range: DayRange | null) =>
-  transaction
-    // With max(), SQLite takes `name` from the same row: the latest spelling.
+/** Ranks the dishes from an index alone, then reads the winners' names. */
+const listTopDishes = (transaction: Transaction, range: DayRange | null) => {
+  const dishes = transaction
     .select({
-      ...TOTAL_COLUMNS,
-      name: meals.name,
-      cookedAt: max(meals.cookedAt),
+      savings: TOTAL_COLUMNS.savings.as('dish_savings'),
+      mealCount: TOTAL_COLUMNS.mealCount.as('meal_count'),
+      // With max(), SQLite takes `rowid` from the same row: the latest spelling.
+      cookedAt: max(meals.cookedAt).as('latest_cooked_at'),
+      rowId: sql`rowid`.as('latest_row_id'),
     })
     .from(meals)
     .where(range ? between(meals.day, range.from, range.to) : undefined)
@@ -64,6 +66,18 @@ const listTopDishes = (transaction: Transaction, range: DayRange | null) =>
     .having(sql`${TOTAL_COLUMNS.savings} > 0`)
     .orderBy(desc(TOTAL_COLUMNS.savings), meals.nameKey)
     .limit(TOP_DISH_COUNT)
+    .as('dishes')
+
+  return transaction
+    .select({
+      name: meals.name,
+      savings: dishes.savings,
+      mealCount: dishes.mealCount,
+    })
+    .from(dishes)
+    .innerJoin(meals, eq(sql`${meals}.rowid`, dishes.rowId))
+    .orderBy(desc(dishes.savings), meals.nameKey)
+}
 
 export const getInsights = async (
   transaction: Transaction,

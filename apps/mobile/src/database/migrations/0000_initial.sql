@@ -73,9 +73,9 @@ CREATE TABLE `recipes` (
 	`notes` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `recipes_recent` ON `recipes` (`created_at`,`id`,`is_favorite`,`tag_tokens`);--> statement-breakpoint
-CREATE INDEX `recipes_most_cooked` ON `recipes` (`cook_count`,`created_at`,`id`,`is_favorite`,`tag_tokens`);--> statement-breakpoint
-CREATE INDEX `recipes_cheapest` ON `recipes` (`cost_sort_key`,`id`,`is_favorite`,`tag_tokens`);--> statement-breakpoint
+CREATE INDEX `recipes_recent` ON `recipes` (`created_at`,`id`,`is_favorite`,`tag_tokens`,`title_key`);--> statement-breakpoint
+CREATE INDEX `recipes_most_cooked` ON `recipes` (`cook_count`,`created_at`,`id`,`is_favorite`,`tag_tokens`,`title_key`);--> statement-breakpoint
+CREATE INDEX `recipes_cheapest` ON `recipes` (`cost_sort_key`,`id`,`is_favorite`,`tag_tokens`,`title_key`);--> statement-breakpoint
 CREATE INDEX `recipes_title` ON `recipes` (`title_key`);--> statement-breakpoint
 CREATE INDEX `recipes_source_url` ON `recipes` (`source_url_key`);--> statement-breakpoint
 CREATE INDEX `recipes_tags` ON `recipes` (`dietary_tags`);--> statement-breakpoint
@@ -113,7 +113,7 @@ CREATE TABLE `meals` (
 );
 --> statement-breakpoint
 CREATE INDEX `meals_day` ON `meals` (`day`,`cooked_at`,`id`,`savings`,`name_key`);--> statement-breakpoint
-CREATE INDEX `meals_name` ON `meals` (`name_key`,`cooked_at`);--> statement-breakpoint
+CREATE INDEX `meals_name` ON `meals` (`name_key`,`cooked_at`,`savings`);--> statement-breakpoint
 CREATE INDEX `meals_recipe` ON `meals` (`recipe_id`,`cooked_at`,`savings`);--> statement-breakpoint
 CREATE INDEX `meals_plan_entry` ON `meals` (`plan_entry_id`);--> statement-breakpoint
 CREATE TABLE `stamp_books` (

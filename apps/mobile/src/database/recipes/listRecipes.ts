@@ -23,16 +23,13 @@ const SORT_ORDERS: Record<RecipeSort, SQL[]> = {
 const hasTag = (tag: string): SQL =>
   sql`instr(${recipes.tagTokens}, ${getTagToken(tag)}) > 0`
 
-/** Returns one page. In a search, title matches precede ingredient matches. */
-export const listRecipes = async (
+const selectPage = (
   transaction: Transaction,
-  filter: RecipeFilter,
+  condition: SQL | undefined,
+  order: SQL[],
   pageIndex: number
-): Promise<RecipeSummary[]> => {
-  if (filter.sort === 'cheapest') await applyChangedPrices(transaction)
-
-  const titleMatch = containsWords(recipes.titleKey, filter.searchText)
-  const rows = await transaction
+) =>
+  transaction
     .select({
       id: recipes.id,
       title: recipes.title,
@@ -44,20 +41,48 @@ export const listRecipes = async (
       cookCount: recipes.cookCount,
     })
     .from(recipes)
-    .where(
-      and(
-        containsWords(recipes.searchText, filter.searchText),
-        filter.isFavoritesOnly ? eq(recipes.isFavorite, true) : undefined,
-        ...filter.tags.map(hasTag)
-      )
-    )
-    .orderBy(
-      ...(titleMatch ? [desc(titleMatch)] : []),
-      ...SORT_ORDERS[filter.sort]
-    )
+    .where(condition)
+    .orderBy(...order)
     .limit(RECIPE_PAGE_SIZE)
     .offset(pageIndex * RECIPE_PAGE_SIZE)
 
+const selectFilteredPage = async (
+  transaction: Transaction,
+  { searchText, sort, isFavoritesOnly, tags }: RecipeFilter,
+  pageIndex: number
+) => {
+  const order = SORT_ORDERS[sort]
+  const chipMatch = and(
+    isFavoritesOnly ? eq(recipes.isFavorite, true) : undefined,
+    ...tags.map(hasTag)
+  )
+  const titleMatch = containsWords(recipes.titleKey, searchText)
+  const titleRows = await selectPage(
+    transaction,
+    and(chipMatch, titleMatch),
+    order,
+    pageIndex
+  )
+  if (!titleMatch || titleRows.length === RECIPE_PAGE_SIZE) return titleRows
+
+  // The page reaches the ingredient matches, which takes a scan of the table.
+  return selectPage(
+    transaction,
+    and(chipMatch, containsWords(recipes.searchText, searchText)),
+    [desc(titleMatch), ...order],
+    pageIndex
+  )
+}
+
+/** Returns one page. In a search, title matches precede ingredient matches. */
+export const listRecipes = async (
+  transaction: Transaction,
+  filter: RecipeFilter,
+  pageIndex: number
+): Promise<RecipeSummary[]> => {
+  if (filter.sort === 'cheapest') await applyChangedPrices(transaction)
+
+  const rows = await selectFilteredPage(transaction, filter, pageIndex)
   const costs = await getRecipeCosts(
     transaction,
     rows.map(({ id }) => id)

@@ -44,20 +44,23 @@ export const recipes = sqliteTable(
       table.createdAt,
       table.id,
       table.isFavorite,
-      table.tagTokens
+      table.tagTokens,
+      table.titleKey
     ),
     index('recipes_most_cooked').on(
       table.cookCount,
       table.createdAt,
       table.id,
       table.isFavorite,
-      table.tagTokens
+      table.tagTokens,
+      table.titleKey
     ),
     index('recipes_cheapest').on(
       table.costSortKey,
       table.id,
       table.isFavorite,
-      table.tagTokens
+      table.tagTokens,
+      table.titleKey
     ),
     index('recipes_title').on(table.titleKey),
     index('recipes_source_url').on(table.sourceUrlKey),

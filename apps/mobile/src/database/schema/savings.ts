@@ -44,7 +44,7 @@ export const meals = sqliteTable(
       table.savings,
       table.nameKey
     ),
-    index('meals_name').on(table.nameKey, table.cookedAt),
+    index('meals_name').on(table.nameKey, table.cookedAt, table.savings),
     index('meals_recipe').on(table.recipeId, table.cookedAt, table.savings),
     index('meals_plan_entry').on(table.planEntryId),
   ]
