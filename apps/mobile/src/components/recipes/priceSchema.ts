@@ -5,12 +5,9 @@ import {
   canonicalizeUnit,
   getUnitDimension,
 } from '../../domain/ingredients/units'
+import { parseQuantityField } from '../../domain/recipes/quantityField'
 import type { AmountInput } from '../../hooks/useAmountInput'
-import {
-  allowBlank,
-  createAmountSchema,
-  createParsedSchema,
-} from '../fieldSchemas'
+import { allowBlank, createAmountSchema } from '../fieldSchemas'
 
 export type MeasuredDimension = 'weight' | 'volume'
 
@@ -21,10 +18,8 @@ export const getMeasuredDimension = (
   return dimension === 'weight' || dimension === 'volume' ? dimension : null
 }
 
-const parseSingleQuantity = (text: string): number | undefined => {
-  const range = parseQuantity(text)
-  return range?.quantityMax === null ? range.quantity : undefined
-}
+const isSingleQuantity = (text: string): boolean =>
+  parseQuantity(text)?.quantityMax === null
 
 const parseUnit = (text: string): string =>
   /^(?:items?|each)$/i.test(text) ? '' : canonicalizeUnit(text)
@@ -35,20 +30,24 @@ export const createPriceSchema = (
   amountInput: AmountInput,
   dimension: MeasuredDimension | null
 ) =>
-  z.object({
-    name: z.string().trim().min(1, t('prices.errors.name')),
-    packageSize: allowBlank(z.string().trim()),
-    quantity: createParsedSchema(
-      parseSingleQuantity,
-      t('prices.errors.quantity')
-    ),
-    unit: z
-      .string()
-      .trim()
-      .transform(parseUnit)
-      .refine(
-        (unit) => dimension === null || getUnitDimension(unit) === dimension,
-        dimension ? t(`prices.errors.${dimension}`) : undefined
-      ),
-    price: createAmountSchema(amountInput),
-  })
+  z
+    .object({
+      name: z.string().trim().min(1, t('prices.errors.name')),
+      packageSize: allowBlank(z.string().trim()),
+      quantity: z
+        .string()
+        .refine(isSingleQuantity, t('prices.errors.quantity')),
+      unit: z
+        .string()
+        .trim()
+        .transform(parseUnit)
+        .refine(
+          (unit) => dimension === null || getUnitDimension(unit) === dimension,
+          dimension ? t(`prices.errors.${dimension}`) : undefined
+        ),
+      price: createAmountSchema(amountInput),
+    })
+    .transform((price) => {
+      const range = parseQuantityField(price.quantity, price.unit)
+      return range ? { ...price, quantity: range.quantity } : z.NEVER
+    })

@@ -39,6 +39,14 @@ test('a double tap on Save adds one price', async () => {
   await expectRows(['Flour, 1.5 kg, $2.00'])
 })
 
+test('a weight from a receipt keeps its three decimals', async () => {
+  await openPrices()
+  await press(/^rice/)
+  await fillField('Amount bought', '1,250')
+  await press('Save price')
+  expect(await findControl('rice, 1.25 kg, $2.40')).toBeOnTheScreen()
+})
+
 test('a search ignores case and accents', async () => {
   await openPrices()
   fireEvent.changeText(

@@ -2,24 +2,17 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { shallowEqual } from 'react-redux'
-import { z } from 'zod'
 import ControlledField from '../../components/ControlledField'
 import FieldRow from '../../components/FieldRow'
-import {
-  allowBlank,
-  createAmountSchema,
-  createParsedSchema,
-} from '../../components/fieldSchemas'
 import Text from '../../components/Text'
 import { showToast } from '../../components/toast/showToast'
-import { formatQuantityRange } from '../../domain/ingredients/formatAmount'
 import { formatIngredientLine } from '../../domain/ingredients/formatIngredient'
-import { parseQuantity } from '../../domain/ingredients/quantity'
-import { canonicalizeUnit } from '../../domain/ingredients/units'
 import type { LineEntry } from '../../domain/recipes/ingredientEntries'
+import type { IngredientDraft } from '../../domain/recipes/recipe'
 import { useAmountInput } from '../../hooks/useAmountInput'
 import { useRecipeFormat } from '../../hooks/useRecipeFormat'
 import type { RowSheetProps } from './EditableList'
+import { createIngredientSchema, formatQuantityField } from './ingredientSchema'
 import RowSheet from './RowSheet'
 
 interface Props extends RowSheetProps<LineEntry> {
@@ -33,30 +26,9 @@ const IngredientSheet = ({ value: entry, rememberedCost, onClose }: Props) => {
   const { line } = entry
   const amountInput = useAmountInput(line.cost ?? 0)
 
-  const { quantity, quantityMax } = line
-  const quantityText =
-    quantity === null
-      ? ''
-      : formatQuantityRange({ quantity, quantityMax }, line.unit)
-  const schema = z.object({
-    range: allowBlank(
-      createParsedSchema(
-        // The text is rounded, so an untouched one stands for the exact value.
-        (text) =>
-          text === quantityText
-            ? { quantity, quantityMax }
-            : (parseQuantity(text) ?? undefined),
-        t('recipes.editor.errors.quantity')
-      )
-    ),
-    unit: z.string().transform(canonicalizeUnit),
-    name: z.string().trim().min(1, t('recipes.editor.errors.name')),
-    packageSize: allowBlank(z.string().trim()),
-    preparation: allowBlank(z.string().trim()),
-    cost: allowBlank(createAmountSchema(amountInput)),
-  })
+  const schema = createIngredientSchema(t, amountInput, line)
   const defaultValues = {
-    range: quantityText,
+    quantityText: formatQuantityField(line),
     unit: line.unit,
     name: line.name,
     packageSize: line.packageSize ?? '',
@@ -68,9 +40,7 @@ const IngredientSheet = ({ value: entry, rememberedCost, onClose }: Props) => {
     defaultValues,
   })
 
-  const applyFields = ({ range, ...fields }: z.output<typeof schema>): void => {
-    const quantities = range ?? { quantity: null, quantityMax: null }
-    const editedLine = { ...line, ...fields, ...quantities }
+  const applyLine = (editedLine: IngredientDraft): void => {
     const isUnchanged = shallowEqual(editedLine, line)
     onClose([isUnchanged ? entry : { ...entry, line: editedLine }])
   }
@@ -78,8 +48,8 @@ const IngredientSheet = ({ value: entry, rememberedCost, onClose }: Props) => {
   /** An invalid field keeps its previous value, and a toast says why. */
   const applyValidFields = (): void => {
     const values = { ...getValues() }
-    for (const { path, message } of schema.safeParse(values).error?.issues ??
-      []) {
+    const issues = schema.safeParse(values).error?.issues ?? []
+    for (const { path, message } of issues) {
       const fieldName = path[0] as keyof typeof values
       values[fieldName] = defaultValues[fieldName]
       showToast({
@@ -89,14 +59,14 @@ const IngredientSheet = ({ value: entry, rememberedCost, onClose }: Props) => {
       })
     }
     const { data } = schema.safeParse(values)
-    if (data) applyFields(data)
+    if (data) applyLine(data)
     else onClose([entry])
   }
 
   return (
     <RowSheet
       title={t('recipes.editor.ingredient')}
-      onDone={handleSubmit(applyFields)}
+      onDone={handleSubmit(applyLine)}
       onDismiss={applyValidFields}
       onRemove={() => onClose([])}
     >
@@ -114,7 +84,7 @@ const IngredientSheet = ({ value: entry, rememberedCost, onClose }: Props) => {
       <FieldRow>
         <ControlledField
           control={control}
-          name="range"
+          name="quantityText"
           label={t('recipes.editor.quantity')}
           keyboardType="numbers-and-punctuation"
           selectTextOnFocus

@@ -1,0 +1,14 @@
+import type { QuantityRange } from '../ingredients/ingredient'
+import { normalizeLine } from '../ingredients/normalizeLine'
+import { parseQuantity, readQuantity } from '../ingredients/quantity'
+
+/**
+ * Parses a quantity field whose `unit` is typed in another field. The unit
+ * decides a separator before three digits: "1,250" is 1.25 kg but 1250 g.
+ */
+export const parseQuantityField = (
+  text: string,
+  unit: string
+): QuantityRange | null =>
+  parseQuantity(text) &&
+  (readQuantity(normalizeLine(`${text} ${unit}`))?.value ?? null)
