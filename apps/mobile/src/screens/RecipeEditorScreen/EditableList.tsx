@@ -1,5 +1,4 @@
 import {
-  useCallback,
   useState,
   type Dispatch,
   type ReactNode,
@@ -9,8 +8,11 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Button from '../../components/Button'
 import SectionHeader from '../../components/SectionHeader'
-import EditableRow, { type RowRenderer } from './EditableRow'
+import Text from '../../components/Text'
+import { useServices } from '../../services/ServicesContext'
+import EditableRow, { type RowAction, type RowRenderer } from './EditableRow'
 import { moveRow, replaceRow, type KeyedRow } from './rows'
+import { styles } from './styles'
 
 export interface RowsProps<Value> {
   rows: KeyedRow<Value>[]
@@ -29,7 +31,10 @@ interface Props<Value> extends RowsProps<Value>, RowRenderer<Value> {
   renderSheet: (props: RowSheetProps<Value>, index: number) => ReactNode
 }
 
-/** A section of rows that open a sheet, or move while reordering is on. */
+/**
+ * A section of rows that open a sheet. While reordering is on, one press
+ * selects a row and the next moves it to the index of the pressed row.
+ */
 const EditableList = <Value,>({
   title,
   reorderLabel,
@@ -39,16 +44,32 @@ const EditableList = <Value,>({
   ...renderer
 }: Props<Value>) => {
   const { t } = useTranslation()
+  const { haptics } = useServices()
   const [isReordering, setIsReordering] = useState(false)
+  const [selectedKey, setSelectedKey] = useState<string | null>(null)
   const [editedKey, setEditedKey] = useState<string | null>(null)
+  const selectedIndex = rows.findIndex(({ key }) => key === selectedKey)
   const editedIndex = rows.findIndex(({ key }) => key === editedKey)
   const editedRow = rows[editedIndex]
 
-  const handleMove = useCallback(
-    (key: string, offset: -1 | 1) =>
-      setRows((current) => moveRow(current, key, offset)),
-    [setRows]
-  )
+  const getAction = (index: number): RowAction => {
+    if (!isReordering) return 'edit'
+    if (selectedKey === null) return 'select'
+    if (index === selectedIndex) return 'deselect'
+    return index < selectedIndex ? 'moveAbove' : 'moveBelow'
+  }
+
+  const selectOrMoveRow = (pressedKey: string): void => {
+    haptics.play('selection')
+    if (selectedKey === null) return setSelectedKey(pressedKey)
+    setRows((current) => moveRow(current, selectedKey, pressedKey))
+    setSelectedKey(null)
+  }
+
+  const toggleReordering = (): void => {
+    setIsReordering(!isReordering)
+    setSelectedKey(null)
+  }
 
   const closeSheet = (
     { key, value }: KeyedRow<Value>,
@@ -69,20 +90,24 @@ const EditableList = <Value,>({
               variant="plain"
               label={t(isReordering ? 'common.done' : 'recipes.editor.reorder')}
               accessibilityLabel={isReordering ? undefined : reorderLabel}
-              onPress={() => setIsReordering(!isReordering)}
+              onPress={toggleReordering}
             />
           )
         }
       />
+      {isReordering && (
+        <Text variant="caption" color="textMuted" style={styles.reorderHint}>
+          {t('recipes.editor.reorderHint')}
+        </Text>
+      )}
       {rows.map((row, index) => (
         <EditableRow
           key={row.key}
           row={row}
           index={index}
           isLast={index === rows.length - 1}
-          isReordering={isReordering}
-          onEdit={setEditedKey}
-          onMove={handleMove}
+          action={getAction(index)}
+          onPress={isReordering ? selectOrMoveRow : setEditedKey}
           {...renderer}
         />
       ))}

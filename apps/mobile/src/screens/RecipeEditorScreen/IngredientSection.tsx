@@ -84,25 +84,30 @@ const IngredientSection = ({ control, amountInput, rows, setRows }: Props) => {
     [t, prices, formatCost]
   )
 
-  const renderSheet = ({ value, onClose }: RowSheetProps<IngredientEntry>) =>
-    value.kind === 'line' ? (
-      <IngredientSheet
-        value={value}
-        rememberedCost={getLineCost({ ...value.line, cost: null }, prices)}
-        onClose={onClose}
-      />
-    ) : (
+  const renderSheet = ({ value, onClose }: RowSheetProps<IngredientEntry>) => {
+    if (value.kind === 'line') {
+      return (
+        <IngredientSheet
+          value={value}
+          rememberedCost={getLineCost({ ...value.line, cost: null }, prices)}
+          onClose={onClose}
+        />
+      )
+    }
+    const initialName = value.name ?? t('recipes.editor.noGroup')
+    return (
       <TextSheet
         title={t('recipes.editor.group')}
         label={t('recipes.editor.groupName')}
         hint={t('recipes.editor.groupHint')}
-        initialText={value.name ?? t('recipes.editor.noGroup')}
+        initialText={initialName}
         onClose={(name) => {
-          if (name === value.name) onClose([value])
+          if (name === initialName) onClose([value])
           else onClose(name === '' ? [] : [{ kind: 'group', name }])
         }}
       />
     )
+  }
 
   const getTotalHint = (): string => {
     if (cost.total !== null) {

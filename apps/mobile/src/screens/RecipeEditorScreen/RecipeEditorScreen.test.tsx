@@ -177,18 +177,55 @@ test('an ingredient can be removed', async () => {
 test('an ingredient moved past a heading joins its group', async () => {
   const app = await openEditor({ ingredients: ['1 leek', 'Sauce:', '1 lime'] })
   await press('Reorder ingredients')
-  await press('Move 1 leek down')
+  await press('Move 1 leek')
+  await press('Put it below group Sauce')
   expect((await saveAndRead(app)).ingredients[0]).toMatchObject({
     name: 'leek',
     group: 'Sauce',
   })
 })
 
-test('steps can be reordered', async () => {
-  const app = await openEditor({ steps: ['Serve.', 'Boil.'] })
+test('a step moves past several others at once', async () => {
+  const app = await openEditor({ steps: ['Boil.', 'Serve.', 'Chop.'] })
   await press('Reorder steps')
-  await press('Move step 2, Boil. up')
+  await press('Move step 3, Chop.')
+  await press('Put it above step 1, Boil.')
+  expect((await saveAndRead(app)).steps).toEqual(['Chop.', 'Boil.', 'Serve.'])
+})
+
+test('a second tap on the selected row cancels the move', async () => {
+  const app = await openEditor({ steps: ['Boil.', 'Serve.'] })
+  await press('Reorder steps')
+  await press('Move step 2, Serve.')
+  await press('Cancel moving step 2, Serve.')
+  await press('Move step 1, Boil.')
   expect((await saveAndRead(app)).steps).toEqual(['Boil.', 'Serve.'])
+})
+
+test('starting to reorder formats no ingredient again', async () => {
+  await openEditor({ ingredients: ['1 leek', '1 lime'] })
+  await fillField('Notes', 'Rich')
+  IngredientText.mockClear()
+  await press('Reorder ingredients')
+  expect(IngredientText).not.toHaveBeenCalled()
+})
+
+test('opening the heading of ungrouped lines does not name their group', async () => {
+  const draft = createDraft({ ingredients: ['Sauce:', '1 leek', '1 lime'] })
+  draft.ingredients[1].group = null
+  const app = await renderApp()
+  await app.navigate('RecipeEditor', { draft })
+  await press('Edit group Other ingredients')
+  await press('Done')
+  expect((await saveAndRead(app)).ingredients[1].group).toBeNull()
+})
+
+test('a decimal comma before three digits is read by its unit', async () => {
+  const app = await openEditor({ ingredients: ['1 kg beef'] })
+  await press('Edit 1 kg beef')
+  await fillField('Quantity', '1,250')
+  await press('Done')
+  expect((await saveAndRead(app)).ingredients[0].quantity).toBe(1.25)
 })
 
 test('typing renders none of 100 ingredients again', async () => {
@@ -229,6 +266,18 @@ test('Back from a new recipe leads to the tabs', async () => {
   await saveAndRead(app)
   await press('Back')
   expect(await findControl('Settings')).toBeVisible()
+})
+
+test('saving a shared recipe keeps the form that was open under it', async () => {
+  const app = await openEditor()
+  await fillField('Title', 'Half-written stew')
+  await app.navigate('ImportRecipe')
+  await app.navigate('RecipeEditor', { draft: createDraft({}) })
+  await saveAndRead(app)
+  await press('Back')
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue(
+    'Half-written stew'
+  )
 })
 
 test('an edit shows in the detail', async () => {

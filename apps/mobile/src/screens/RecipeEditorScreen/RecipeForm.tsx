@@ -33,7 +33,9 @@ const RecipeForm = ({ draft, recipeId }: Props) => {
           title={t(`recipes.editor.${recipeId ? 'editTitle' : newTitleKey}`)}
         />
       }
-      footer={<Button label={t('recipes.editor.save')} onPress={form.save} />}
+      footer={
+        <Button label={t('recipes.editor.save')} onPress={form.submitRecipe} />
+      }
     >
       <ControlledField
         control={control}

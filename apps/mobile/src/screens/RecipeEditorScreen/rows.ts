@@ -14,22 +14,21 @@ export const getRowValues = <Value>(
   rows: readonly KeyedRow<Value>[]
 ): Value[] => rows.map(({ value }) => value)
 
-/** Swaps the row `key` with its neighbour; at either end, nothing changes. */
+/** Moves the row `key` to the index of the row `targetKey`. */
 export const moveRow = <Value>(
   rows: KeyedRow<Value>[],
   key: string,
-  offset: -1 | 1
+  targetKey: string
 ): KeyedRow<Value>[] => {
-  const index = rows.findIndex((row) => row.key === key)
-  const [row, neighbor] = [rows[index], rows[index + offset]]
-  if (!row || !neighbor) return rows
-  const movedRows = [...rows]
-  movedRows[index] = neighbor
-  movedRows[index + offset] = row
-  return movedRows
+  const movedRow = rows.find((row) => row.key === key)
+  if (!movedRow || key === targetKey) return rows
+  const targetIndex = rows.findIndex((row) => row.key === targetKey)
+  const reorderedRows = rows.filter((row) => row !== movedRow)
+  reorderedRows.splice(targetIndex, 0, movedRow)
+  return reorderedRows
 }
 
-/** Puts `values` in place of the row `key`; no values remove it. */
+/** Replaces the row `key` with `values`; no values remove it. */
 export const replaceRow = <Value>(
   rows: KeyedRow<Value>[],
   key: string,

@@ -1,10 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import {
-  CommonActions,
-  useNavigation,
-  type NavigationState,
-  type PartialState,
-} from '@react-navigation/native'
+import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -24,6 +19,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard'
 import { useRecipeFormat } from '../../hooks/useRecipeFormat'
 import { useSaveRecipeMutation } from '../../store/recipes'
 import { createRecipeSchema } from './recipeSchema'
+import { replaceWithDetail } from './replaceWithDetail'
 import { createRows, getRowValues } from './rows'
 
 const hasContent = (draft: RecipeDraft): boolean =>
@@ -80,19 +76,7 @@ export const useRecipeForm = (
       stepRows !== initial.stepRows
   )
 
-  /** Drops the screens that made the draft, so that Back leads to the tabs. */
-  const showNewRecipe = (): void =>
-    navigation.dispatch((state) =>
-      CommonActions.reset({
-        index: 1,
-        routes: [
-          ...state.routes.slice(0, 1),
-          { name: 'RecipeDetail', params: { recipeId: initial.id } },
-        ] as PartialState<NavigationState>['routes'],
-      })
-    )
-
-  const save = handleSubmit(
+  const submitRecipe = handleSubmit(
     async ({ pendingIngredients, pendingSteps, pendingTags, ...fields }) => {
       const editedDraft = {
         ...draft,
@@ -107,7 +91,8 @@ export const useRecipeForm = (
       const mutation = saveRecipe({ id: initial.id, draft: editedDraft })
       if (!(await awaitWrite(mutation)) || !navigation.isFocused()) return
       allowLeaving()
-      if (recipeId === undefined) showNewRecipe()
+      if (recipeId === undefined)
+        navigation.dispatch(replaceWithDetail(initial.id))
       else navigation.goBack()
     }
   )
@@ -120,6 +105,6 @@ export const useRecipeForm = (
     setIngredientRows,
     stepRows,
     setStepRows,
-    save,
+    submitRecipe,
   }
 }
