@@ -61,7 +61,7 @@ const PriceForm = ({
   })
   const unit = useWatch({ control, name: 'unit' })
 
-  const submit = handleSubmit(async (price) => {
+  const submitPrice = handleSubmit(async (price) => {
     const change = { price, replacedKey: storedPrice?.key }
     if (await awaitWrite(savePrice(change))) onSaved()
   })
@@ -134,7 +134,7 @@ const PriceForm = ({
         hint={t('prices.hint')}
         amountInput={amountInput}
       />
-      <Button label={t('prices.save')} onPress={submit} />
+      <Button label={t('prices.save')} onPress={submitPrice} />
       {children}
     </>
   )

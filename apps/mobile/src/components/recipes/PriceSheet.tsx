@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import type { CostableLine } from '../../domain/prices/ingredientPrice'
-import PriceForm from './PriceForm'
 import Sheet from '../Sheet'
+import PriceForm from './PriceForm'
 
 interface Props {
   ingredient: CostableLine

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { SPACING } from '../../theme/metrics'
 import RowGroup from '../RowGroup'
@@ -14,7 +15,7 @@ const StepList = ({ steps }: { steps: readonly string[] }) => (
   </RowGroup>
 )
 
-export default StepList
+export default memo(StepList)
 
 const styles = StyleSheet.create({
   row: {

@@ -4,8 +4,9 @@ import Button from '../../components/Button'
 import PriceForm from '../../components/recipes/PriceForm'
 import Sheet from '../../components/Sheet'
 import Text from '../../components/Text'
-import { formatAmount } from '../../domain/ingredients/formatIngredient'
+import { formatIngredientLine } from '../../domain/ingredients/formatIngredient'
 import type { Ingredient } from '../../domain/recipes/recipe'
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard'
 
 interface Props {
   lines: Ingredient[]
@@ -16,16 +17,18 @@ interface Props {
 const PriceQueueSheet = ({ lines, onClose }: Props) => {
   const { t } = useTranslation()
   const [index, setIndex] = useState(0)
+
+  const showNextLine = (): void => {
+    if (index + 1 < lines.length) setIndex(index + 1)
+    else onClose()
+  }
+  const skipLine = useDoubleTapGuard(showNextLine)
+
   const line = lines[index]
   if (line === undefined) return null
 
   // A jar's price typed beside a prefilled "2 tsp" would inflate every cost.
   const ingredient = { ...line, quantity: null, quantityMax: null }
-
-  const advance = (): void => {
-    if (index + 1 < lines.length) setIndex(index + 1)
-    else onClose()
-  }
 
   return (
     <Sheet title={t('prices.priceOf', { name: line.name })} onClose={onClose}>
@@ -33,11 +36,11 @@ const PriceQueueSheet = ({ lines, onClose }: Props) => {
         {t('prices.needed', {
           number: index + 1,
           count: lines.length,
-          amount: formatAmount(line),
+          line: formatIngredientLine({ ...line, preparation: null }),
         })}
       </Text>
-      <PriceForm key={index} ingredient={ingredient} onSaved={advance}>
-        <Button variant="plain" label={t('prices.skip')} onPress={advance} />
+      <PriceForm key={index} ingredient={ingredient} onSaved={showNextLine}>
+        <Button variant="plain" label={t('prices.skip')} onPress={skipLine} />
       </PriceForm>
     </Sheet>
   )

@@ -20,6 +20,9 @@ interface Props {
 /** From this amount, in hundredths, a tile shows no decimals. */
 const MIN_ROUNDED_SAVINGS = 10_000
 
+/** A longer title would fill a small screen at the large size. */
+const MAX_LARGE_TITLE_LENGTH = 48
+
 const RecipeOverview = ({ recipe, scaledCost }: Props) => {
   const { t } = useTranslation()
   const { formatMoney, formatRoundedMoney } = useFormat()
@@ -45,7 +48,14 @@ const RecipeOverview = ({ recipe, scaledCost }: Props) => {
     <>
       <View style={styles.heading}>
         <View>
-          <Text role="heading" variant="amount">
+          <Text
+            role="heading"
+            variant={
+              recipe.title.length > MAX_LARGE_TITLE_LENGTH
+                ? 'section'
+                : 'amount'
+            }
+          >
             {recipe.title}
           </Text>
           {summary !== '' && <Text color="textMuted">{summary}</Text>}

@@ -12,14 +12,14 @@ import { styles } from './styles'
 
 interface Props {
   filter: RecipeFilter
-  onShowAll: () => void
+  onClearFilter: () => void
 }
 
 const renderCard = ({ item }: { item: RecipeSummary }) => (
   <RecipeCard recipe={item} />
 )
 
-const RecipeList = ({ filter, onShowAll }: Props) => {
+const RecipeList = ({ filter, onClearFilter }: Props) => {
   const { t } = useTranslation()
   const listRef = useRef<FlashListRef<RecipeSummary>>(null)
   const query = useListRecipesInfiniteQuery(filter)
@@ -47,7 +47,7 @@ const RecipeList = ({ filter, onShowAll }: Props) => {
             <Button
               variant="secondary"
               label={t('recipes.noMatches.reset')}
-              onPress={onShowAll}
+              onPress={onClearFilter}
             />
           </EmptyState>
         )}
@@ -61,7 +61,7 @@ const RecipeList = ({ filter, onShowAll }: Props) => {
       keyExtractor={({ id }) => id}
       renderItem={renderCard}
       onEndReached={() => query.hasNextPage && void query.fetchNextPage()}
-      // The default would follow the top card to its place in a new order.
+      // The default would follow the top card to its index in a new order.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

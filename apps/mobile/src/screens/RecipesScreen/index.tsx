@@ -31,7 +31,7 @@ const RecipesScreen = () => {
       setFilter((current) => ({ ...current, ...changes })),
     []
   )
-  const showAll = useCallback(
+  const clearFilter = useCallback(
     () => setFilter(({ sort }) => ({ ...DEFAULT_RECIPE_FILTER, sort })),
     []
   )
@@ -96,7 +96,7 @@ const RecipesScreen = () => {
               onChange={changeFilter}
             />
           </View>
-          <RecipeList filter={deferredFilter} onShowAll={showAll} />
+          <RecipeList filter={deferredFilter} onClearFilter={clearFilter} />
         </>
       )}
       {openSheet === 'add' && <AddRecipeSheet onClose={closeSheet} />}
