@@ -6,7 +6,6 @@ import Sheet from '../../components/Sheet'
 import Text from '../../components/Text'
 import { formatIngredientLine } from '../../domain/ingredients/formatIngredient'
 import type { Ingredient } from '../../domain/recipes/recipe'
-import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard'
 
 interface Props {
   lines: Ingredient[]
@@ -22,7 +21,6 @@ const PriceQueueSheet = ({ lines, onClose }: Props) => {
     if (index + 1 < lines.length) setIndex(index + 1)
     else onClose()
   }
-  const skipLine = useDoubleTapGuard(showNextLine)
 
   const line = lines[index]
   if (line === undefined) return null
@@ -40,7 +38,11 @@ const PriceQueueSheet = ({ lines, onClose }: Props) => {
         })}
       </Text>
       <PriceForm key={index} ingredient={ingredient} onSaved={showNextLine}>
-        <Button variant="plain" label={t('prices.skip')} onPress={skipLine} />
+        <Button
+          variant="plain"
+          label={t('prices.skip')}
+          onPress={showNextLine}
+        />
       </PriceForm>
     </Sheet>
   )
