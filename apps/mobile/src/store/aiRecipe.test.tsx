@@ -5,6 +5,7 @@ import {
   respondWith,
 } from '../../test/aiRecipes'
 import { createServicesWithPlan, goOffline } from '../../test/plans'
+import { serverApi } from '../api/generated'
 import { requestAiRecipe, setAiConsent } from './aiRecipe'
 import { openStore } from './openStore'
 import { preferencesChanged } from './preferences'
@@ -39,6 +40,23 @@ describe('before a request', () => {
     const { store, requestRecipe } = await openSubscriberStore()
     store.dispatch(setAiConsent(false))
     expect(requestRecipe()).toEqual({ status: 'needsConsent' })
+  })
+
+  test('consent revoked while the store is answering blocks the request', async () => {
+    const { services, store, requestRecipe } = await openSubscriberStore()
+    const { result } = requestRecipe()
+    store.dispatch(setAiConsent(false))
+    await result
+    expect(getSentRequests(services)).toEqual([])
+  })
+
+  test('the generated client sends nothing without consent', async () => {
+    const { services, store } = await openSubscriberStore()
+    store.dispatch(setAiConsent(false))
+    await store.dispatch(
+      serverApi.endpoints.generateRecipe.initiate({ generationRequest: INPUT })
+    )
+    expect(getSentRequests(services)).toEqual([])
   })
 
   test('being offline blocks the request', async () => {

@@ -1,10 +1,11 @@
 import type { SerializedError } from '@reduxjs/toolkit'
 import type { FetchBaseQueryError } from '@reduxjs/toolkit/query'
-import { baseApi } from '../api/baseApi'
-import type {
-  GenerationErrorCode,
-  GenerationErrorResponse,
-  GenerationRequest,
+import {
+  serverApi,
+  type GenerateRecipeApiArg,
+  type GenerationErrorCode,
+  type GenerationErrorResponse,
+  type GenerationRequest,
 } from '../api/generated'
 import { parseGeneratedRecipe, type AiInput } from '../domain/plus/aiRecipe'
 import { joinDiet, splitDiet } from '../domain/plus/diet'
@@ -12,7 +13,7 @@ import { grantsPlus } from '../domain/plus/entitlement'
 import type { RecipeDraft } from '../domain/recipes/recipe'
 import type { StoreDependencies } from './databaseApi'
 import { preferencesChanged } from './preferences'
-import type { AppThunk } from './store'
+import type { AppThunk, RootState } from './store'
 
 const AI_TIMEOUT_MS = 30_000
 
@@ -72,25 +73,39 @@ const classifyError = (
 const createErrorResult = (failure: AiFailure) =>
   ({ error: { status: 'CUSTOM_ERROR', error: failure } }) as const
 
-// Not exported, so that requestAiRecipe is the only way to send a request.
-const { sendAiRequest } = baseApi.injectEndpoints({
+const findUnmetRequirement = (
+  { entitlement, preferences }: RootState,
+  now: Date
+): 'needsPlus' | 'needsConsent' | null => {
+  if (!grantsPlus(entitlement.cached, now)) return 'needsPlus'
+  return preferences.aiConsent ? null : 'needsConsent'
+}
+
+// Replaces the generated endpoint, which checks neither Plus nor consent.
+const { generateRecipe } = serverApi.injectEndpoints({
+  overrideExisting: true,
   endpoints: (build) => ({
-    sendAiRequest: build.mutation<unknown, GenerationRequest>({
-      queryFn: async (body, { extra, signal }, _options, baseQuery) => {
-        const { entitlements } = (extra as StoreDependencies).services
+    generateRecipe: build.mutation<unknown, GenerateRecipeApiArg>({
+      queryFn: async ({ generationRequest }, api, _options, baseQuery) => {
+        const { clock, entitlements } = (api.extra as StoreDependencies)
+          .services
         const proof = await entitlements
           .getPurchaseProof()
           .catch(() => undefined)
         if (proof === undefined) return createErrorResult('storeUnavailable')
         if (proof === null) return createErrorResult('purchaseRefused')
-        if (signal.aborted) return { data: null }
+
+        const state = api.getState() as RootState
+        if (api.signal.aborted || findUnmetRequirement(state, clock.getNow())) {
+          return createErrorResult('unavailable')
+        }
 
         // `meta` holds the request and its proof, so it must not reach an action.
         const { data, error } = await baseQuery({
           url: '/ai/recipe',
           method: 'POST',
           headers: { Authorization: proof },
-          body,
+          body: generationRequest,
         })
         return error ? { error } : { data }
       },
@@ -99,9 +114,11 @@ const { sendAiRequest } = baseApi.injectEndpoints({
 }).endpoints
 
 const startRequest =
-  (body: GenerationRequest): AppThunk<AiRequest> =>
+  (generationRequest: GenerationRequest): AppThunk<AiRequest> =>
   (dispatch) => {
-    const request = dispatch(sendAiRequest.initiate(body, { track: false }))
+    const request = dispatch(
+      generateRecipe.initiate({ generationRequest }, { track: false })
+    )
     let abortResult: AiResult | undefined
     const abortRequest = (result: AiResult): void => {
       abortResult ??= result
@@ -117,7 +134,7 @@ const startRequest =
       clearTimeout(timeoutId)
       if (abortResult) return abortResult
       if (error) return { status: 'failed', failure: classifyError(error) }
-      const draft = parseGeneratedRecipe(data, body)
+      const draft = parseGeneratedRecipe(data, generationRequest)
       return draft
         ? { status: 'generated', draft }
         : { status: 'failed', failure: 'invalidOutput' }
@@ -130,13 +147,14 @@ const startRequest =
 export const requestAiRecipe =
   (input: AiInput): AppThunk<AiRequest> =>
   (dispatch, getState, { services }) => {
-    const { entitlement, preferences } = getState()
-    if (!grantsPlus(entitlement.cached, services.clock.getNow())) {
-      return { status: 'needsPlus' }
-    }
-    if (!preferences.aiConsent) return { status: 'needsConsent' }
+    const requirement = findUnmetRequirement(
+      getState(),
+      services.clock.getNow()
+    )
+    if (requirement) return { status: requirement }
     if (!services.network.isOnline()) return { status: 'offline' }
 
+    const { preferences } = getState()
     const { skill, currency } = preferences
     // A restored backup can hold blank tags, which the server refuses.
     const dietaryTags = joinDiet(splitDiet(preferences.dietaryTags))
