@@ -9,10 +9,10 @@ const SUBSCRIBE = 'Subscribe for $2.99 a month'
 
 const openPaywall = async (
   plan = { tier: 'free' },
-  prepare = (_services) => {}
+  configureServices = (_services) => {}
 ) => {
   const services = await createServicesWithPlan(plan)
-  prepare(services)
+  configureServices(services)
   const app = await renderApp({ services })
   await app.navigate('Paywall')
   return { ...app, entitlements: services.entitlements }
@@ -150,6 +150,21 @@ describe('the current plan', () => {
   ])('%j shows %s', async (fields, expected) => {
     await openPaywall({ tier: 'solo', ...fields })
     await expectText(expected)
+  })
+
+  test('a retry confirms a plan that renewed while the phone was offline', async () => {
+    const { services, entitlements } = await openPaywall(
+      { tier: 'solo', expiresAt: '2027-01-01T00:00:00Z' },
+      goOffline
+    )
+    await expectText('Go online to unlock Plus again')
+    await act(async () => entitlements.setPlan({ tier: 'solo' }))
+    entitlements.setAvailability('available')
+    services.network.isOnline.mockReturnValue(true)
+
+    await press('Try again')
+
+    await expectText("You're on the Individual plan")
   })
 
   test('a family member has nothing to buy or manage', async () => {

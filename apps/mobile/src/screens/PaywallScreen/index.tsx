@@ -44,6 +44,9 @@ const PaywallScreen = ({ navigation, route }: StackScreenProps<'Paywall'>) => {
   }
   const actions = useStoreActions(leavePaywall)
 
+  const retryStore = (): Promise<unknown> =>
+    Promise.all([offersQuery.refetch(), dispatch(refreshEntitlement())])
+
   const activeTier = status.state === 'active' ? status.tier : undefined
   const isFamilyMember = !!activeTier && !!entitlement?.isFamilyMember
   const offers = offersQuery.data
@@ -66,7 +69,7 @@ const PaywallScreen = ({ navigation, route }: StackScreenProps<'Paywall'>) => {
     }
     if (!offer) {
       return offersQuery.isError ? (
-        <Button label={t('common.retry')} onPress={offersQuery.refetch} />
+        <Button label={t('common.retry')} onPress={retryStore} />
       ) : (
         <Button
           label={t('plus.paywall.subscribe')}
