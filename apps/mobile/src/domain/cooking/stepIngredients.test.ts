@@ -47,6 +47,33 @@ test('the last word of one name outranks the first word of another', () => {
   )
 })
 
+describe('a word that fits several ingredients', () => {
+  const OILS = ['olive oil', 'walnut oil', 'sesame oil']
+
+  test('is narrowed by the word before it', () => {
+    expect(findNames('Whisk in the nut oil.', OILS)).toEqual(['walnut oil'])
+  })
+
+  test('is narrowed by a word from the start of a name', () => {
+    expect(
+      findNames('Slice the red pepper.', ['black pepper', 'red bell pepper'])
+    ).toEqual(['red bell pepper'])
+  })
+
+  test('names none of them by itself', () => {
+    expect(findNames('Heat the oil.', OILS)).toEqual([])
+  })
+
+  test('names all of them in the plural', () => {
+    expect(findNames('Mix the oils.', OILS)).toEqual(OILS)
+  })
+
+  test('names each line of an ingredient that is listed twice', () => {
+    const names = ['olive oil', 'Olive oil']
+    expect(findNames('Heat the oil.', names)).toEqual(names)
+  })
+})
+
 test('a general word identifies nothing', () => {
   expect(
     findNames('Pour the sauce over the curry.', ['soy sauce', 'curry powder'])

@@ -1,4 +1,4 @@
-import { splitStems } from '../ingredients/ingredientKey'
+import { splitStems, splitWords } from '../ingredients/ingredientKey'
 import { getLanguageCode } from './language'
 
 /** The word before one of these names the food: "salmon fillet", "miso paste". */
@@ -23,9 +23,18 @@ interface Alias {
   rank: number
 }
 
-/** Returns the ways in which a step may refer to the ingredient `name`. */
-const listAliases = (name: string, isEnglish: boolean): Alias[] => {
-  const stems = splitStems(name.replace(/\([^()]*\)/g, ''))
+interface Mention<Ingredient> extends Alias {
+  ingredient: Ingredient
+  nameStems: string[]
+  /** The index of the alias's first word in the step. */
+  startIndex: number
+}
+
+const isDistinctive = (stem: string): boolean =>
+  stem.length > 2 && !GENERAL_WORDS.has(stem)
+
+/** Returns the ways in which a step may refer to the name with `stems`. */
+const listAliases = (stems: string[], isEnglish: boolean): Alias[] => {
   // Longer endings rank higher, and the whole name above an ending of its length.
   const endings = stems.map((_, start) => ({
     stems: stems.slice(start),
@@ -37,17 +46,52 @@ const listAliases = (name: string, isEnglish: boolean): Alias[] => {
     ...(isEnglish ? [] : stems.slice(0, 1)),
   ].map((stem) => ({ stems: [stem], rank: 1 }))
 
-  const isDistinctive = (stem: string): boolean =>
-    stem.length > 2 && !GENERAL_WORDS.has(stem)
   return [...endings, ...keywords].filter(
     (alias) =>
       alias.stems.length === stems.length || alias.stems.some(isDistinctive)
   )
 }
 
+/** The longest name takes its words, so "coconut milk" is no mention of "milk". */
+const findMentions = <Ingredient extends { name: string }>(
+  stepStems: string[],
+  ingredients: Ingredient[],
+  isEnglish: boolean
+): Mention<Ingredient>[] => {
+  const candidates = ingredients
+    .flatMap((ingredient) => {
+      const nameStems = splitStems(ingredient.name.replace(/\([^()]*\)/g, ''))
+      return listAliases(nameStems, isEnglish).map((alias) => ({
+        ...alias,
+        ingredient,
+        nameStems,
+      }))
+    })
+    .sort((first, second) => second.rank - first.rank)
+
+  const mentions: Mention<Ingredient>[] = []
+  const ranksByIndex = stepStems.map(() => 0)
+  for (const candidate of candidates) {
+    const { stems, rank } = candidate
+    for (const startIndex of stepStems.keys()) {
+      const isMatch = stems.every(
+        (stem, offset) =>
+          stepStems[startIndex + offset] === stem &&
+          (ranksByIndex[startIndex + offset] ?? 0) <= rank
+      )
+      if (!isMatch) continue
+      mentions.push({ ...candidate, startIndex })
+      ranksByIndex.fill(rank, startIndex, startIndex + stems.length)
+    }
+  }
+  return mentions
+}
+
 /**
- * Returns the ingredients that `stepText` mentions, in the recipe's order. The
- * longest name takes its words, so "coconut milk" is no mention of "milk".
+ * Returns the ingredients that `stepText` mentions, in the recipe's order. A
+ * word that fits different ingredients names all of them in the plural ("the
+ * sugars"), else those that the word before it selects ("nut oil" for walnut
+ * oil), else none, since a wrong amount is worse than no amount.
  */
 export const findStepIngredients = <Ingredient extends { name: string }>(
   stepText: string,
@@ -55,34 +99,38 @@ export const findStepIngredients = <Ingredient extends { name: string }>(
   language: string | null
 ): Ingredient[] => {
   const isEnglish = getLanguageCode(language ?? 'en') === 'en'
+  const stepWords = splitWords(stepText)
   const stepStems = splitStems(stepText)
-  const candidates = ingredients
-    .flatMap((ingredient) =>
-      listAliases(ingredient.name, isEnglish).map((alias) => ({
-        ingredient,
-        ...alias,
-      }))
-    )
-    .sort((first, second) => second.rank - first.rank)
+  const mentions = findMentions(stepStems, ingredients, isEnglish)
 
-  const mentioned = new Set<Ingredient>()
-  const ranksByPosition = stepStems.map(() => 0)
-  for (const { ingredient, stems, rank } of candidates) {
-    stepStems.forEach((_, start) => {
-      const isMatch = stems.every(
-        (stem, offset) =>
-          stepStems[start + offset] === stem &&
-          (ranksByPosition[start + offset] ?? 0) <= rank
-      )
-      if (!isMatch) return
-      mentioned.add(ingredient)
-      ranksByPosition.fill(rank, start, start + stems.length)
-    })
+  const isAmbiguous = ({ startIndex, nameStems }: Mention<Ingredient>) =>
+    mentions.some(
+      (other) =>
+        other.startIndex === startIndex &&
+        other.nameStems.join() !== nameStems.join()
+    )
+  const isPlural = ({ startIndex, stems }: Mention<Ingredient>) =>
+    /[^s]s$/.test(stepWords[startIndex + stems.length - 1] ?? '')
+  const isQualified = ({ startIndex, nameStems }: Mention<Ingredient>) => {
+    const qualifier = stepStems[startIndex - 1] ?? ''
+    return nameStems.some(
+      (stem) =>
+        stem === qualifier ||
+        (isDistinctive(qualifier) && stem.endsWith(qualifier))
+    )
   }
 
+  const mentionedIngredients = new Set(
+    mentions
+      .filter(
+        (mention) =>
+          !isAmbiguous(mention) || isPlural(mention) || isQualified(mention)
+      )
+      .map(({ ingredient }) => ingredient)
+  )
   return ingredients.filter(
     (ingredient) =>
-      mentioned.has(ingredient) ||
+      mentionedIngredients.has(ingredient) ||
       (UNSPACED_SCRIPT_PATTERN.test(ingredient.name) &&
         stepText.includes(ingredient.name))
   )

@@ -32,7 +32,7 @@ function stemWord(word: string): string {
   )
 }
 
-function splitWords(text: string): string[] {
+export function splitWords(text: string): string[] {
   return foldText(text)
     .replace(/'/g, '')
     .split(/[^\p{L}\p{M}\p{N}%]+/u)
