@@ -38,6 +38,7 @@ const VoiceNotice = ({ failure, voice }: Props) => {
       downloadStatus === 'pending'
         ? retryAction
         : { label: t('cook.voice.download'), onPress: downloadLanguage },
+    dictationDisabled: retryAction,
     noOfflineVoice: retryAction,
     unconfirmed: retryAction,
     unsupportedDevice: undefined,

@@ -26,7 +26,7 @@ const VoiceStatus = ({ activity }: { activity: VoiceActivity }) => {
           variant="caption"
           color="textMuted"
           maxFontSizeMultiplier={1.4}
-          numberOfLines={2}
+          numberOfLines={3}
         >
           {t('cook.voice.commands')}
         </Text>

@@ -37,7 +37,7 @@ export const useVoiceSession = (
     onCommandRef.current = onCommand
   })
 
-  const stop = useCallback((): void => {
+  const stopVoice = useCallback((): void => {
     sessionRef.current?.stop()
     sessionRef.current = null
     setActivity(null)
@@ -48,12 +48,12 @@ export const useVoiceSession = (
       isFocusedRef.current = true
       return () => {
         isFocusedRef.current = false
-        stop()
+        stopVoice()
       }
-    }, [stop])
+    }, [stopVoice])
   )
 
-  const start = async (): Promise<void> => {
+  const startVoice = async (): Promise<void> => {
     const availability = await speech.getAvailability()
     if (availability !== 'available') return setFailure(availability)
     if (!(await speech.requestPermission())) {
@@ -68,7 +68,7 @@ export const useVoiceSession = (
       onCommand: (command) => onCommandRef.current(command),
       onActivityChange: setActivity,
       onFailure: (sessionFailure) => {
-        stop()
+        stopVoice()
         setFailure(sessionFailure)
       },
     })
@@ -78,8 +78,8 @@ export const useVoiceSession = (
     activity,
     failure,
     hasEverStarted,
-    start,
-    stop,
+    start: startVoice,
+    stop: stopVoice,
     speak: (utterance) => sessionRef.current?.speak(utterance),
     clearFailure: () => setFailure(null),
   }

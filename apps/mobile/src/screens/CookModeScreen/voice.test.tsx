@@ -175,6 +175,14 @@ describe('fallback to touch', () => {
     await expectText(/The download didn't start/)
   })
 
+  test('disabled Dictation is explained and can be retried', async () => {
+    const { speech } = await startVoice()
+    await act(async () => speech.emitFailure('dictationDisabled'))
+    await expectText('Voice needs Dictation')
+    await press('Try again')
+    expect(speech.isSessionActive()).toBe(true)
+  })
+
   test('a failure during the session turns voice off with its reason', async () => {
     const { speech } = await startVoice()
     await act(async () => speech.emitFailure('permissionDenied'))

@@ -10,7 +10,10 @@ export type VoiceAvailability =
   | 'unconfirmed'
 
 export type VoiceFailure =
-  Exclude<VoiceAvailability, 'available'> | 'permissionDenied'
+  | Exclude<VoiceAvailability, 'available'>
+  | 'permissionDenied'
+  /** iOS's Dictation is off, or its English model is not installed. */
+  | 'dictationDisabled'
 
 /** `paused` lasts while the app is in the background or the microphone is busy. */
 export type VoiceActivity = 'speaking' | 'listening' | 'paused'

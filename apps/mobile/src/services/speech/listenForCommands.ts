@@ -1,4 +1,5 @@
 import type { ExpoSpeechRecognitionErrorCode } from 'expo-speech-recognition'
+import { Platform } from 'react-native'
 import type { VoiceFailure, VoiceListener } from '.'
 import { findRecognitionLocale, getMissingLocaleReason } from './availability'
 import { recognizeCommand, type RecognitionResult } from './recognizeCommand'
@@ -17,13 +18,13 @@ const SILENCE_CODES: (ExpoSpeechRecognitionErrorCode | null)[] = [
 const waitForDelay = (durationMs: number, signal: AbortSignal): Promise<void> =>
   new Promise((resolve) => {
     if (signal.aborted) return resolve()
-    const finish = (): void => {
+    const finishDelay = (): void => {
       clearTimeout(timeoutId)
-      signal.removeEventListener('abort', finish)
+      signal.removeEventListener('abort', finishDelay)
       resolve()
     }
-    const timeoutId = setTimeout(finish, durationMs)
-    signal.addEventListener('abort', finish)
+    const timeoutId = setTimeout(finishDelay, durationMs)
+    signal.addEventListener('abort', finishDelay)
   })
 
 const getPermanentFailure = (
@@ -33,7 +34,8 @@ const getPermanentFailure = (
     case 'not-allowed':
       return 'permissionDenied'
     case 'service-not-allowed':
-      return 'unsupportedDevice'
+      // Android reports ERROR_INSUFFICIENT_PERMISSIONS with this code.
+      return Platform.OS === 'ios' ? 'dictationDisabled' : 'permissionDenied'
     case 'language-not-supported':
       return getMissingLocaleReason()
     default:

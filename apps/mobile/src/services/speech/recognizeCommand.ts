@@ -11,6 +11,7 @@ import { createCommandDetector } from './commandDetector'
 
 /** iOS emits no `end` when its recogniser could not be constructed. */
 const END_TIMEOUT_MS = 1000
+const START_TIMEOUT_MS = 2000
 
 export interface RecognitionResult {
   command: VoiceCommand | null
@@ -29,20 +30,31 @@ export const recognizeCommand = (
 ): Promise<RecognitionResult> =>
   new Promise((resolve) => {
     const result: RecognitionResult = { command: null, errorCode: null }
+    let hasStarted = false
+    let isAborting = false
     let endTimeoutId: ReturnType<typeof setTimeout> | undefined
 
-    const finish = (): void => {
+    const finishRecognition = (): void => {
       clearTimeout(endTimeoutId)
       detector.dispose()
-      signal.removeEventListener('abort', abortRecognition)
+      signal.removeEventListener('abort', requestAbort)
       for (const subscription of subscriptions) subscription.remove()
       resolve(result)
     }
 
     const abortRecognition = (): void => {
-      if (endTimeoutId !== undefined) return
-      endTimeoutId = setTimeout(finish, END_TIMEOUT_MS)
+      if (isAborting) return
+      isAborting = true
+      clearTimeout(endTimeoutId)
+      endTimeoutId = setTimeout(finishRecognition, END_TIMEOUT_MS)
       Recognition.abort()
+    }
+
+    // On iOS, an abort can overtake the asynchronous start: it emits `end`, and
+    // then the microphone opens. So an early abort waits for `start`.
+    const requestAbort = (): void => {
+      if (hasStarted) abortRecognition()
+      else endTimeoutId ??= setTimeout(abortRecognition, START_TIMEOUT_MS)
     }
 
     const detector = createCommandDetector((command) => {
@@ -52,8 +64,8 @@ export const recognizeCommand = (
 
     const subscriptions = [
       Recognition.addListener('start', () => {
-        // On iOS, an abort can overtake the asynchronous start.
-        if (signal.aborted) Recognition.abort()
+        hasStarted = true
+        if (signal.aborted) abortRecognition()
         else onStart()
       }),
       Recognition.addListener('result', ({ results, isFinal }) =>
@@ -61,11 +73,11 @@ export const recognizeCommand = (
       ),
       Recognition.addListener('error', ({ error }) => {
         if (error !== 'aborted') result.errorCode ??= error
-        endTimeoutId ??= setTimeout(finish, END_TIMEOUT_MS)
+        endTimeoutId ??= setTimeout(finishRecognition, END_TIMEOUT_MS)
       }),
-      Recognition.addListener('end', finish),
+      Recognition.addListener('end', finishRecognition),
     ]
-    signal.addEventListener('abort', abortRecognition)
+    signal.addEventListener('abort', requestAbort)
 
     Recognition.start({
       lang: languageTag,

@@ -22,21 +22,21 @@ export const speakText = async (
 ): Promise<void> => {
   const input = text.slice(0, Speech.maxSpeechInputLength)
   await new Promise<void>((resolve) => {
-    const finish = (): void => {
+    const finishSpeech = (): void => {
       clearTimeout(timeoutId)
-      signal.removeEventListener('abort', finish)
+      signal.removeEventListener('abort', finishSpeech)
       resolve()
     }
     const timeoutId = setTimeout(
-      finish,
+      finishSpeech,
       BASE_TIMEOUT_MS + input.length * TIMEOUT_MS_PER_CHARACTER
     )
-    signal.addEventListener('abort', finish)
+    signal.addEventListener('abort', finishSpeech)
     Speech.speak(input, {
       ...getVoiceOptions(voice),
-      onDone: finish,
-      onStopped: finish,
-      onError: finish,
+      onDone: finishSpeech,
+      onStopped: finishSpeech,
+      onError: finishSpeech,
     })
   })
   await Speech.stop()

@@ -235,7 +235,7 @@ describe('recovery', () => {
 
   test.each([
     ['not-allowed', 'permissionDenied'],
-    ['service-not-allowed', 'unsupportedDevice'],
+    ['service-not-allowed', 'dictationDisabled'],
     ['language-not-supported', 'unsupportedDevice'],
   ])('%s ends the session as %s', async (errorCode, failure) => {
     const { onFailure } = await startListening()
@@ -243,6 +243,14 @@ describe('recovery', () => {
     await advanceTime(20_000)
     expect(onFailure.mock.calls).toEqual([[failure]])
     expect(Recognition.start).toHaveBeenCalledTimes(1)
+  })
+
+  test('service-not-allowed is a denied permission on Android', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android')
+    const { onFailure } = await startListening()
+    emitError('service-not-allowed')
+    await advanceTime(100)
+    expect(onFailure).toHaveBeenCalledWith('permissionDenied')
   })
 
   test('an error that no end event follows is still handled', async () => {
@@ -289,6 +297,32 @@ describe('stopping', () => {
     await advanceTime(60_000)
     expect(Recognition.start).toHaveBeenCalledTimes(1)
     expect(Speech.speak).not.toHaveBeenCalled()
+  })
+
+  test('a stop during a slow start closes the microphone once it opens', async () => {
+    let isMicrophoneOpen = false
+    Recognition.start.mockImplementation(() =>
+      setTimeout(() => {
+        isMicrophoneOpen = true
+        emitEvent('start')
+      }, 500)
+    )
+    Recognition.abort.mockImplementation(() => {
+      isMicrophoneOpen = false
+      emitError('aborted')
+    })
+    const { session } = await startListening()
+    session.stop()
+    await advanceTime(5000)
+    expect(isMicrophoneOpen).toBe(false)
+  })
+
+  test('a recogniser that never starts is still aborted', async () => {
+    Recognition.start.mockImplementation(() => undefined)
+    const { session } = await startListening()
+    session.stop()
+    await advanceTime(5000)
+    expect(Recognition.abort).toHaveBeenCalledTimes(1)
   })
 
   test("iOS's audio session is configured, then restored", async () => {

@@ -9,11 +9,11 @@ import { speakText } from './speakText'
 
 /**
  * Alternates between speaking and listening, so it never hears itself. Each
- * task on `enqueue` starts once the last has released microphone and speaker.
+ * task on `enqueueTask` starts once the last has released microphone and speaker.
  */
 export const startVoiceSession = (
   listener: VoiceListener,
-  enqueue: TaskQueue
+  enqueueTask: TaskQueue
 ): VoiceSession => {
   let controller = new AbortController()
   let isStopped = false
@@ -62,7 +62,7 @@ export const startVoiceSession = (
     }
     controller = new AbortController()
     const { signal } = controller
-    enqueue(() => speakThenListen(signal)).catch(() => {
+    enqueueTask(() => speakThenListen(signal)).catch(() => {
       if (!signal.aborted) sessionListener.onFailure('unconfirmed')
     })
   }
@@ -77,7 +77,7 @@ export const startVoiceSession = (
     isStopped = true
     controller.abort()
     subscription.remove()
-    void enqueue(async () => releaseAudioSession?.())
+    void enqueueTask(async () => releaseAudioSession?.())
   }
 
   restartActivity()

@@ -100,7 +100,7 @@ const replaceNotifications = async (
 }
 
 export const createTimerAlertService = (): TimerAlertService => {
-  const enqueue = createTaskQueue()
+  const enqueueTask = createTaskQueue()
   // A failure leaves the default category, which still sounds unless silenced.
   configureAlarmAudio().catch(() => undefined)
   // In the foreground the app rings by itself.
@@ -122,7 +122,7 @@ export const createTimerAlertService = (): TimerAlertService => {
         : Linking.openSettings(),
     // Queued, so that a quick pause cannot overtake the start before it.
     setNotifications: (notifications) =>
-      enqueue(() => replaceNotifications(notifications)),
+      enqueueTask(() => replaceNotifications(notifications)),
     startAlarm,
   }
 }
