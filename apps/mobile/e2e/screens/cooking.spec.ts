@@ -51,6 +51,7 @@ test('timers', async ({ app, capture }) => {
   await capture('cook-notifications-denied')
 
   await app.tap('Got it')
+  await advanceClock(app, 20)
   await app.tap(/^Pause 15 min timer/)
   await capture('cook-timer-paused', VARIANTS)
 
@@ -83,6 +84,11 @@ test('voice', async ({ app, capture }) => {
 
   await callStandIn(app, 'speech', 'emitFailure', 'permissionDenied')
   await capture('cook-voice-denied', VARIANTS)
+
+  await app.tap('Cook by voice')
+  await expect(app.getControl('Turn voice off')).toBeVisible()
+  await callStandIn(app, 'speech', 'emitFailure', 'dictationDisabled')
+  await capture('cook-voice-dictation')
 
   for (const [availability, stateName] of [
     ['unsupportedDevice', 'unsupported'],

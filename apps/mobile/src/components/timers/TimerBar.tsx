@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import type { Timer } from '../../domain/cooking/timer'
+import { isTimerJustStarted, type Timer } from '../../domain/cooking/timer'
+import { useServices } from '../../services/ServicesContext'
 import { useAppDispatch } from '../../store/hooks'
 import {
   pauseTimer,
@@ -19,11 +20,24 @@ import { useCountdown } from './useCountdown'
 const TimerBar = ({ timer }: { timer: Timer }) => {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
+  const { clock } = useServices()
   const countdown = useCountdown(timer)
   const duration = formatTimerLength(timer.durationSeconds)
   const removeTimer = () => dispatch(timerRemoved(timer.id))
 
+  const isRunning = timer.status === 'running'
+
+  // This bar replaces the start button, so it receives a double tap's second tap.
+  const isSecondTap = (): boolean =>
+    isRunning && isTimerJustStarted(timer, clock.getNow().getTime())
+
+  const togglePause = (): void => {
+    if (isSecondTap()) return
+    dispatch(isRunning ? pauseTimer(timer) : startTimer(timer))
+  }
+
   const cancelTimer = (): void => {
+    if (isSecondTap()) return
     removeTimer()
     showToast({
       title: t('cook.timers.cancelled'),
@@ -46,20 +60,18 @@ const TimerBar = ({ timer }: { timer: Timer }) => {
     )
   }
 
-  const isRunning = timer.status === 'running'
   return (
     <View style={styles.row}>
       <TimerButton
         isActive={isRunning}
         icon={isRunning ? 'pause' : 'play'}
+        caption={isRunning ? undefined : t('cook.timers.paused')}
         value={countdown}
         accessibilityLabel={t(
           isRunning ? 'cook.timers.pauseLabel' : 'cook.timers.resumeLabel',
           { duration, countdown }
         )}
-        onPress={() =>
-          dispatch(isRunning ? pauseTimer(timer) : startTimer(timer))
-        }
+        onPress={togglePause}
         style={styles.button}
       />
       <IconButton

@@ -86,10 +86,16 @@ const TimerChips = ({ timers, recipeId }: Props) => {
   const rowWidth = useWindowDimensions().width - 2 * SPACING.lg
   const chipWidth = (rowWidth + SPACING.sm) / visibleCount - SPACING.sm
 
-  const getLabel = (timer: Timer): string =>
-    timer.recipeId === recipeId
-      ? t('cook.step', { step: timer.stepIndex + 1 })
-      : timer.recipeTitle
+  const getLabel = (timer: Timer): string => {
+    const step = timer.stepIndex + 1
+    if (timer.recipeId === recipeId) return t('cook.step', { step })
+    const isOnlyTimerOfRecipe = timers.every(
+      (other) => other === timer || other.recipeId !== timer.recipeId
+    )
+    return isOnlyTimerOfRecipe
+      ? timer.recipeTitle
+      : t('cook.timers.stepFirstSource', { step, title: timer.recipeTitle })
+  }
 
   return (
     <View>

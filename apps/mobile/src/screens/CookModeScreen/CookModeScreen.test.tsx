@@ -31,7 +31,7 @@ const mockRenderLogMeal = jest.fn(() => null)
 const expectStep = async (label) =>
   expect(await screen.findByText(label)).toBeOnTheScreen()
 
-const swipe = (translationX) =>
+const swipePage = (translationX) =>
   act(async () =>
     fireGestureHandler(getByGestureTestId('step-swipe'), [
       { state: State.BEGAN, translationX: 0 },
@@ -62,13 +62,13 @@ describe('steps', () => {
 
   test('a swipe to the left moves on', async () => {
     await openCookMode()
-    await swipe(-120)
+    await swipePage(-120)
     await expectStep('Step 2 of 3')
   })
 
   test('a swipe before the first step changes nothing', async () => {
     await openCookMode()
-    await swipe(120)
+    await swipePage(120)
     await expectStep('Step 1 of 3')
   })
 
@@ -149,6 +149,34 @@ describe('resuming', () => {
     await app.navigate('CookMode', { recipeId: CURRY_ID })
     await press('Start over')
     await expectStep('Step 1 of 3')
+  })
+
+  test('a recipe that was left midway keeps its servings', async () => {
+    const app = await openCookMode({ params: { servings: 4 } })
+    await press('Next')
+    await press('Close')
+    await app.navigate('CookMode', { recipeId: CURRY_ID, servings: 2 })
+    expect(await screen.findByText('800 ml coconut milk')).toBeOnTheScreen()
+  })
+
+  test('starting over takes the servings that were asked for', async () => {
+    const app = await openCookMode()
+    await press('Next')
+    await press('Close')
+    await app.navigate('CookMode', { recipeId: CURRY_ID, servings: 4 })
+    await press('Start over')
+    expect(await screen.findByText('2 onions')).toBeOnTheScreen()
+  })
+
+  test('starting over clears the checked ingredients', async () => {
+    const app = await openCookMode()
+    await press('Next')
+    await press('Ingredients')
+    await press('200 g rice')
+    await app.restart()
+    await press('Start over')
+    await press('Ingredients')
+    expect(await findControl('200 g rice')).not.toBeChecked()
   })
 
   test('a finished recipe starts at its first step next time', async () => {

@@ -121,7 +121,7 @@ const CookView = ({ recipe, options, onLogMeal }: Props) => {
     <Screen header={header} footer={footer} isScrollable={false}>
       <StepProgress stepIndex={stepIndex} stepCount={stepCount} />
       {session.isResumed && (
-        <ResumeNotice onStartOver={() => session.setStepIndex(0)} />
+        <ResumeNotice onStartOver={session.restartSession} />
       )}
       <SwipePage
         pageIndex={stepIndex}

@@ -51,6 +51,25 @@ describe('counting down', () => {
     await expectText('8:30')
   })
 
+  test.each([[/^Pause 10 min timer/], ['Cancel 10 min timer']])(
+    'the second tap of a double tap on Start does not act as %s',
+    async (label) => {
+      const { services } = await startStepTimer()
+      advanceClock(services, 0.2)
+      await press(label)
+      expect(await findControl(/^Pause 10 min timer/)).toBeOnTheScreen()
+    }
+  )
+
+  test('two timers of one recipe are told apart above the tab bar', async () => {
+    await startStepTimer()
+    await press('Next')
+    await press('Start 12–15 min timer')
+    await press('Close')
+    await expectText('Step 2 · Curry')
+    await expectText('Step 3 · Curry')
+  })
+
   test('a timer stays visible beside that of another step', async () => {
     await startStepTimer()
     await press('Next')
@@ -67,8 +86,9 @@ describe('counting down', () => {
 
   test('undoing a cancellation keeps the original end', async () => {
     const { services } = await startStepTimer()
+    advanceClock(services, 2)
     await press('Cancel 10 min timer')
-    advanceClock(services, 5)
+    advanceClock(services, 3)
     await press('Undo')
     await expectText('9:55')
   })
@@ -105,7 +125,8 @@ describe('notifications', () => {
       (store) => act(async () => store.dispatch(backupRestored())),
     ],
   ])('%s cancels it', async (_name, performAction) => {
-    const { store, timerAlerts } = await startStepTimer()
+    const { services, store, timerAlerts } = await startStepTimer()
+    advanceClock(services, 1)
     await performAction(store)
     await waitFor(() => expect(timerAlerts.getNotifications()).toEqual([]))
   })

@@ -1,5 +1,8 @@
 import { useEffect, useMemo, useState } from 'react'
-import { resolveStepIndex } from '../../domain/cooking/cookSession'
+import {
+  resolveStepIndex,
+  type CookSession,
+} from '../../domain/cooking/cookSession'
 import { scaleIngredient } from '../../domain/ingredients/scaleIngredient'
 import type { Recipe } from '../../domain/recipes/recipe'
 import { getCookSession, saveCookSession } from '../../store/cookSession'
@@ -10,19 +13,34 @@ export interface CookOptions {
   planEntryId?: string
 }
 
-/** The cook's position in `recipe`. It continues a saved session and saves itself. */
-export const useCookSession = (recipe: Recipe, options: CookOptions) => {
-  const dispatch = useAppDispatch()
-  const [savedSession] = useState(() => dispatch(getCookSession(recipe.id)))
-  const [session, setSession] = useState(() => ({
+const createSession = (
+  recipe: Recipe,
+  options: CookOptions,
+  savedSession?: CookSession
+) => {
+  // Past the first step, the saved amounts are already in use.
+  const lockedServings = savedSession?.stepIndex ? savedSession.servings : null
+  return {
     recipeId: recipe.id,
     stepIndex: 0,
     stepText: recipe.steps[0] ?? null,
     checkedIngredientKeys: [] as string[],
     ...savedSession,
-    servings: options.servings ?? savedSession?.servings ?? recipe.servings,
+    servings:
+      lockedServings ??
+      options.servings ??
+      savedSession?.servings ??
+      recipe.servings,
     planEntryId: options.planEntryId ?? savedSession?.planEntryId,
-  }))
+  }
+}
+
+/** The cook's position in `recipe`. It continues a saved session and saves itself. */
+export const useCookSession = (recipe: Recipe, options: CookOptions) => {
+  const dispatch = useAppDispatch()
+  const [session, setSession] = useState(() =>
+    createSession(recipe, options, dispatch(getCookSession(recipe.id)))
+  )
   const [hasChangedStep, setHasChangedStep] = useState(false)
 
   useEffect(() => {
@@ -38,6 +56,14 @@ export const useCookSession = (recipe: Recipe, options: CookOptions) => {
     updateSession({ stepIndex, stepText: recipe.steps[stepIndex] ?? null })
   }
 
+  const restartSession = (): void =>
+    setSession(
+      createSession(recipe, {
+        servings: options.servings ?? session.servings,
+        planEntryId: session.planEntryId,
+      })
+    )
+
   const ingredients = useMemo(
     () =>
       recipe.ingredients.map((ingredient) =>
@@ -52,6 +78,7 @@ export const useCookSession = (recipe: Recipe, options: CookOptions) => {
     stepIndex,
     ingredients,
     isResumed: !hasChangedStep && stepIndex > 0,
+    restartSession,
     setStepIndex,
     updateSession,
   }
