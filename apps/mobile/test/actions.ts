@@ -20,6 +20,22 @@ export const pressTwice = async (name) => {
   })
 }
 
+let touchTimestamp = 0
+
+/** Touches a control at `pageX`, `delayMs` after the previous such touch. */
+export const touchControl = async (
+  name,
+  { delayMs = 10_000, pageX = 100 } = {}
+) => {
+  const control = await findControl(name)
+  touchTimestamp += delayMs
+  const nativeEvent = { pageX, pageY: 500, timestamp: touchTimestamp }
+  await act(async () => {
+    fireEvent(control, 'pressIn', { nativeEvent })
+    fireEvent.press(control)
+  })
+}
+
 export const pressInAlert = async (name) => {
   const alert = within(await screen.findByTestId('alert'))
   await act(async () => fireEvent.press(alert.getByRole('button', { name })))

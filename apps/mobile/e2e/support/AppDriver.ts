@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test'
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../src/hooks/useDoubleTapGuard'
 import { API_PORT, START_TIME, US_LOCALE } from './environment'
 
 const CONTROL_ROLES = ['button', 'radio', 'checkbox', 'tab', 'switch', 'link']
@@ -7,6 +8,7 @@ const CONTROL_ROLES = ['button', 'radio', 'checkbox', 'tab', 'switch', 'link']
 export class AppDriver {
   constructor(page) {
     this.page = page
+    this.lastTapTime = 0
   }
 
   /** Opens a fresh install, on the onboarding screen. */
@@ -71,8 +73,12 @@ export class AppDriver {
     return this.page.getByRole('textbox', { name: label, exact: true }).last()
   }
 
-  tap(name) {
-    return this.getControl(name).click()
+  /** Waits until the app would not take this tap as the end of a double tap. */
+  async tap(name) {
+    const delayMs = this.lastTapTime + DOUBLE_TAP_TIMEOUT_MS - Date.now()
+    if (delayMs > 0) await this.page.waitForTimeout(delayMs)
+    await this.getControl(name).click()
+    this.lastTapTime = Date.now()
   }
 
   async fill(label, text) {

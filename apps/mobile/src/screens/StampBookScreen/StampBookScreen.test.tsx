@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native'
-import { press, pressTwice } from '../../../test/actions'
+import { press, pressTwice, touchControl } from '../../../test/actions'
 import { expectText } from '../../../test/mealActions'
 import { listPastDays, seedMeals } from '../../../test/mealFixtures'
 import { renderApp } from '../../../test/renderApp'
@@ -50,6 +50,15 @@ test('two taps redeem one book when the next starts full', async () => {
   await press('Enjoy my treat')
   await expectText('Book full · 5/5')
   expect(screen.getAllByText('Today · 5 meals')).toHaveLength(1)
+})
+
+test('a double tap on "Enjoy my treat" leaves a full next book unredeemed', async () => {
+  const { services } = await openBook(10)
+  await press('Redeem treat')
+  await touchControl('Enjoy my treat')
+  await touchControl('Redeem treat', { delayMs: 150 })
+  await expectText('Book full · 5/5')
+  expect(services.haptics.play).toHaveBeenCalledTimes(1)
 })
 
 test('a redeem that fails part-way leaves the book full', async () => {
