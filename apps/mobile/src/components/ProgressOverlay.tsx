@@ -1,7 +1,7 @@
-import { Portal } from '@gorhom/portal'
 import { StyleSheet, View } from 'react-native'
 import { SPACING } from '../theme/metrics'
 import Card from './Card'
+import Portal from './Portal'
 import ProgressBar from './ProgressBar'
 import Text from './Text'
 

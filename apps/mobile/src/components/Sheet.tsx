@@ -1,18 +1,27 @@
 import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
+  useBottomSheet,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet'
-import { Portal } from '@gorhom/portal'
-import { createContext, useEffect, useRef, type ReactNode } from 'react'
+import { useIsFocused } from '@react-navigation/native'
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useRef,
+  type ReactNode,
+} from 'react'
 import { useTranslation } from 'react-i18next'
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native'
 import Animated, { FadeOut } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { RADII, SPACING } from '../theme/metrics'
 import { createStyleHook } from '../theme/theme'
+import Portal from './Portal'
 import Text from './Text'
+import Touchable from './Touchable'
 
 export const IsInSheetContext = createContext(false)
 
@@ -27,15 +36,28 @@ interface Props {
 
 const TALL_SNAP_POINTS = ['100%']
 
+// The library's own tap handler would close the sheet on the second tap of the
+// double tap that opened it.
 const Backdrop = (props: BottomSheetBackdropProps) => {
   const { t } = useTranslation()
+  const { close } = useBottomSheet()
   return (
     <BottomSheetBackdrop
       {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      accessibilityLabel={t('common.close')}
-    />
+      pressBehavior="none"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      accessibilityHint={null}
+    >
+      <Touchable
+        aria-label={t('common.close')}
+        onPress={() => close()}
+        style={StyleSheet.absoluteFill}
+      />
+    </BottomSheetBackdrop>
   )
 }
 
@@ -49,16 +71,25 @@ const Handle = () => <View style={useStyles().handle} />
  * A bottom sheet that is open while it is mounted. Its content renders in a
  * portal: the screen's context does not reach it, and props arrive one render
  * late, so a text input's state belongs in a component inside the sheet.
+ * It is hidden, with its state, while another screen covers its own.
  */
 const Sheet = ({ title, onClose, isTall, children }: Props) => {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const sheetRef = useRef<BottomSheet>(null)
+  const isFocused = useIsFocused()
 
-  useEffect(() => Keyboard.dismiss(), [])
+  // The closing animation calls the callback that it started with.
+  const onCloseRef = useRef(onClose)
+  useEffect(() => {
+    onCloseRef.current = onClose
+  })
+  const handleClose = useCallback(() => onCloseRef.current(), [])
+
+  useEffect(() => Keyboard.dismiss(), [isFocused])
 
   useEffect(() => {
-    if (Platform.OS !== 'android') return
+    if (Platform.OS !== 'android' || !isFocused) return
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
@@ -67,7 +98,7 @@ const Sheet = ({ title, onClose, isTall, children }: Props) => {
       }
     )
     return () => subscription.remove()
-  }, [])
+  }, [isFocused])
 
   // BottomSheetModal is not used: it stays tappable while it animates out, and
   // stays open for good when it unmounts before its first layout.
@@ -75,10 +106,12 @@ const Sheet = ({ title, onClose, isTall, children }: Props) => {
     <Portal>
       <Animated.View
         role="dialog"
-        aria-modal
+        aria-modal={isFocused}
+        aria-hidden={!isFocused}
         aria-label={title}
+        onAccessibilityEscape={() => sheetRef.current?.close()}
         exiting={FadeOut.duration(150)}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, !isFocused && styles.hidden]}
       >
         <BottomSheet
           ref={sheetRef}
@@ -95,7 +128,7 @@ const Sheet = ({ title, onClose, isTall, children }: Props) => {
           backdropComponent={Backdrop}
           backgroundComponent={Background}
           handleComponent={Handle}
-          onClose={onClose}
+          onClose={handleClose}
         >
           <BottomSheetScrollView
             tabIndex={0}
@@ -120,6 +153,8 @@ const Sheet = ({ title, onClose, isTall, children }: Props) => {
 export default Sheet
 
 const useStyles = createStyleHook((colors) => ({
+  // Moved, not removed from layout, which would resize the sheet.
+  hidden: { left: '-200%', right: '200%' },
   background: {
     pointerEvents: 'none',
     borderTopLeftRadius: RADII.largeCard,

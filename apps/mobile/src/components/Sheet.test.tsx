@@ -1,0 +1,63 @@
+import BottomSheet from '@gorhom/bottom-sheet'
+import { PortalProvider } from '@gorhom/portal'
+import { NavigationContainer } from '@react-navigation/native'
+import { render, screen } from '@testing-library/react-native'
+import { fillField, press } from '../../test/actions'
+import { renderApp } from '../../test/renderApp'
+import Sheet from './Sheet'
+
+const Providers = ({ children }) => (
+  <NavigationContainer>
+    <PortalProvider>{children}</PortalProvider>
+  </NavigationContainer>
+)
+
+const buildSheet = (title, onClose = () => {}) => (
+  <Sheet key={title} title={title} onClose={onClose}>
+    {null}
+  </Sheet>
+)
+
+const getBottomSheet = () => screen.UNSAFE_getByType(BottomSheet.type)
+
+test('a closing animation ends in the latest onClose', () => {
+  const onClose = jest.fn()
+  render(buildSheet('First'), { wrapper: Providers })
+  const finishClosing = getBottomSheet().props.onClose
+
+  screen.rerender(buildSheet('First', onClose))
+  finishClosing()
+
+  expect(onClose).toHaveBeenCalled()
+})
+
+test('a sheet that replaces another does not reuse its views', () => {
+  render(buildSheet('First'), { wrapper: Providers })
+  const firstView = screen.getByLabelText('First')
+
+  screen.rerender(buildSheet('Second'))
+
+  expect(screen.getByLabelText('Second') === firstView).toBe(false)
+})
+
+describe('while another screen covers its own', () => {
+  let app
+
+  beforeEach(async () => {
+    app = await renderApp()
+    await press('Settings')
+    await press('Treat, Coffee')
+    await fillField('Treat', 'Gelato')
+    await app.navigate('History')
+  })
+
+  test('a sheet is hidden', async () => {
+    await screen.findByText('No meals yet')
+    expect(screen.queryByText('Choose your treat')).toBeNull()
+  })
+
+  test('a sheet keeps its input', async () => {
+    await app.goBack()
+    expect(await screen.findByDisplayValue('Gelato')).toBeVisible()
+  })
+})
