@@ -1,4 +1,11 @@
-import { useState } from 'react'
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react'
+import type { TextInput } from 'react-native'
 import type { AmountInput } from '../hooks/useAmountInput'
 import { useFormat } from '../hooks/useFormat'
 import TextField, { type TextFieldProps } from './TextField'
@@ -13,6 +20,7 @@ interface Props extends TextFieldProps {
 const AmountField = ({
   value,
   amountInput,
+  ref,
   onFocus,
   onBlur,
   ...props
@@ -20,9 +28,21 @@ const AmountField = ({
   const { formatMoney } = useFormat()
   const [isFocused, setIsFocused] = useState(false)
   const { amount } = amountInput.parseAmount(value)
+  const inputRef = useRef<TextInput>(null)
+  useImperativeHandle(ref, () => inputRef.current as TextInput)
+
+  // Focus replaces the text, which drops the selection of `selectTextOnFocus`.
+  // A browser has no `setSelection`, and selects after the replacement.
+  const selectText = useEffectEvent(() =>
+    inputRef.current?.setSelection?.(0, value.length)
+  )
+  useEffect(() => {
+    if (isFocused) selectText()
+  }, [isFocused])
 
   return (
     <TextField
+      ref={inputRef}
       inputMode="decimal"
       selectTextOnFocus
       placeholder={formatMoney(0)}

@@ -68,7 +68,12 @@ const TextField = ({
           {...inputProps}
         />
         {error ? (
-          <Text role="alert" variant="caption" color="danger">
+          <Text
+            role="alert"
+            aria-live="polite"
+            variant="caption"
+            color="danger"
+          >
             {error}
           </Text>
         ) : (

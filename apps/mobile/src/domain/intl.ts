@@ -60,16 +60,23 @@ const getDateFormat = (
 
 const decimalCurrencies = new Map<string, boolean>()
 
-/** Returns 0 for a whole amount in a currency without decimals, else 2. */
-const getFractionDigits = (amount: number, currency: string): number => {
-  const hasDecimals = getCachedValue(
+const hasDecimals = (currency: string): boolean =>
+  getCachedValue(
     decimalCurrencies,
     currency,
     () =>
       getCurrencyFormat(currency, 'en').resolvedOptions()
         .maximumFractionDigits !== 0
   )
-  return hasDecimals || amount % HUNDREDTHS_PER_UNIT !== 0 ? 2 : 0
+
+/** Returns 0 for a whole amount in a currency without decimals, else 2. */
+const getFractionDigits = (amount: number, currency: string): number =>
+  hasDecimals(currency) || amount % HUNDREDTHS_PER_UNIT !== 0 ? 2 : 0
+
+/** Rounds a computed amount to what can be paid: hundredths, or whole units. */
+export const roundAmount = (amount: number, currency: string): number => {
+  const step = hasDecimals(currency) ? 1 : HUNDREDTHS_PER_UNIT
+  return Math.round(amount / step) * step
 }
 
 /** Formats hundredths with the currency symbol: "$1,284.60". */

@@ -1,6 +1,6 @@
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { formatMoney, formatPlainAmount } from '../domain/intl'
+import { formatMoney, formatPlainAmount, roundAmount } from '../domain/intl'
 import { getAmountLimit } from '../domain/money/currency'
 import {
   parseAmount,
@@ -14,6 +14,8 @@ export interface AmountInput {
   parseAmount(text: string): AmountResult
   /** Returns the text that a field holds for `amount`; it parses back. */
   formatInput(amount: number): string
+  /** Rounds a computed amount to the currency's smallest unit. */
+  roundAmount(amount: number): number
   describeError(error: AmountError): string
 }
 
@@ -35,6 +37,7 @@ export const useAmountInput = (storedAmount = 0): AmountInput => {
     return {
       parseAmount: (text) => parseAmount(text, { decimalSeparator, limit }),
       formatInput,
+      roundAmount: (amount) => roundAmount(amount, currency),
       describeError: (error) =>
         t(`common.amountErrors.${error}`, {
           example: formatInput(EXAMPLE_AMOUNT),

@@ -10,6 +10,8 @@ export interface Formatters {
   formatMoney(amount: number): string
   /** "$1,285" */
   formatRoundedMoney(amount: number): string
+  /** For an average or an estimate: "$3.33", but "¥333" and not "¥333.33". */
+  formatComputedMoney(amount: number): string
   formatDay(day: CalendarDay, style: intl.DayStyle): string
   /** "Today", "Yesterday", "Mon" within the past week, then a date. */
   formatRelativeDay(day: CalendarDay): string
@@ -33,6 +35,12 @@ export const useFormat = (): Formatters => {
       formatMoney: (amount) => intl.formatMoney(amount, currency, languageTag),
       formatRoundedMoney: (amount) =>
         intl.formatRoundedMoney(amount, currency, languageTag),
+      formatComputedMoney: (amount) =>
+        intl.formatMoney(
+          intl.roundAmount(amount, currency),
+          currency,
+          languageTag
+        ),
       formatDay,
       formatRelativeDay: (day) => {
         const age = countDaysBetween(day, today)

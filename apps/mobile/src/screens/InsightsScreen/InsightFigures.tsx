@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next'
 import Card from '../../components/Card'
 import SavingsChart from '../../components/charts/SavingsChart'
 import DishTile from '../../components/DishTile'
-import Row from '../../components/Row'
 import RowGroup from '../../components/RowGroup'
+import SavingsRow from '../../components/savings/SavingsRow'
 import SectionHeader from '../../components/SectionHeader'
 import StatTiles from '../../components/StatTiles'
 import Text from '../../components/Text'
@@ -17,10 +17,10 @@ import { useStyles } from './styles'
 const InsightFigures = ({ insights }: { insights: Insights }) => {
   const { t } = useTranslation()
   const styles = useStyles()
-  const { formatMoney } = useFormat()
+  const { formatMoney, formatComputedMoney } = useFormat()
 
   const formatAverage = ({ savings, mealCount }: SavingsTotal): string =>
-    formatMoney(Math.round(savings / mealCount))
+    formatComputedMoney(savings / mealCount)
   const formatMealCount = ({ mealCount }: SavingsTotal): string =>
     t('common.mealCount', { count: mealCount })
 
@@ -82,25 +82,15 @@ const InsightFigures = ({ insights }: { insights: Insights }) => {
       )}
       <RowGroup>
         {insights.topDishes.map((dish) => (
-          <Row
+          <SavingsRow
             key={dish.name}
-            isTitleStrong
             leading={<DishTile title={dish.name} />}
             title={dish.name}
             subtitle={t('insights.dishDetail', {
               meals: formatMealCount(dish),
               average: formatAverage(dish),
             })}
-            trailing={
-              <Text
-                variant="bodyStrong"
-                color="savings"
-                isTabular
-                maxFontSizeMultiplier={1.3}
-              >
-                {formatMoney(dish.savings)}
-              </Text>
-            }
+            amount={formatMoney(dish.savings)}
           />
         ))}
       </RowGroup>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
 import AmountField from '../../components/AmountField'
 import { fitTextStyle } from '../../components/savings/fitTextStyle'
-import { scaleAmount } from '../../domain/money/currency'
 import { useFormat } from '../../hooks/useFormat'
 import { SPACING } from '../../theme/metrics'
 import type { PriceFieldName } from './formValues'
@@ -17,7 +16,7 @@ interface Props extends Pick<MealFormController, 'form' | 'amountInput'> {
 
 const PriceField = ({ form, amountInput, name, label, width }: Props) => {
   const { t } = useTranslation()
-  const { formatMoney } = useFormat()
+  const { formatMoney, formatComputedMoney } = useFormat()
   const { fontScale } = useWindowDimensions()
   const { control } = form
   const basisName = `${name}Basis` as const
@@ -32,7 +31,7 @@ const PriceField = ({ form, amountInput, name, label, width }: Props) => {
     amount === undefined
       ? t('savings.form.wholeMeal')
       : t('savings.form.perServing', {
-          amount: formatMoney(scaleAmount(amount, servings, 1)),
+          amount: formatComputedMoney(amount / servings),
         }),
     basis && t(`savings.form.priceSource.${basis.source}`),
   ]

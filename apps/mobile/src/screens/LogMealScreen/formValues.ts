@@ -1,6 +1,7 @@
 import type { MealPrefill } from '../../database/savings/prefill'
 import { scaleAmount } from '../../domain/money/currency'
 import type { DishPrefill } from '../../domain/savings/prefill'
+import type { AmountInput } from '../../hooks/useAmountInput'
 
 export const PRICE_FIELDS = ['homeCost', 'outsidePrice'] as const
 
@@ -15,18 +16,20 @@ export interface MealFormValues extends DishPrefill {
   note: string
 }
 
-type AmountFormatter = (amount: number) => string
-
 /** Rewrites each price that has a basis for the current servings. */
 export const scalePrices = (
   values: MealFormValues,
-  formatInput: AmountFormatter
+  amountInput: AmountInput
 ): MealFormValues => {
   const getText = (field: PriceFieldName): string => {
     const basis = values[`${field}Basis`]
-    return basis
-      ? formatInput(scaleAmount(basis.amount, basis.servings, values.servings))
-      : values[field]
+    if (!basis) return values[field]
+
+    const amount = scaleAmount(basis.amount, basis.servings, values.servings)
+    const isAsLogged = basis.source === 'meal' && amount === basis.amount
+    return amountInput.formatInput(
+      isAsLogged ? amount : amountInput.roundAmount(amount)
+    )
   }
   return {
     ...values,
@@ -37,7 +40,7 @@ export const scalePrices = (
 
 export const getInitialValues = (
   { storedMeal, planEntryId, ...prefill }: MealPrefill,
-  formatInput: AmountFormatter
+  amountInput: AmountInput
 ): MealFormValues => {
   const values = scalePrices(
     {
@@ -46,7 +49,7 @@ export const getInitialValues = (
       outsidePrice: '',
       note: storedMeal?.note ?? '',
     },
-    formatInput
+    amountInput
   )
   // A stored meal's prices are the cook's own, so they stay as they are.
   return storedMeal
@@ -62,7 +65,7 @@ export const applyDish = (
   values: MealFormValues,
   dish: DishPrefill,
   hasChosenServings: boolean,
-  formatInput: AmountFormatter
+  amountInput: AmountInput
 ): MealFormValues => {
   const isTyped = (field: PriceFieldName): boolean =>
     values[`${field}Basis`] === null && values[field].trim() !== ''
@@ -78,5 +81,5 @@ export const applyDish = (
     nextValues[`${field}Basis`] = dish[`${field}Basis`]
   }
   if (nextValues.outsidePriceBasis) nextValues.comparison = dish.comparison
-  return scalePrices(nextValues, formatInput)
+  return scalePrices(nextValues, amountInput)
 }

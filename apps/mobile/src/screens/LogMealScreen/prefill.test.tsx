@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import {
   createDraft,
   insertPrices,
@@ -167,4 +167,46 @@ test("a past plan entry is logged on the entry's day", async () => {
   await navigate('LogMeal', { planEntryId: 'entry' })
   await press('Save meal')
   await expectControl('Pad thai, Yesterday · vs delivery, saved $56.00')
+})
+
+describe('in a currency without decimals', () => {
+  beforeEach(() =>
+    renderApp({
+      preferences: { currency: 'JPY' },
+      seed: (transaction) =>
+        logTestMeal(transaction, {
+          servings: 3,
+          homeCost: 650,
+          outsidePrice: 100_000,
+        }),
+    })
+  )
+
+  test('a scaled price is rounded to whole units', async () => {
+    await press('Log Pad thai again')
+    await press('Decrease Servings')
+    await expectFieldValues('¥4', '¥667')
+  })
+
+  test('the price a serving is rounded to whole units', async () => {
+    await press('Log Pad thai again')
+    await expectText(/^¥333 a serving/)
+  })
+
+  test('a stored price keeps its decimals', async () => {
+    await press(/^Pad thai, Today/)
+    await expectFieldValues('¥6.50')
+  })
+})
+
+test('focus selects a prefilled price, so that typing replaces it', async () => {
+  await launchApp()
+  await press('Log Pad thai again')
+  const field = await screen.findByLabelText('Delivery price')
+  const setSelection = jest.fn()
+  field.parent.instance.setSelection = setSelection
+
+  fireEvent(field, 'focus')
+
+  expect(setSelection).toHaveBeenCalledWith(0, '34.00'.length)
 })

@@ -51,10 +51,9 @@ export const useMealForm = (
       prefill.outsidePriceBasis?.amount ?? 0
     )
   )
-  const { formatInput } = amountInput
 
   const form: MealFormApi = useForm({
-    defaultValues: getInitialValues(prefill, formatInput),
+    defaultValues: getInitialValues(prefill, amountInput),
     resolver: zodResolver(
       createMealFormSchema(t, amountInput, (day) =>
         isMealDayAllowed(
@@ -88,7 +87,7 @@ export const useMealForm = (
       form.getValues(),
       dish,
       hasChosenServings,
-      formatInput
+      amountInput
     )
     setDishName(dish.name)
     replaceValues({ ...values, name: name ?? values.name })
@@ -100,7 +99,7 @@ export const useMealForm = (
     dishName,
     changeServings: (servings) => {
       setHasChosenServings(true)
-      replaceValues(scalePrices({ ...form.getValues(), servings }, formatInput))
+      replaceValues(scalePrices({ ...form.getValues(), servings }, amountInput))
     },
     selectDish: (source) => fillFromSource(source),
     linkRecipe: (recipeId) => {
