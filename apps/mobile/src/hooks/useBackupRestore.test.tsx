@@ -62,6 +62,22 @@ test('a failed write changes nothing', async () => {
   expect(await findControl(ORIGINAL_TOTAL)).toBeVisible()
 })
 
+test('a fault after the commit is not reported as a failed restore', async () => {
+  const { services, store } = await pickBackup()
+  const { connection } = services.databaseFile
+  const { executeStatement } = connection
+  connection.executeStatement = (sql, parameters) => {
+    // This is the last statement of the restore's transaction.
+    if (sql.startsWith('insert into "restored_preferences"')) {
+      connection.setReadsFailing(true)
+    }
+    return executeStatement(sql, parameters)
+  }
+  await pressInAlert('Restore')
+  await screen.findByText('Backup restored')
+  expect(store.getState().preferences.currency).toBe('JPY')
+})
+
 test('a truncated backup changes nothing', async () => {
   const half = backupText.slice(0, backupText.length / 2)
   const app = await pickInSettings(createPickedFile('a.json', half))

@@ -7,6 +7,7 @@ import {
   writeBackup,
 } from '../database/backup/writeBackup'
 import { openDatabase } from '../database/database'
+import type { PortablePreferences } from '../domain/preferences'
 import type { Services } from '../services/services'
 import { databaseApi } from './databaseApi'
 import { backupRestored } from './lifecycle'
@@ -25,16 +26,10 @@ export const shareBackup =
     await services.sharing.shareFile({ name, type: 'json', text })
   }
 
-/**
- * Applies the preferences of a backup whose records are committed. It runs
- * after a restore, and at each launch in case the app was killed in between.
- */
-export const finishRestore =
-  (): AppThunk<Promise<void>> =>
+/** Runs after a backup's records are committed, so it never rejects. */
+const applyRestoredPreferences =
+  (preferences: PortablePreferences): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { database, flushPersistedState }) => {
-    const preferences = await database.runTransaction(getRestoredPreferences)
-    if (!preferences) return
-
     dispatch(preferencesChanged(preferences))
     dispatch(backupRestored())
     await flushPersistedState()
@@ -44,6 +39,14 @@ export const finishRestore =
       .catch(() => undefined)
   }
 
+/** Completes a restore if the app was killed just after its commit. */
+export const finishRestore =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { database }) => {
+    const preferences = await database.runTransaction(getRestoredPreferences)
+    if (preferences) await dispatch(applyRestoredPreferences(preferences))
+  }
+
 /** Replaces all data with `backup`. If the write fails, nothing changes. */
 export const restoreBackup =
   (backup: Backup, onProgress: ProgressListener): AppThunk<Promise<void>> =>
@@ -51,7 +54,7 @@ export const restoreBackup =
     await database.runTransaction((transaction) =>
       writeBackup(transaction, backup, onProgress)
     )
-    await dispatch(finishRestore())
+    await dispatch(applyRestoredPreferences(backup.preferences))
     dispatch(databaseApi.util.resetApiState())
   }
 
