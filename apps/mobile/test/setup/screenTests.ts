@@ -21,6 +21,9 @@ console.warn = (message, ...details) => {
 }
 
 beforeEach(() => {
+  // The app runs on real timers and SQL, so it also renders between actions.
+  // Tests wait for results with findBy; act() turns this on for its duration.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false
   globalThis.appStateListeners = new Set()
   AppState.currentState = 'active'
   AppState.addEventListener.mockImplementation((_type, listener) => {
