@@ -13,6 +13,7 @@ export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6
 
 export const WEEKDAYS: Weekday[] = [0, 1, 2, 3, 4, 5, 6]
 export const DAYS_PER_WEEK = 7
+export const MONTHS_PER_YEAR = 12
 
 const MILLISECONDS_PER_DAY = 86_400_000
 

@@ -6,7 +6,6 @@ const SHARED_COLORS = {
   onSavingsCardMuted: '#BFE3CD',
   savingsCardBar: '#4E8769',
   savingsCardHighlight: '#F5A15F',
-  backdrop: '#000000',
 }
 
 export const LIGHT_COLORS = {

@@ -55,7 +55,9 @@ const normalizeNumberText = (text: string): string =>
 
 /** Returns the index of the decimal separator in `text`, or -1 without one. */
 const findDecimalIndex = (text: string, regionSeparator: string): number => {
-  const index = Math.max(...['.', ',', '٫'].map((s) => text.lastIndexOf(s)))
+  const index = Math.max(
+    ...['.', ',', '٫'].map((separator) => text.lastIndexOf(separator))
+  )
   if (index < 0 || !GROUPED_INTEGER.test(text)) return index
 
   // "1,200" and "1.200" can be either; only the region can tell.

@@ -3,6 +3,7 @@ import {
   getMonth,
   getMonthEnd,
   getMonthStart,
+  MONTHS_PER_YEAR,
   type CalendarDay,
   type CalendarMonth,
 } from '../calendar'
@@ -33,8 +34,6 @@ export interface Insights extends SavingsTotal {
   /** The day of the first meal ever, inside the range or not. */
   firstDay: CalendarDay | null
 }
-
-const MONTHS_PER_YEAR = 12
 
 /** Moves `month` by `stepCount` months or years, as `scope` says. */
 export const stepMonth = (

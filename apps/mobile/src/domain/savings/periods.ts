@@ -5,6 +5,7 @@ import {
   getMonth,
   getMonthStart,
   getWeekStart,
+  MONTHS_PER_YEAR,
   type CalendarDay,
   type Weekday,
 } from '../calendar'
@@ -34,8 +35,6 @@ export interface PeriodBounds {
   from: CalendarDay
   to: CalendarDay
 }
-
-const MONTHS_PER_YEAR = 12
 
 const getPeriodStart = (
   day: CalendarDay,

@@ -77,7 +77,7 @@ const InsightsScreen = ({ navigation }: StackScreenProps<'Insights'>) => {
           message={t('insights.noMealsMessage')}
         >
           <Button
-            label={t('insights.logMeal')}
+            label={t('savings.logMeal')}
             onPress={() => navigation.navigate('LogMeal')}
           />
         </EmptyState>

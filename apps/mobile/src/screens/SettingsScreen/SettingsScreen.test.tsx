@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native'
+import { Linking } from 'react-native'
 import {
   fillField,
   findControl,
@@ -86,6 +87,13 @@ test('the chosen appearance reaches the system controls', async () => {
     'dark',
     '#141413'
   )
+})
+
+test('a link that no app can open shows a message', async () => {
+  await openSettings()
+  jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('no browser'))
+  await press('Privacy policy')
+  expect(await screen.findByText("Couldn't open that page")).toBeOnTheScreen()
 })
 
 describe('CSV export', () => {

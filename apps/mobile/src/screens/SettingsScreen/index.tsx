@@ -1,7 +1,7 @@
 import Constants from 'expo-constants'
 import { useTranslation } from 'react-i18next'
-import { Linking } from 'react-native'
 import Icon from '../../components/Icon'
+import { openLink } from '../../components/openLink'
 import PlusSettingsGroup from '../../components/plus/PlusSettingsGroup'
 import Row from '../../components/Row'
 import RowGroup from '../../components/RowGroup'
@@ -30,7 +30,7 @@ const SettingsScreen = () => {
           role="link"
           title={t('settings.privacy')}
           trailing={<Icon name="open-outline" size={18} color="textMuted" />}
-          onPress={() => Linking.openURL(config.privacyUrl)}
+          onPress={() => openLink(config.privacyUrl)}
         />
         <Row
           title={t('settings.version')}
