@@ -47,7 +47,13 @@ const UNIT_LIKE_NAME_PATTERN =
 /** Follows a number that is part of a name: "2% milk", "7-Up", "five spice". */
 const NUMBER_IN_NAME_PATTERN = /^(?: ?%|-\p{L}|:\d| (?:and|&) half| spice)/iu
 const COUNT_SUFFIX_PATTERN =
-  /^ ?(?:[x×*](?=[ \d])|[,-] |(?:of )?an? |(?:of|de|each) )? ?/i
+  /^ ?(?:[x×*](?=[ \d])|[,-] |(?:of )?an? |(?:of|de|each) |(?:nos\.?|no\.)(?: |$))? ?/i
+/** Foods that are measured by length: "2 inch ginger". */
+const MEASURED_BY_LENGTH_PATTERN =
+  /^(?:of )?(?:fresh )?(?:ginger|galangal|turmeric|cinnamon)\b(?! stick)/i
+/** Words for 1 and for ½ that count only before a unit: "eine Prise". */
+const FOREIGN_NUMBER_PATTERN =
+  /^(?:eine?|une?|un[ao]|uma?|een|ett|(medi[oa]|mei[oa]|mezz[oa])) /i
 /** A wider range before a container is a count and a size: "2-14 oz cans". */
 const MAX_SIZE_RANGE_RATIO = 2
 
@@ -142,7 +148,17 @@ function readNumberedAmount(text: string): Match<AmountWithNotes> | null {
     return readCountedAmount(text)
   }
   const { value, rest } = readAfterCount({}, text)
-  return { value: { ...value, quantity: value.unit ? 1 : null }, rest }
+  const unit =
+    value.unit || (MEASURED_BY_LENGTH_PATTERN.test(rest) ? 'piece' : '')
+  return { value: { ...value, unit, quantity: unit ? 1 : null }, rest }
+}
+
+function readForeignAmount(text: string): Match<AmountWithNotes> | null {
+  const word = FOREIGN_NUMBER_PATTERN.exec(text)
+  if (!word) return null
+  const quantity = word[1] ? 0.5 : 1
+  const amount = readAfterCount({ quantity }, text.slice(word[0].length))
+  return amount.value.unit ? amount : null
 }
 
 /** Reads "pinch of salt" or "small bunch mint", which have no quantity. */
@@ -170,9 +186,11 @@ export function readLeadingAmount(text: string): Match<AmountWithNotes> | null {
   }
 
   const article = /^an? (?!few|little|couple|bit|gosto)/i.exec(exactText)?.[0]
-  if (article) {
-    const rest = exactText.slice(article.length)
-    return readCountedAmount(/^half /i.test(rest) ? rest : `one ${rest}`)
-  }
-  return readNumberedAmount(exactText) ?? readUnitOnlyAmount(text)
+  if (article)
+    return readNumberedAmount(`one ${exactText.slice(article.length)}`)
+  return (
+    readNumberedAmount(exactText) ??
+    readForeignAmount(exactText) ??
+    readUnitOnlyAmount(text)
+  )
 }

@@ -1,6 +1,7 @@
 import {
   NAME_ADJECTIVE,
   NOTE_OPENER,
+  OPTIONAL_PLURAL,
   PREPARATION_ADVERB,
   PREPARATION_VERB,
   PREPARED_PRODUCT,
@@ -31,11 +32,11 @@ const LEADING_SIZE_PATTERN = new RegExp(
   'i'
 )
 const LEADING_REMARK_PATTERN =
-  /^(\([^()]*\)|(?:plus|\+) (?:[\d¼-¾/. ]+ )?[\p{L}.]+|or \d+ (?:small|medium|large)),? (?=\S)/u
+  /^(\([^()]*\)|(?:plus|minus|\+) (?:[\d¼-¾/. ]+ )?[\p{L}.]+|or \d+ (?:small|medium|large)),? (?=\S)/u
 const LEADING_ADJECTIVE_PATTERN = new RegExp(`^${NAME_ADJECTIVE},? `, 'i')
 const PREPARED_PRODUCT_PATTERN = new RegExp(`^${PREPARED_PRODUCT}`, 'i')
 const NOTE_START_PATTERN = new RegExp(
-  `,(?!\\d)|;|、| [-+] | ?\\(| \\[| (?=${NOTE_OPENER}(?:[ ,]|$)|${UNMEASURED_AMOUNT}$|${PREPARATIONS}(?:$|[,(]| (?:\\(|in|into|and|with|to|for|on|fine\\w*|thin\\w*)\\b)|or (?:[\\d¼-¾⅐-⅞]|(?:to|as|more|less|a|an|other|any|use|substitute) ))`,
+  `,(?!\\d)|;|、| [-+] |(?!${OPTIONAL_PLURAL}) ?\\(| \\[| (?=${NOTE_OPENER}(?:[ ,]|$)|${UNMEASURED_AMOUNT}$|${PREPARATIONS}(?:$|[,(]| (?:\\(|in|into|and|with|to|for|on|fine\\w*|thin\\w*)\\b)|or (?:[\\d¼-¾⅐-⅞]|(?:to|as|more|less|a|an|other|any|use|substitute) ))`,
   'i'
 )
 const INNER_PARENTHESES_PATTERN = new RegExp(
@@ -49,7 +50,7 @@ const TRAILING_STATE_PATTERN = new RegExp(
 )
 
 function trimPunctuation(text: string): string {
-  return text.replace(/^[ ,;:、*-]+|[ ,;:*-]+$/g, '')
+  return text.replace(/^[ ,;:、*-]+|[ ,;:…・*-]+$/g, '')
 }
 
 /** Moves sizes and preparation words from the start of `text` into notes. */

@@ -178,6 +178,7 @@ export const ENGLISH_UNITS: readonly UnitDefinition[] = [
   defineCount('stem', 'stems'),
   defineCount('stick', 'sticks'),
   defineCount('strip', 'strips'),
+  defineCount('thumb', 'thumbs'),
   defineCount('twist', 'twists'),
   defineCount('wedge', 'wedges'),
 ]

@@ -42,10 +42,33 @@ test.each([
     2,
     '2 cups flour, plus 4 tbsp for dusting',
   ],
-  ['1 cup milk (at 40 degrees)', 2, '2 cups milk (at 40 degrees)'],
-  ['1 kg beef, cut into 25 g cubes', 2, '2 kg beef, cut into 25 g cubes'],
+  ['1 cup (2 sticks) butter', 2, '2 cups butter (4 sticks)'],
+  ['1 tbsp thyme or 1 tsp dried', 2, '2 tbsp thyme, or 2 tsp dried'],
+  ['3 eggs + 1 yolk', 2, '6 eggs + 2 yolks'],
+  ['2 tbsp juice (from 1 lemon)', 2, '4 tbsp juice (from 2 lemons)'],
+  [
+    '300 g carrots (about 3 small or 1 large)',
+    2,
+    '600 g carrots (about 6 small or 2 large)',
+  ],
+  ['2 tbsp oil (1 tbsp + 1 tbsp)', 2, '4 tbsp oil (2 tbsp + 2 tbsp)'],
   ['salt', 2, 'salt'],
 ])('%j scaled by %d reads %j', (line, factor, expected) => {
   const scaled = scaleIngredient(parseIngredientLine(line), factor)
   expect(formatIngredientLine(scaled)).toBe(expected)
+})
+
+test.each([
+  '(at 40 degrees)',
+  '(about 110 F)',
+  '(about 3 cm thick)',
+  '(about 100 g per person)',
+  '(or 2%)',
+  '(or half butter)',
+  'cut into 25 g cubes',
+  'cut into 2 or 3 pieces',
+  'soaked, about 20 minutes',
+])('scaling leaves the note %j unchanged', (preparation) => {
+  const ingredient = { quantity: 1, quantityMax: null, preparation }
+  expect(scaleIngredient(ingredient, 2).preparation).toBe(preparation)
 })

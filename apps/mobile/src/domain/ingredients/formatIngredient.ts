@@ -11,11 +11,11 @@ const LEADING_ADJECTIVE_PATTERN = new RegExp(
   'i'
 )
 
-/** Joins notes with commas, except before a note in parentheses. */
+/** Joins notes with commas, except before "(" and "+". */
 export function joinNotes(notes: readonly (string | null)[]): string {
   return notes.reduce<string>((text, note) => {
     if (!text || !note) return text || (note ?? '')
-    return `${text}${note.startsWith('(') ? '' : ','} ${note}`
+    return `${text}${/^[(+]/.test(note) ? '' : ','} ${note}`
   }, '')
 }
 

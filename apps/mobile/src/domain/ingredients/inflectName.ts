@@ -4,7 +4,8 @@ const REGULAR_NOUNS =
   breast bun carrot chile chop courgette cucumber date drumstick egg eggplant
   fig fillet leek lemon lime mushroom olive onion orange parsnip pear pepper
   plum roll sausage scallion shallot steak stick thigh tortilla turnip white
-  wing wrap yolk cube`.split(/\s+/)
+  wing wrap yolk cube baguette chicken clove crust jalapeño jalapeno muffin
+  pita pitta`.split(/\s+/)
 
 const NOUN_FORMS: readonly (readonly [singular: string, plural: string])[] = [
   ...REGULAR_NOUNS.map((noun) => [noun, `${noun}s`] as const),

@@ -14,6 +14,8 @@ describe('getIngredientKey', () => {
     ['bay leaves', 'bay leaf'],
     ['chillies', 'chilli'],
     ['all-purpose flour', 'all purpose flour'],
+    ['salt & pepper', 'salt and pepper'],
+    ['Zwiebel(n)', 'Zwiebel'],
     ['onion, finely chopped', 'onions'],
     ['chickpeas (canned)', 'canned chickpeas'],
   ])('is equal for %j and %j', (first, second) => {
@@ -43,6 +45,7 @@ test.each([
   ['rice', 200, true],
   ['coconut water', 200, true],
   ['Boiling water', 200, false],
+  ['freshly boiled water', 200, false],
   ['Wasser', 200, false],
   ['salt', null, false],
 ])('needsPrice for %j with quantity %j is %j', (name, quantity, expected) => {

@@ -4,7 +4,7 @@ import { splitDescription } from './description'
 import type { ParsedIngredient } from './ingredient'
 import { readPackageSize } from './measure'
 import { normalizeLine } from './normalizeLine'
-import { PRODUCT_STATE } from './vocabulary'
+import { PRODUCT_STATE, removeOptionalPlurals } from './vocabulary'
 
 const IRREGULAR_SINGULARS = new Map([
   ['leaves', 'leaf'],
@@ -17,7 +17,7 @@ const IRREGULAR_SINGULARS = new Map([
 ])
 const PRODUCT_STATE_PATTERN = new RegExp(`^${PRODUCT_STATE}$`)
 const TAP_WATER_PATTERN =
-  /^(?:(?:very|cold|cool|warm|lukewarm|tepid|hot|boiling|boiled|ice|iced|filtered|tap|pasta|cooking|kaltes|warmes) )*(?:water|wasser|eau|agua|acqua|vatten|vand|vann|woda|voda|viz|su|вода|水)$/
+  /^(?:(?:very|fresh|freshly|just|room temperature|cold|cool|warm|lukewarm|tepid|hot|boiling|boiled|ice|iced|filtered|tap|pasta|cooking|kaltes|warmes|lauwarmes|heisses|kochendes) )*(?:water|wasser|eau|agua|acqua|vatten|vand|vann|woda|voda|viz|su|вода|水)$/
 
 /** Maps the singular and the plural of an English word to the same stem. */
 function stemWord(word: string): string {
@@ -33,8 +33,9 @@ function stemWord(word: string): string {
 }
 
 export function splitWords(text: string): string[] {
-  return foldText(text)
+  return removeOptionalPlurals(foldText(text))
     .replace(/'/g, '')
+    .replace(/&/g, ' and ')
     .split(/[^\p{L}\p{M}\p{N}%]+/u)
     .filter(Boolean)
 }

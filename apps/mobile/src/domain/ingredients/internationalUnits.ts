@@ -45,6 +45,7 @@ export const INTERNATIONAL_UNITS: readonly UnitDefinition[] = [
     'c. à soupe',
     'c à s',
     'càs',
+    'cas',
     'cs',
     'cuil à soupe',
     'cuill à soupe',
@@ -59,6 +60,7 @@ export const INTERNATIONAL_UNITS: readonly UnitDefinition[] = [
     'c. à café',
     'c à c',
     'càc',
+    'cac',
     'c à thé',
     'cuil à café',
     'cuill à café',
@@ -184,6 +186,8 @@ export const INTERNATIONAL_UNITS: readonly UnitDefinition[] = [
   defineVolume(5, 'ч. л.', 'ч. л.'),
   defineCount('стакан', 'стакана', 'стаканов'),
   defineCount('шт.', 'шт.'),
+  // Hindi
+  defineCount('katori', 'katori'),
   // Japanese, Chinese and Korean
   defineVolume(15, '大さじ', '大さじ', '大匙'),
   defineVolume(5, '小さじ', '小さじ', '小匙'),

@@ -88,6 +88,22 @@ function addSecondPart({ value, rest }: Match<Measure>): Match<Measure> | null {
   }
 }
 
+/** Reads the end of "a cup and a half" or "1 taza y media". */
+function addTrailingHalf({
+  value,
+  rest,
+}: Match<Measure>): Match<Measure> | null {
+  const half = /^(?:and a half|y medi[oa]|e me[iz]+[oa]|et demie?)\b ?/i.exec(
+    rest
+  )
+  return (
+    half && {
+      value: { ...value, quantity: value.quantity + 0.5 },
+      rest: rest.slice(half[0].length),
+    }
+  )
+}
+
 /** Reads a quantity with a weight or volume unit from the start of `text`. */
 export function readMeasure(text: string): Match<Measure> | null {
   const quantity = readQuantity(removeApproximation(text))
@@ -98,7 +114,12 @@ export function readMeasure(text: string): Match<Measure> | null {
     rest: unit.rest,
   }
   if (quantity.value.quantityMax !== null) return measure
-  return addUpperBound(measure) ?? addSecondPart(measure) ?? measure
+  return (
+    addUpperBound(measure) ??
+    addTrailingHalf(measure) ??
+    addSecondPart(measure) ??
+    measure
+  )
 }
 
 /** Reads "2-inch", "5cm" or "9x13 in", and formats it in canonical form. */

@@ -1,7 +1,12 @@
+// Word copies its bullets as U+F0A7, U+F0B7 and the letter "o".
 const LIST_MARKER_PATTERN =
-  /^(?:[-–—*+＊•·・‣⁃\u2190-\u21ff\u25a0-\u27bf\ufe0f]|\p{Extended_Pictographic}|\[[ x]?\]|\s)+/u
+  /^(?:[-–—*+>＊•·・‣⁃\u2190-\u21ff\u25a0-\u27bf\uf0a7\uf0b7\ufe0f]|o(?=\t| \d)|\p{Extended_Pictographic}|\[[ x]?\]|\s)+/u
 
-/** Removes leading bullets, check boxes and emoji. */
+export function splitLines(text: string): string[] {
+  return text.split(/\r\n|[\r\n\u2028\u2029]/)
+}
+
+/** Removes leading bullets, check boxes, quote marks of mail and emoji. */
 export function removeListMarker(line: string): string {
   return line.replace(LIST_MARKER_PATTERN, '')
 }

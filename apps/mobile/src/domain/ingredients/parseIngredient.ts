@@ -8,12 +8,13 @@ import { joinNotes } from './formatIngredient'
 import { readGroupHeading } from './groupHeading'
 import type { GroupedIngredient, ParsedIngredient } from './ingredient'
 import { readPackageSize, removeApproximation } from './measure'
-import { normalizeLine, removeListMarker } from './normalizeLine'
+import { normalizeLine, removeListMarker, splitLines } from './normalizeLine'
 import { readQuantity } from './quantity'
 import { findTrailingAmount } from './trailingAmount'
 import { canonicalizeUnit, isContainerUnit, isCountUnit } from './units'
 
 const CONNECTOR_PATTERN = /^(?:(?:of|de|di) (?:an? |the )?|d['’]|[,:.-] ?)/i
+const LIST_NUMBER_PATTERN = /^\(?\d{1,2}[.)] /
 const UNIT_AFTER_NAME_PATTERN =
   /^((?:\S+ ){0,2}(?:garlic(?= clove)|celery|lemon ?grass|fennel(?= bulb)|asparagus|bread(?= loa| slice)|bacon|\w+(?= sprig))) (cloves?|bulbs?|spears?|sticks?|stalks?|ribs?|sprigs?|loaf|loaves|slices?|rashers?|strips?)$/i
 const CITRUS_PART =
@@ -65,10 +66,10 @@ function moveUnitFromName(parts: LineParts): LineParts {
   return { ...parts, name, amount }
 }
 
-/** Reads "2 cans tomatoes (400 g)" and "4 fillets (6 oz each)". */
+/** Reads "2 cans tomatoes (400 g)", "4 fillets (6 oz each)" and "à 400 g". */
 function movePackageSizeFromNotes(parts: LineParts): LineParts {
   const { amount, notes } = parts
-  const note = notes.at(-1) ?? ''
+  const note = (notes.at(-1) ?? '').replace(/^\(?à (\d[^()]*)\)?$/, '($1 each)')
   const isSizeOfOneItem =
     isContainerUnit(amount.unit) || /^\([^()]* each\)/.test(note)
   const size =
@@ -90,7 +91,9 @@ function tidyParentheses(text: string): string {
 
 /** Parses one ingredient line in any language. It never throws. */
 export function parseIngredientLine(line: string): ParsedIngredient {
-  const text = tidyParentheses(normalizeLine(removeListMarker(line)))
+  const text = tidyParentheses(
+    normalizeLine(removeListMarker(line)).replace(LIST_NUMBER_PATTERN, '')
+  )
   const unparsed: LineParts = {
     amount: NO_AMOUNT,
     name: text,
@@ -119,8 +122,7 @@ export function parseIngredientLine(line: string): ParsedIngredient {
 
 /** Parses one ingredient a line. A heading names the group of those below it. */
 export function parseIngredientLines(text: string): GroupedIngredient[] {
-  const lines = text
-    .split(/[\r\n\u2028\u2029]+/)
+  const lines = splitLines(text)
     .map((line) => line.trim())
     .filter((line) => /[\p{L}\p{N}]/u.test(line))
   const ingredients: GroupedIngredient[] = []

@@ -1,12 +1,9 @@
 import type { Match, QuantityRange } from './ingredient'
 import { normalizeLine } from './normalizeLine'
 
-const NUMBER_WORDS = new Map<string, number>([
-  ...'one two three four five six seven eight nine ten eleven twelve'
-    .split(' ')
-    .map((word, index): [string, number] => [word, index + 1]),
-  ['half', 0.5],
-])
+const NUMBER_WORDS =
+  'one two three four five six seven eight nine ten eleven twelve'.split(' ')
+const DENOMINATORS: Record<string, number> = { half: 2, third: 3, quarter: 4 }
 
 const VULGAR_FRACTION = '[¼-¾⅐-⅞]'
 const FRACTION = String.raw`(?:${VULGAR_FRACTION}|\d{1,2} ?/ ?[1-9]\d?(?![\d.]))`
@@ -17,7 +14,10 @@ const MIXED_NUMBER_PATTERN = new RegExp(
 const GROUPED_INTEGER_PATTERN =
   /^[1-9]\d{0,2}(?:,\d{3}(?! ?(?:kg|kilo|l\b|lit))|\.\d{3}(?= ?(?:g|gr|gram\w*|ml)\b)| 000)(?![.,]?\d)/i
 const DECIMAL_PATTERN = /^(?:\d{1,7}(?:[.,]\d+)?|[.,]\d+)(?!\d)/
-const NUMBER_WORD_PATTERN = /^([a-z]+)( and a half)?(?= |$)/i
+const NUMBER_WORD_PATTERN = /^[a-z]+(?= |$)/i
+/** "Quarter the onions" and "quarter pounder" hold no fraction. */
+const FRACTION_WORD_PATTERN =
+  /^(?:(?:a|(one|two|three))[ -])?(half|third|quarter(?! (?:the |and |pounder)))s?(?= |$)/i
 const RANGE_SEPARATOR_PATTERN =
   /^ ?(?:-? ?(?:to|or) |[-~〜]|(?:bis|à|a|ou|o|tot|till|til) ) ?/i
 
@@ -25,6 +25,25 @@ function evaluateFraction(fraction: string): number {
   // NFKC expands "½" to "1⁄2", with U+2044 as its slash.
   const [numerator, denominator] = fraction.normalize('NFKC').split(/[/⁄]/)
   return Number(numerator) / Number(denominator)
+}
+
+/** Returns 0 when `word` is not one of NUMBER_WORDS. */
+function evaluateNumberWord(word: string): number {
+  return NUMBER_WORDS.indexOf(word.toLowerCase()) + 1
+}
+
+/** Reads "half", "a quarter" or "two thirds". */
+function readFractionWords(text: string): Match<number> | null {
+  const [matchedText = '', numerator = 'one', word = ''] =
+    FRACTION_WORD_PATTERN.exec(text) ?? []
+  const denominator = DENOMINATORS[word.toLowerCase()]
+  // "Two half chickens" is a count of halves.
+  const isCount = denominator === 2 && evaluateNumberWord(numerator) > 1
+  if (!denominator || isCount) return null
+  return {
+    value: evaluateNumberWord(numerator) / denominator,
+    rest: text.slice(matchedText.length),
+  }
 }
 
 function readNumber(text: string): Match<number> | null {
@@ -48,18 +67,26 @@ function readNumber(text: string): Match<number> | null {
   const decimal = DECIMAL_PATTERN.exec(text)?.[0]
   if (decimal) return createMatch(decimal, Number(decimal.replace(',', '.')))
 
-  const [matchedText = '', word = '', half] =
-    NUMBER_WORD_PATTERN.exec(text) ?? []
-  const wordValue = NUMBER_WORDS.get(word.toLowerCase())
-  if (wordValue === undefined) return null
-  return createMatch(matchedText, half ? wordValue + 0.5 : wordValue)
+  const word = NUMBER_WORD_PATTERN.exec(text)?.[0] ?? ''
+  const wordValue = evaluateNumberWord(word)
+  return (
+    readFractionWords(text) ??
+    (wordValue > 0 ? createMatch(word, wordValue) : null)
+  )
 }
 
-/** Reads a number, or a sum such as "2/3 + 1/4". */
+function readAddend(text: string): Match<number> | null {
+  const operator = /^(?: ?\+ ?| (and) )/i.exec(text)
+  if (!operator) return null
+  const addendText = text.slice(operator[0].length)
+  return operator[1] ? readFractionWords(addendText) : readNumber(addendText)
+}
+
+/** Reads a number, or a sum such as "2/3 + 1/4" or "1 and a half". */
 function readSum(text: string): Match<number> | null {
   const first = readNumber(text)
-  const operator = first && /^ ?\+ ?/.exec(first.rest)
-  const second = operator && readNumber(first.rest.slice(operator[0].length))
+  // "Half and half" is cream.
+  const second = first && !/^half and/i.test(text) && readAddend(first.rest)
   return second
     ? { value: first.value + second.value, rest: second.rest }
     : first

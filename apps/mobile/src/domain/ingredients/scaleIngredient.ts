@@ -1,11 +1,25 @@
-import { readMeasure } from './measure'
 import { formatAmount } from './formatAmount'
+import { inflectName } from './inflectName'
 import type { ParsedIngredient } from './ingredient'
+import { readMeasure } from './measure'
+import { readQuantity } from './quantity'
+import { readUnit } from './units'
+import { APPROXIMATION } from './vocabulary'
 
 type Scalable = Pick<ParsedIngredient, 'quantity' | 'quantityMax'> &
   Partial<Pick<ParsedIngredient, 'preparation'>>
 
-const NOTE_SEPARATOR_PATTERN = /([()]|[;,] | or | for | ?(?<=\D)\/ ?)/
+/** After a digit nothing separates: "2 or 3", "1/2" and "2 (14 oz) cans". */
+const NOTE_SEPARATOR_PATTERN =
+  /((?<!\d )\(| ?\)|[;,] | for |(?<!\d)(?: (?=or |\+ )| ?\/ ?))/
+/** Introduces an alternative, an addition or an estimate of the amount. */
+const INTRODUCTION_PATTERN = new RegExp(
+  `^(?:(?:or|plus|minus|from|\\+) )?${APPROXIMATION}?`,
+  'i'
+)
+/** Follows a number that gives a size, a time, a temperature or a ratio. */
+const UNSCALED_PATTERN =
+  /^(?:[%°º"”x×]|(?:[cf]|degrees?|percent|[cm]m|in|inch(?:es)?|count|by|(?:sec|second|min|minute|hour|hr|day|week|month|year)s?)\b)|\b(?:each|per|apiece|thick|wide|long)\b/i
 
 function scaleQuantities<Value extends Scalable>(
   value: Value,
@@ -18,17 +32,40 @@ function scaleQuantities<Value extends Scalable>(
   }
 }
 
-/** Scales "120 g", "about 1 cup" or "plus 2 tbsp"; returns any other `text` unchanged. */
-function scaleMeasureText(text: string, factor: number): string {
-  const measure = readMeasure(text.replace(/^(?:plus|or|\+) /, ''))
-  if (!measure || !/^(?:total)?$/.test(measure.rest)) return text
-  const prefix = /^[^\d¼-¾⅐-⅞]*(?=[\d¼-¾⅐-⅞])/.exec(text)?.[0] ?? ''
-  return prefix + formatAmount(scaleQuantities(measure.value, factor))
+/** Scales "120 g" or "2 sticks"; with `isIntroduced`, also "3 carrots". */
+function scaleAmountText(
+  text: string,
+  factor: number,
+  isIntroduced: boolean
+): string {
+  const measure = readMeasure(text)
+  const count = measure ?? readQuantity(text)
+  if (!count || !(measure || /^(?: |$)/.test(count.rest))) return text
+  const countUnit = measure ? null : readUnit(count.rest)
+  const unit = measure?.value.unit ?? countUnit?.value ?? ''
+  const rest = (countUnit ?? count).rest.trimStart()
+  const isAlone = unit !== '' && /^(?:total)?$/.test(rest)
+  if (!(isAlone || isIntroduced) || UNSCALED_PATTERN.test(rest)) return text
+
+  const amount = scaleQuantities({ ...count.value, unit }, factor)
+  const name =
+    unit === ''
+      ? inflectName(rest, amount.quantityMax ?? amount.quantity)
+      : rest
+  return [formatAmount(amount), name].filter(Boolean).join(' ')
+}
+
+function scaleNotePart(text: string, factor: number): string {
+  const introduction = INTRODUCTION_PATTERN.exec(text)?.[0] ?? ''
+  const amountText = text.slice(introduction.length)
+  // The words of "or half butter" and "or quarters" are not amounts.
+  const isIntroduced = introduction !== '' && /^[\d¼-¾⅐-⅞]/.test(amountText)
+  return introduction + scaleAmountText(amountText, factor, isIntroduced)
 }
 
 /**
- * Multiplies the quantity and any measure in the note, such as the "(120 g)"
- * of "1 cup flour (120 g)". A package size stays as it is.
+ * Multiplies the quantity and the amounts in the note, such as "(120 g)" and
+ * "or 1 tsp dried". A package size stays as it is.
  */
 export function scaleIngredient<Ingredient extends Scalable>(
   ingredient: Ingredient,
@@ -39,7 +76,7 @@ export function scaleIngredient<Ingredient extends Scalable>(
   if (!ingredient.preparation) return scaled
   const preparation = ingredient.preparation
     .split(NOTE_SEPARATOR_PATTERN)
-    .map((part) => scaleMeasureText(part, factor))
+    .map((part) => scaleNotePart(part, factor))
     .join('')
   return { ...scaled, preparation }
 }

@@ -1,7 +1,12 @@
 import { type AmountWithNotes, NO_AMOUNT, readLeadingAmount } from './amount'
 import { readQuantity } from './quantity'
 import { readUnit } from './units'
-import { SIZE_WORD } from './vocabulary'
+import {
+  NOTE_OPENER,
+  PREPARATION_ADVERB,
+  PREPARATION_VERB,
+  SIZE_WORD,
+} from './vocabulary'
 
 export interface TrailingAmount {
   amount: AmountWithNotes
@@ -10,12 +15,16 @@ export interface TrailingAmount {
 }
 
 const AMOUNT_START_PATTERN =
-  /(?:[ :(]|[^\p{Script=Latin}\d\p{P} ¼-¾⅐-⅞])[x×]?(?=[\d¼-¾⅐-⅞])/gu
+  /(?:[ :(]|[^\p{Script=Latin}\d\p{P} ¼-¾⅐-⅞])[x×]?(?=[\d¼-¾⅐-⅞])|[:-] (?=an? )/gu
 const UNIT_FIRST_PATTERN = /(大さじ|小さじ|大匙|小匙|カップ) ?(?=[\d¼-¾⅐-⅞])/
 /** A number after one of these words describes the ingredient. */
 const PREPOSITION_PATTERN =
   /(?:\b(?:of|from|for|in|into|to|or|and|with|plus|by|at|least|type|typ|tipo|no|number|size|note|notes|step|page|de|en|di|x)\.?|[+#]) ?$/i
 const SIZE_PATTERN = new RegExp(`^${SIZE_WORD}`, 'i')
+const NOTE_PATTERN = new RegExp(
+  `^(?:$| ?[,(+]| ?(?:${PREPARATION_ADVERB}|${PREPARATION_VERB}|${NOTE_OPENER})\\b)`,
+  'i'
+)
 const MAX_BARE_COUNT = 50
 
 /** Reads the Japanese order, in which a spoon precedes its quantity. */
@@ -53,7 +62,7 @@ export function findTrailingAmount(text: string): TrailingAmount | null {
     const isCount = Number(quantity) <= MAX_BARE_COUNT && packageSize === null
     const size = SIZE_PATTERN.exec(rest)?.[0] ?? ''
     const note = rest.slice(size.length)
-    if (/^(?:$| ?[,(+])/.test(note) && (unit !== '' || isCount)) {
+    if (NOTE_PATTERN.test(note) && (unit !== '' || isCount)) {
       return { amount: amount.value, description: `${size} ${name} ${note}` }
     }
   }

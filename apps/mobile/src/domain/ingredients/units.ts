@@ -2,15 +2,16 @@ import { ENGLISH_UNITS } from './englishUnits'
 import type { Match } from './ingredient'
 import { INTERNATIONAL_UNITS } from './internationalUnits'
 import type { UnitDefinition } from './unitDefinition'
+import { OPTIONAL_PLURAL, removeOptionalPlurals } from './vocabulary'
 
 const MAX_UNIT_WORD_COUNT = 3
-const UNIT_WORD_PATTERN =
-  /^ ?(?:\p{L}+(?:\((?:s|n|e|en)\))?\.?|\(\p{L}{3,4}\))/u
+const UNIT_WORD_PATTERN = new RegExp(
+  String.raw`^ ?(?:\p{L}+(?:${OPTIONAL_PLURAL})?\.?|\(\p{L}{3,4}\))`,
+  'u'
+)
 
-function toLookupKey(spelling: string): string {
-  return spelling
-    .toLowerCase()
-    .replace(/\((?:s|n|e|en)\)/g, '')
+function getLookupKey(spelling: string): string {
+  return removeOptionalPlurals(spelling.toLowerCase())
     .replace(/[.\s]+/g, ' ')
     .trim()
 }
@@ -22,7 +23,7 @@ function indexDefinitions(): Map<string, UnitDefinition> {
   for (const suffix of ['s', '']) {
     for (const definition of definitions) {
       for (const spelling of definition.spellings) {
-        index.set(toLookupKey(spelling) + suffix, definition)
+        index.set(getLookupKey(spelling) + suffix, definition)
       }
     }
   }
@@ -32,7 +33,7 @@ function indexDefinitions(): Map<string, UnitDefinition> {
 const DEFINITIONS_BY_SPELLING = indexDefinitions()
 
 function findDefinition(spelling: string): UnitDefinition | undefined {
-  const key = toLookupKey(spelling)
+  const key = getLookupKey(spelling)
   // "T" and "t" are the only spellings that differ by case alone.
   if (key === 't') {
     return DEFINITIONS_BY_SPELLING.get(spelling.includes('T') ? 'tbsp' : 'tsp')

@@ -5,6 +5,15 @@ function joinAlternatives(words: string): string {
 
 export const APPROXIMATION = String.raw`(?:(?:about|approximately|approx|around|roughly|at least|up to|circa|ca|etwa|environ|plm|ongeveer)\b\.? ?|[~約约] ?)`
 
+/** The ending of "egg(s)" and "Zwiebel(n)". */
+export const OPTIONAL_PLURAL = String.raw`\((?:e?[sn]|er?)\)`
+
+const OPTIONAL_PLURAL_PATTERN = new RegExp(OPTIONAL_PLURAL, 'g')
+
+export function removeOptionalPlurals(text: string): string {
+  return text.replace(OPTIONAL_PLURAL_PATTERN, '')
+}
+
 /** Describes the size of an item or how full a measure is. */
 export const SIZE_WORD = `(?:(?:very |extra[- ])?${joinAlternatives(`
   small medium large big jumbo little tiny huge sm md med lg lge xl
@@ -14,7 +23,7 @@ export const SIZE_WORD = `(?:(?:very |extra[- ])?${joinAlternatives(`
 export const UNIT_ADJECTIVE = joinAlternatives(`
   heaped heaping level rounded scant generous good healthy hefty full whole
   thick thin fat plump long packed fresh (?:thumb|walnut|good)[-\\s]sized?
-  gestr\\.? geh\\.? gehäufter? gestrichener? púpozott
+  gestr\\.? geh\\.? gehäufter? gestrichener? kl\\. kleine[rs]? gro(?:ß|ss)e[rs]? púpozott
 `)
 
 export const PREPARATION_ADVERB = joinAlternatives(`
@@ -27,7 +36,7 @@ export const PREPARATION_VERB = joinAlternatives(`
   beaten blanched chilled chopped cleaned cored crumbled crushed cubed deseeded
   deveined diced drained grated halved hulled juiced julienned mashed melted
   minced packed peeled picked pitted pureed puréed quartered rinsed scrubbed
-  seeded shaved shelled shredded shucked sieved sifted sliced slivered smashed
+  seeded shaved shelled shredded shucked sieved sifted sliced slit slivered smashed
   snipped soaked softened squeezed steamed stemmed strained thawed toasted torn
   trimmed warmed washed whisked zested
 `)
@@ -60,15 +69,15 @@ export const NAME_ADJECTIVE = joinAlternatives(`
 /** Starts a note even when no comma precedes it. */
 export const NOTE_OPENER = joinAlternatives(String.raw`
   for to\s(?:taste|serve|garnish|decorate|finish|dust|coat|cover|drizzle|top|glaze|season|sprinkle|line|grease|fry|make)
-  as\s(?:needed|required|desired|necessary) if at\sroom such\sas like plus
+  as\s(?:needed|required|desired|necessary|per\staste) if at\sroom such\sas like plus
   preferably optional divided cut\s(?:in|into|up) that which about
   made\s(?:with|from) mixed\swith dissolved\sin from\s(?:\d\S*|about)
   nach\s(?:geschmack|belieben) zum naar\ssmaak efter\ssmag etter\ssmak
-  al\sgusto a\sgosto q\.?b\.? ízlés\sszerint selon pour til\s(?:stegning|steking|servering|pynt) till\s(?:stekning|servering)
+  по\sвкусу do\ssmaku à(?=\s\d) al\sgusto a\sgosto q\.?b\.? ízlés\sszerint selon pour til\s(?:stegning|steking|servering|pynt) till\s(?:stekning|servering)
 `)
 
 /** Stands in for a quantity, before or after the name. */
 export const UNMEASURED_AMOUNT = joinAlternatives(String.raw`
-  q\.b\. etwas some (?:a\s)?few several additional extra(?![-\s](?:virgin|firm|lean|large|sharp|thick|strong|fine|hot|dry|wide|mature)) a\slittle (?:a\s)?couple(?:\sof)? beetje
+  q\.b\. n\.\s?b\. etwas some (?:a\s)?few several additional extra(?![-\s](?:virgin|firm|lean|large|sharp|thick|strong|fine|hot|dry|wide|mature)) a\slittle (?:a\s)?couple(?:\sof)? beetje
   ízlés\sszerint 適量 適宜 少々 适量 少许
 `)
