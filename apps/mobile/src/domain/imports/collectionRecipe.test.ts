@@ -93,3 +93,21 @@ test('rejects a recipe whose text is over the limit', () => {
   const json = encodeMelaRecipe({ notes: 'a'.repeat(MAX_RECIPE_TEXT_LENGTH) })
   expect(parseCollectionRecipe(json)).toEqual({ error: 'tooLarge' })
 })
+
+test('reads the links and photos in the text of a Paprika recipe', () => {
+  const recipe = {
+    name: 'Pesto pasta',
+    ingredients: '[recipe:Pesto]',
+    directions: 'Toss well. [photo:1]',
+  }
+  expect(
+    parseCollectionRecipe(strToU8(JSON.stringify(recipe))).draft
+  ).toMatchObject({ ingredients: [{ name: 'Pesto' }], steps: ['Toss well.'] })
+})
+
+test('removes Markdown from an ingredient, and keeps a bold heading', () => {
+  const ingredients = '**Broth**\n**1 cup** [dashi](https://example.com/dashi)'
+  expect(
+    parseCollectionRecipe(encodeMelaRecipe({ ingredients })).draft.ingredients
+  ).toMatchObject([{ quantity: 1, name: 'dashi', group: 'Broth' }])
+})

@@ -1,5 +1,7 @@
 import { strFromU8 } from 'fflate'
 import { z } from 'zod'
+import { readGroupHeading } from '../ingredients/groupHeading'
+import { splitLines } from '../ingredients/normalizeLine'
 import { parseIngredientLines } from '../ingredients/parseIngredient'
 import { EMPTY_RECIPE_DRAFT, type RecipeDraft } from '../recipes/recipe'
 import { normalizeTags } from '../recipes/tags'
@@ -26,6 +28,10 @@ const textSchema = z
   ])
   .nullish()
   .transform((text) => text?.trim() ?? '')
+/** Paprika embeds a photo as "[photo:1]" and a link as "[recipe:Pesto]". */
+const paprikaTextSchema = textSchema.transform((text) =>
+  text.replace(/ ?\[photo:[^[\]]*\]|\[recipe:([^[\]]*)\]/g, '$1')
+)
 const flagSchema = z
   .union([z.boolean(), z.number()])
   .nullish()
@@ -35,10 +41,10 @@ const paprikaSchema = z
   .object({
     name: z.string(),
     servings: textSchema,
-    ingredients: textSchema,
-    directions: textSchema,
-    description: textSchema,
-    notes: textSchema,
+    ingredients: paprikaTextSchema,
+    directions: paprikaTextSchema,
+    description: paprikaTextSchema,
+    notes: paprikaTextSchema,
     nutritional_info: textSchema,
     source: textSchema,
     source_url: textSchema,
@@ -103,7 +109,14 @@ const exportedRecipeSchema = z.union([paprikaSchema, melaSchema])
 
 type ExportedRecipe = z.infer<typeof exportedRecipeSchema>
 
-function toDraft(recipe: ExportedRecipe): RecipeDraft {
+/** A bold line keeps its Markdown, which makes it a group heading. */
+function removeIngredientMarkdown(text: string): string {
+  return splitLines(text)
+    .map((line) => (readGroupHeading(line) ? line : removeMarkdown(line)))
+    .join('\n')
+}
+
+function createDraft(recipe: ExportedRecipe): RecipeDraft {
   const link = findLink(recipe.source)
   const sourceUrl = 'url' in link ? link.url : null
   const servings = parseServings(recipe.yield)
@@ -124,11 +137,13 @@ function toDraft(recipe: ExportedRecipe): RecipeDraft {
     dietaryTags: normalizeTags(recipe.categories.split('\n')),
     notes: notes.filter(Boolean).map(String).map(removeMarkdown).join('\n\n'),
     isFavorite: recipe.isFavorite,
-    ingredients: parseIngredientLines(recipe.ingredients).map((ingredient) => ({
+    ingredients: parseIngredientLines(
+      removeIngredientMarkdown(recipe.ingredients)
+    ).map((ingredient) => ({
       ...ingredient,
       cost: null,
     })),
-    steps: parseStepLines(recipe.instructions.split(/\r\n|[\r\n\u2028\u2029]/)),
+    steps: parseStepLines(splitLines(recipe.instructions)),
   }
 }
 
@@ -146,7 +161,7 @@ export function parseCollectionRecipe(
   if (!recipe?.title.trim()) return { error: 'notRecipe' }
   if (JSON.stringify(recipe).length > MAX_RECIPE_TEXT_LENGTH)
     return { error: 'tooLarge' }
-  const draft = toDraft(recipe)
+  const draft = createDraft(recipe)
   // Any JSON object may have a name, so a recipe needs some content as well.
   const isEmpty =
     draft.ingredients.length + draft.steps.length === 0 &&

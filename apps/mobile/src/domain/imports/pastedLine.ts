@@ -37,7 +37,7 @@ const SECTION_PATTERNS = SECTION_HEADINGS.map(
     ] as const
 )
 
-const COUNT = String.raw`(?:about )?\d[^.]{0,30}`
+const COUNT = String.raw`(?:about )?\d(?:\.\d)?[^.]{0,30}`
 const PEOPLE =
   'servings?|portions?|people|persons?|portionen|personen|personnes|personas|porciones|persone|porções|portioner'
 const DETAIL_PATTERNS: readonly (readonly [keyof RecipeDetails, RegExp])[] = [
@@ -70,6 +70,8 @@ const DETAIL_PATTERNS: readonly (readonly [keyof RecipeDetails, RegExp])[] = [
   ['total', /^((?:\d+ ?(?:h|hrs?|hours?|mins?|minutes)\b ?){1,2})$/i],
   ['link', /^(?:(?:source|from|link|via|recipe):? )?(https?:\/\/\S+)$/i],
 ]
+const DETAIL_SEPARATOR_PATTERN =
+  / ?[|·•] ?|[,;] | (?=(?:prep|cook|total) time\b|(?:servings|serves|yield):? \d)/i
 
 const COOKING_VERBS =
   `add allow arrange bake beat blend blitz boil bring brown\\s(?:the|off)
@@ -113,7 +115,9 @@ export function readSectionHeading(
 /** Reads a line of only details, such as "Serves 4 | Prep: 10 min". */
 export function readDetails(line: string): Partial<RecipeDetails> | null {
   const details: Partial<RecipeDetails> = {}
-  const parts = normalizeLine(removeListMarker(line)).split(/ ?[|·•] ?|[,;] /)
+  const parts = normalizeLine(removeListMarker(line)).split(
+    DETAIL_SEPARATOR_PATTERN
+  )
   for (const part of parts) {
     const detail = DETAIL_PATTERNS.find(([, pattern]) => pattern.test(part))
     if (!detail) return null

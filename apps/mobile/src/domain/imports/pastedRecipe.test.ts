@@ -193,6 +193,32 @@ test('keeps a step that starts with a number among the steps', () => {
   ])
 })
 
+test.each(['10 minutes', 'Bake: 10 minutes'])(
+  'keeps %j among the steps',
+  (line) => {
+    expect(parseLines(INGREDIENTS, 'Method', STEPS, line)).toMatchObject({
+      steps: [...STEPS, line],
+      totalMinutes: null,
+    })
+  }
+)
+
+test('reads a bold line among the ingredients as a group', () => {
+  expect(
+    parseLines('Ingredients', '**Sauce**', '1 tbsp miso').ingredients
+  ).toMatchObject([{ name: 'miso', group: 'Sauce' }])
+})
+
+test.each(['#dinner #vegan', 'Makes 1.5 litres'])(
+  'keeps %j as a note',
+  (line) => {
+    expect(parseLines(DAL.title, INGREDIENTS, STEPS, line)).toMatchObject({
+      ...DAL,
+      notes: line,
+    })
+  }
+)
+
 test('loses no line of any text', () => {
   const prefix = fc.constantFrom(
     '',

@@ -1,8 +1,8 @@
 import { parseIngredientLines } from '../ingredients/parseIngredient'
 import { removeListMarker } from '../ingredients/normalizeLine'
 import { EMPTY_RECIPE_DRAFT, type RecipeDraft } from '../recipes/recipe'
-import { collapseWhitespace } from '../text'
 import { findLink } from './link'
+import { joinIngredientCells, splitPastedText } from './pastedLayout'
 import {
   classifyLine,
   type LineKind,
@@ -24,10 +24,10 @@ import { getTotalMinutes } from './totalTime'
 export const MAX_PASTED_TEXT_LENGTH = 50_000
 
 const MAX_TITLE_LENGTH = 100
-/** The time and sender that a chat app puts before each copied message. */
-const CHAT_PREFIX_PATTERN =
-  /^\u200e?\[[\d/.,: -]{5,25}(?:[ap]m)?[\d/., ]{0,12}\] [^:]{1,40}: /i
-
+const HASHTAGS_PATTERN = /^#\S+(?: #\S+)+$/
+/** Among the steps, "10 minutes" and "Bake: 1 hour" are not the recipe's times. */
+const STEP_TIME_PATTERN = /^(?:(?:cook|bake): )?\d+ ?(?:h|min)/i
+const BOLD_LINE_PATTERN = /^\*\*[^*\d.:]+\*\*$/
 const AMOUNT_PATTERN = /[\d¼-¾⅐-⅞](?!\d*[ -]?(?:min|ingredient|分))|^an? /i
 
 interface Line {
@@ -81,11 +81,12 @@ function readLines(text: string): { lines: Line[]; details: RecipeDetails } {
   let section: Section | null = null
   let followsBlankLine = false
 
-  for (const rawLine of text.split(/\r\n|[\r\n\u2028\u2029]/)) {
-    const line = removeMarkdown(
-      collapseWhitespace(rawLine).replace(CHAT_PREFIX_PATTERN, '')
-    )
-    const lineDetails = readDetails(line)
+  for (const rawLine of splitPastedText(text)) {
+    // Below a section heading, a bold line names a group.
+    const isGroup = section !== null && BOLD_LINE_PATTERN.test(rawLine)
+    const line = removeMarkdown(rawLine) + (isGroup ? ':' : '')
+    const isStepTime = section === 'steps' && STEP_TIME_PATTERN.test(line)
+    const lineDetails = isStepTime ? null : readDetails(line)
     if (lineDetails || !/[\p{L}\p{N}]/u.test(line)) {
       Object.assign(details, lineDetails)
       followsBlankLine = true
@@ -96,7 +97,9 @@ function readLines(text: string): { lines: Line[]; details: RecipeDetails } {
     let texts =
       section === 'steps' || section === 'notes' ? [line] : splitParagraph(line)
     // "Tip: ..." is one note, and does not end the section that it stands in.
-    const lineSection: Section | null = heading?.section ?? section
+    const lineSection: Section | null = HASHTAGS_PATTERN.test(line)
+      ? 'notes'
+      : (heading?.section ?? section)
     if (heading?.section === 'notes' && heading.content) {
       texts = [line]
     } else if (heading) {
@@ -241,15 +244,18 @@ export function parsePastedRecipe(text: string): RecipeDraft {
   const { ingredients, steps, notes } = assignSections(
     lines.filter((line) => line !== titleLine)
   )
+  const servings = parseServings(details.servings)
+  // A yield such as "Makes 1.5 litres" has no field.
+  if (servings === null) notes.push(details.servings)
   return {
     ...EMPTY_RECIPE_DRAFT,
     title: titleLine ? cleanTitle(titleLine.text) : '',
-    servings: parseServings(details.servings),
+    servings,
     sourceUrl: details.link || null,
     totalMinutes: getTotalMinutes(details),
     notes: notes.join('\n').trim(),
     ingredients: parseIngredientLines(
-      ingredients.map(removeStepMarker).join('\n')
+      joinIngredientCells(ingredients).map(removeStepMarker).join('\n')
     ).map((ingredient) => ({ ...ingredient, cost: null })),
     steps: parseStepLines(steps),
   }

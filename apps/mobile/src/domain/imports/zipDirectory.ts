@@ -4,6 +4,7 @@
  * fflate reads the directory only from a file that is whole in memory. Its
  * streaming reader finds the end of an entry by searching for a signature,
  * which compressed photos contain by chance about once in 1.4 GB.
+ * docs/importing.md gives the reasons against other ZIP libraries.
  */
 import { strFromU8 } from 'fflate'
 
