@@ -5,9 +5,12 @@ import { encodePaprikaCollection } from '../../../test/fixtures/recipeCollection
 import { renderApp } from '../../../test/renderApp'
 import { createPickedFile } from '../../../test/testServices'
 
-const chooseFile = async (content) => {
+const chooseFile = async (content, fileFields = {}) => {
   const app = await renderApp()
-  const file = content && createPickedFile('Export.paprikarecipes', content)
+  const file = content && {
+    ...createPickedFile('Export.paprikarecipes', content),
+    ...fileFields,
+  }
   app.services.filePicker.pickFile.mockResolvedValue(file)
   await app.navigate('CollectionImport')
   await press('Choose a file')
@@ -40,6 +43,15 @@ test('deletes its copy of the file', async () => {
   const file = await chooseFile(encodePaprikaCollection(['Dal']))
   await screen.findByText('1 recipe imported')
   expect(file.release).toHaveBeenCalledTimes(1)
+})
+
+test('reports the import when its copy of the file cannot be deleted', async () => {
+  await chooseFile(encodePaprikaCollection(['Dal']), {
+    release: () => {
+      throw new Error('File not found')
+    },
+  })
+  expect(await screen.findByText('1 recipe imported')).toBeOnTheScreen()
 })
 
 test('stays on the introduction when the picker is cancelled', async () => {

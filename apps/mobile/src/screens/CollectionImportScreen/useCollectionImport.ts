@@ -50,7 +50,11 @@ export const useCollectionImport = (): CollectionImport => {
     const report = await dispatch(
       importCollectionFile(file, { signal, onProgress: showProgress })
     )
-    file.release()
+    try {
+      file.release()
+    } catch {
+      // The recipes are saved, and the system clears the cache directory.
+    }
     return report
   }
 
