@@ -1,6 +1,6 @@
 import { useDeferredValue, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { useWindowDimensions } from 'react-native'
 import Button from '../../components/Button'
 import PasteButton from '../../components/PasteButton'
 import Screen from '../../components/Screen'
@@ -14,11 +14,15 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard'
 import type { StackScreenProps } from '../../navigation/routes'
 import PastePreview from './PastePreview'
 
+/** Leaves the field's error and the Paste button in view on a small phone. */
+const INPUT_HEIGHT_RATIO = 0.3
+
 const PasteRecipeScreen = ({
   navigation,
   route,
 }: StackScreenProps<'PasteRecipe'>) => {
   const { t } = useTranslation()
+  const { height: windowHeight } = useWindowDimensions()
   const [text, setText] = useState(route.params?.text ?? '')
   const [wasSubmitted, setWasSubmitted] = useState(false)
   const previewText = useDeferredValue(text)
@@ -61,7 +65,7 @@ const PasteRecipeScreen = ({
         value={text}
         onChangeText={setText}
         multiline
-        style={styles.input}
+        style={{ height: windowHeight * INPUT_HEIGHT_RATIO, lineHeight: 22 }}
       />
       {isBlank ? (
         <PasteButton onPaste={setText} />
@@ -73,7 +77,3 @@ const PasteRecipeScreen = ({
 }
 
 export default PasteRecipeScreen
-
-const styles = StyleSheet.create({
-  input: { height: 320, lineHeight: 22 },
-})
