@@ -116,6 +116,15 @@ test('ignores an answer that arrives after Cancel', async () => {
   ).toBeOnTheScreen()
 })
 
+test('keeps a share that arrives during an import on screen', async () => {
+  const { services } = await openImport()
+  const sendResponse = holdResponse(services)
+  await press('Import recipe')
+  await act(async () => services.incomingShares.receiveText('2 eggs'))
+  await sendResponse()
+  expect(screen.getByDisplayValue('2 eggs')).toBeOnTheScreen()
+})
+
 test('opens filled in for a shared link, and sends nothing yet', async () => {
   const { services } = await renderApp()
   await act(async () =>

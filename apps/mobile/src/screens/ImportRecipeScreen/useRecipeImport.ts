@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react'
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback, useRef, useState } from 'react'
 import { serverApi, type ImportErrorCode } from '../../api/generated'
 import { createImportedDraft } from '../../domain/imports/importedRecipe'
 import type { RecipeDraft } from '../../domain/recipes/recipe'
@@ -58,11 +59,13 @@ export const useRecipeImport = (
   const [state, setState] = useState<ImportState>({ status: 'idle' })
   const requestRef = useRef<{ abort(): void } | null>(null)
 
-  const abortRequest = (): void => {
+  const resetImport = useCallback((): void => {
     requestRef.current?.abort()
     requestRef.current = null
-  }
-  useEffect(() => abortRequest, [])
+    setState({ status: 'idle' })
+  }, [])
+  // A late draft would replace whichever screen is on top, such as a new share.
+  useFocusEffect(useCallback(() => resetImport, [resetImport]))
 
   const startImport = async (url: string): Promise<void> => {
     if (requestRef.current) return
@@ -81,7 +84,7 @@ export const useRecipeImport = (
     setState({ status: 'reading', url })
     // React Native's fetch drops an abort's reason, so the timeout is kept here.
     const timeoutId = setTimeout(() => {
-      abortRequest()
+      resetImport()
       setState({ status: 'failed', url, cause: 'timeout' })
     }, IMPORT_TIMEOUT_MS)
 
@@ -92,11 +95,6 @@ export const useRecipeImport = (
     if (data) onImported(createImportedDraft(data, url))
     else
       setState({ status: 'failed', url, cause: getFailureCause(error ?? {}) })
-  }
-
-  const resetImport = (): void => {
-    abortRequest()
-    setState({ status: 'idle' })
   }
 
   return { state, startImport, resetImport }
