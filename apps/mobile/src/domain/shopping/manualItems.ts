@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { getWeekEnd, type CalendarDay } from '../calendar'
+import type { ParsedIngredient } from '../ingredients/ingredient'
 import { getIngredientKey } from '../ingredients/ingredientKey'
 import { parseIngredientLine } from '../ingredients/parseIngredient'
 import { getWeekMiddle } from '../planner/week'
@@ -30,9 +31,30 @@ export const getManualItemDate = (
     ? today
     : getWeekMiddle(weekStart)
 
+/** Digits that are part of a word, as in "7up"; "2x" is a count. */
+const NUMBERED_NAME_PATTERN = /^\d+(?!x)\p{L}/iu
+
+/** A line with no quantity names a product ("cup noodles"), so it stays whole. */
+const parseItemLine = (line: string): ParsedIngredient => {
+  const parsedLine = parseIngredientLine(line)
+  const isName =
+    parsedLine.quantity === null ||
+    (parsedLine.unit === '' && NUMBERED_NAME_PATTERN.test(line))
+  if (!isName) return parsedLine
+  return {
+    originalLine: line,
+    name: line,
+    quantity: null,
+    quantityMax: null,
+    unit: '',
+    packageSize: null,
+    preparation: null,
+  }
+}
+
 export const parseManualItem = (record: ManualItemRecord): ManualItem => {
   const { name, quantity, quantityMax, unit, packageSize, preparation } =
-    parseIngredientLine(record.line)
+    parseItemLine(record.line)
   return {
     source: 'manual',
     id: record.id,
