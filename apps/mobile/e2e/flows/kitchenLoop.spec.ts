@@ -29,12 +29,13 @@ test(
 
     await test.step('shop', async () => {
       await app.tap(/^Shopping list · 2 to buy/)
-      for (const [item, name, price] of [
-        ['rice 300 g', 'rice', '0.90'],
-        ['lemon 2', 'lemon', '1.20'],
+      for (const [item, name, quantity, price] of [
+        ['rice 300 g', 'rice', '500', '1.50'],
+        ['lemon 2', 'lemon', '2', '1.20'],
       ]) {
         await app.tap(`${item}, Lemon rice`)
         await app.tap(`Add a price for ${name}`)
+        await app.fill('Amount bought', quantity)
         await app.fill('Price paid', price)
         await app.tap('Save price')
       }

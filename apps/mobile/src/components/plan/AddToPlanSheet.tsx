@@ -11,7 +11,7 @@ import Sheet from '../Sheet'
 import { awaitWrite, showToast } from '../toast/showToast'
 import PositionPicker from './PositionPicker'
 import ServingsRow from './ServingsRow'
-import SheetSubtitle from './SheetSubtitle'
+import SheetSubtitle from '../SheetSubtitle'
 import { usePositionLabel } from './usePositionLabel'
 
 interface Props {

@@ -8,7 +8,7 @@ import Button from '../Button'
 import Sheet from '../Sheet'
 import { awaitWrite, showToast } from '../toast/showToast'
 import PositionPicker from './PositionPicker'
-import SheetSubtitle from './SheetSubtitle'
+import SheetSubtitle from '../SheetSubtitle'
 import { usePositionLabel } from './usePositionLabel'
 
 interface Props {

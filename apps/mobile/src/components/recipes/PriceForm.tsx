@@ -19,6 +19,8 @@ import { createPriceSchema, getMeasuredDimension } from './priceSchema'
 interface Props {
   /** The line to price. Its name, package size and dimension are fixed. */
   ingredient?: CostableLine
+  /** Prefills the amount bought. A weight or a volume otherwise starts blank. */
+  purchasedQuantity?: number | null
   /** The remembered price to edit. */
   storedPrice?: StoredPrice
   defaultName?: string
@@ -36,6 +38,7 @@ const SUGGESTED_UNITS = {
 /** Asks for an amount bought and its price, and remembers them. */
 const PriceForm = ({
   ingredient,
+  purchasedQuantity,
   storedPrice,
   defaultName = '',
   onSaved,
@@ -48,7 +51,9 @@ const PriceForm = ({
   const isUnitFixed = ingredient !== undefined && dimension === null
 
   const line: CostableLine | undefined = storedPrice ?? ingredient
-  const quantity = line?.quantityMax ?? line?.quantity ?? (dimension ? null : 1)
+  // A jar's price typed beside a recipe's "2 tsp" would inflate every cost.
+  const quantity =
+    storedPrice?.quantity ?? purchasedQuantity ?? (dimension ? null : 1)
   const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(createPriceSchema(t, amountInput, dimension)),
     defaultValues: {

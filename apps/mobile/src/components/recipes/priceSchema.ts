@@ -48,6 +48,7 @@ export const createPriceSchema = (
       price: createAmountSchema(amountInput),
     })
     .transform((price) => {
+      // The refinement of `quantity` has already refused a null range.
       const range = parseQuantityField(price.quantity, price.unit)
       return range ? { ...price, quantity: range.quantity } : z.NEVER
     })

@@ -42,9 +42,14 @@ export interface PlannedMeal extends PlanEntry {
 export const isOpenEntry = (entry: PlannedMeal): boolean =>
   entry.loggedMeal === null && !entry.isSkipped
 
-export const comparePositions = (a: PlanPosition, b: PlanPosition): number =>
-  Date.parse(a.date) - Date.parse(b.date) ||
-  MEAL_SLOTS.indexOf(a.slot) - MEAL_SLOTS.indexOf(b.slot)
+export const comparePositions = (
+  left: PlanPosition,
+  right: PlanPosition
+): number =>
+  Date.parse(left.date) - Date.parse(right.date) ||
+  MEAL_SLOTS.indexOf(left.slot) - MEAL_SLOTS.indexOf(right.slot)
 
-export const isSamePosition = (a: PlanPosition, b: PlanPosition): boolean =>
-  a.date === b.date && a.slot === b.slot
+export const isSamePosition = (
+  left: PlanPosition,
+  right: PlanPosition
+): boolean => left.date === right.date && left.slot === right.slot

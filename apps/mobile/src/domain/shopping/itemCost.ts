@@ -1,5 +1,6 @@
 import type { Amount } from '../ingredients/ingredient'
 import { needsPrice } from '../ingredients/ingredientKey'
+import { isCountUnit } from '../ingredients/units'
 import {
   getLineCost,
   type CostableLine,
@@ -23,6 +24,15 @@ export const getPricedAmount = ({
   unit,
   packageSize,
 })
+
+/**
+ * Returns the quantity that a price is likely for. A planned weight or volume
+ * is what the recipes use, which says nothing about the package that is sold.
+ */
+export const getPurchasedQuantity = (item: UnresolvedItem): number | null =>
+  item.source === 'manual' || isCountUnit(item.unit)
+    ? (item.quantityMax ?? item.quantity)
+    : null
 
 /** Typed costs win; the remaining quantity is costed at its remembered price. */
 export const getItemCost = (

@@ -28,8 +28,11 @@ const QUANTITY_TOLERANCE = 1e-6
 const getItemId = (item: { ingredientKey: string; unit: string }): string =>
   `${item.ingredientKey}#${item.unit}`
 
-const addQuantities = (a: number | null, b: number | null): number | null =>
-  a === null && b === null ? null : (a ?? 0) + (b ?? 0)
+const addQuantities = (
+  left: number | null,
+  right: number | null
+): number | null =>
+  left === null && right === null ? null : (left ?? 0) + (right ?? 0)
 
 /** Sums `parts` to the quantity that is bought: a count rounds up. */
 const getPurchaseQuantity = (

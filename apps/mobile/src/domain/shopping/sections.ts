@@ -10,12 +10,12 @@ export interface ShoppingSection {
 
 const SECTION_NAMES: SectionName[] = [...AISLES, 'basket']
 
-const compareText = (a: string, b: string): number =>
-  Number(a > b) - Number(a < b)
+const compareText = (left: string, right: string): number =>
+  Number(left > right) - Number(left < right)
 
 /** Sorts by name, which keeps the different units of one name adjacent. */
-const compareItems = (a: ShoppingItem, b: ShoppingItem): number =>
-  compareText(a.nameKey, b.nameKey) || compareText(a.unit, b.unit)
+const compareItems = (left: ShoppingItem, right: ShoppingItem): number =>
+  compareText(left.nameKey, right.nameKey) || compareText(left.unit, right.unit)
 
 /** Groups by aisle, with the basket last and no empty section. */
 export const groupItems = (

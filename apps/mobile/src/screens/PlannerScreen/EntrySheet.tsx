@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Button from '../../components/Button'
 import Notice from '../../components/Notice'
-import ActionRow from '../../components/plan/ActionRow'
-import SheetSubtitle from '../../components/plan/SheetSubtitle'
+import ActionRow from '../../components/ActionRow'
+import SheetSubtitle from '../../components/SheetSubtitle'
 import { useEntryNavigation } from '../../components/plan/useEntryNavigation'
 import { usePositionLabel } from '../../components/plan/usePositionLabel'
 import RowGroup from '../../components/RowGroup'
@@ -47,7 +47,7 @@ const EntrySheet = ({
   const { id, title, recipeId, loggedMeal } = entry
   const isOpen = isOpenEntry(entry)
 
-  const closeBefore = (navigate: () => void) => (): void => {
+  const closeAndNavigate = (navigate: () => void): void => {
     onClose()
     navigate()
   }
@@ -76,14 +76,16 @@ const EntrySheet = ({
             {recipeId && (
               <Button
                 label={t('planner.entry.cook')}
-                onPress={closeBefore(() => openCookMode(entry, recipeId))}
+                onPress={() =>
+                  closeAndNavigate(() => openCookMode(entry, recipeId))
+                }
                 style={styles.button}
               />
             )}
             <Button
               variant={recipeId ? 'secondary' : 'primary'}
               label={t('planner.entry.log')}
-              onPress={closeBefore(() => openLogMeal(entry))}
+              onPress={() => closeAndNavigate(() => openLogMeal(entry))}
               style={styles.button}
             />
           </View>
@@ -97,9 +99,11 @@ const EntrySheet = ({
           <ActionRow
             icon="receipt-outline"
             title={t('planner.entry.viewMeal')}
-            onPress={closeBefore(() =>
-              navigation.navigate('LogMeal', { mealId: loggedMeal.id })
-            )}
+            onPress={() =>
+              closeAndNavigate(() =>
+                navigation.navigate('LogMeal', { mealId: loggedMeal.id })
+              )
+            }
           />
         )}
         {!loggedMeal && entry.isSkipped && (
@@ -115,9 +119,11 @@ const EntrySheet = ({
           <ActionRow
             icon="book-outline"
             title={t('planner.entry.viewRecipe')}
-            onPress={closeBefore(() =>
-              navigation.navigate('RecipeDetail', { recipeId })
-            )}
+            onPress={() =>
+              closeAndNavigate(() =>
+                navigation.navigate('RecipeDetail', { recipeId })
+              )
+            }
           />
         )}
         {!loggedMeal && (

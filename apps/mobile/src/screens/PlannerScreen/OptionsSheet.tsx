@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import ActionRow from '../../components/plan/ActionRow'
+import ActionRow from '../../components/ActionRow'
 import { useWeekLabel } from '../../components/plan/useWeekLabel'
 import RowGroup from '../../components/RowGroup'
 import Sheet from '../../components/Sheet'

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import IconBadge from '../../components/IconBadge'
-import Row from '../../components/Row'
+import ActionRow from '../../components/ActionRow'
 import RowGroup from '../../components/RowGroup'
 import Sheet from '../../components/Sheet'
 import { showFailureToast } from '../../components/toast/showToast'
@@ -24,19 +23,17 @@ const ActionSheet = ({ recipe, onEdit, onClose }: Props) => {
   return (
     <Sheet title={recipe.title} onClose={onClose}>
       <RowGroup>
-        <Row
+        <ActionRow
           title={t('recipes.detail.edit')}
-          leading={<IconBadge name="create-outline" />}
-          trailing={null}
+          icon="create-outline"
           onPress={() => {
             onClose()
             onEdit()
           }}
         />
-        <Row
+        <ActionRow
           title={t('recipes.detail.share')}
-          leading={<IconBadge name="share-outline" />}
-          trailing={null}
+          icon="share-outline"
           onPress={() => {
             onClose()
             return sharing
@@ -44,11 +41,10 @@ const ActionSheet = ({ recipe, onEdit, onClose }: Props) => {
               .catch(() => showFailureToast('shareFailed'))
           }}
         />
-        <Row
+        <ActionRow
           title={t('recipes.detail.delete')}
-          titleColor="danger"
-          leading={<IconBadge name="trash-outline" tone="danger" />}
-          trailing={null}
+          isDestructive
+          icon="trash-outline"
           onPress={() => {
             onClose()
             return confirmAndDelete()

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import Button from '../../components/Button'
 import PriceForm from '../../components/recipes/PriceForm'
 import Sheet from '../../components/Sheet'
-import Text from '../../components/Text'
+import SheetSubtitle from '../../components/SheetSubtitle'
 import { formatIngredientLine } from '../../domain/ingredients/formatIngredient'
 import type { Ingredient } from '../../domain/recipes/recipe'
 
@@ -25,19 +25,16 @@ const PriceQueueSheet = ({ lines, onClose }: Props) => {
   const line = lines[index]
   if (line === undefined) return null
 
-  // A jar's price typed beside a prefilled "2 tsp" would inflate every cost.
-  const ingredient = { ...line, quantity: null, quantityMax: null }
-
   return (
     <Sheet title={t('prices.priceOf', { name: line.name })} onClose={onClose}>
-      <Text color="textMuted">
-        {t('prices.needed', {
+      <SheetSubtitle
+        text={t('prices.needed', {
           number: index + 1,
           count: lines.length,
           line: formatIngredientLine({ ...line, preparation: null }),
         })}
-      </Text>
-      <PriceForm key={index} ingredient={ingredient} onSaved={showNextLine}>
+      />
+      <PriceForm key={index} ingredient={line} onSaved={showNextLine}>
         <Button
           variant="plain"
           label={t('prices.skip')}

@@ -1,5 +1,4 @@
-import BottomSheet from '@gorhom/bottom-sheet'
-import { act, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { createDraft } from '../../../dev/sampleData/sampleRecipes'
 import {
   fillField,
@@ -10,6 +9,7 @@ import {
 } from '../../../test/actions'
 import { saveTestRecipe } from '../../../test/recipeFixtures'
 import { renderApp } from '../../../test/renderApp'
+import { dragSheetAway } from '../../../test/sheetActions'
 import IngredientText from '../../components/recipes/IngredientText'
 import { openDatabase } from '../../database/database'
 import { getRecipe } from '../../database/recipes/readRecipe'
@@ -41,9 +41,6 @@ const saveAndRead = async (app) => {
   await findControl('More actions')
   return (await readRecipes(app))[0]
 }
-
-const dragSheetAway = () =>
-  act(async () => screen.UNSAFE_getByType(BottomSheet.type).props.onClose())
 
 test('typed fields are saved, with lines that were not added yet', async () => {
   const app = await openEditor()

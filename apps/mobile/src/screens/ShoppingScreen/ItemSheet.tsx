@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
+import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import DishTile from '../../components/DishTile'
 import Icon from '../../components/Icon'
-import ActionRow from '../../components/plan/ActionRow'
+import ActionRow from '../../components/ActionRow'
 import Row from '../../components/Row'
 import RowGroup from '../../components/RowGroup'
 import Sheet from '../../components/Sheet'
@@ -13,6 +14,7 @@ import {
   type ManualItemRecord,
   type ShoppingItem,
 } from '../../domain/shopping/shoppingItem'
+import { collapseWhitespace } from '../../domain/text'
 import { useFormat } from '../../hooks/useFormat'
 import {
   useAddStapleMutation,
@@ -38,10 +40,20 @@ const ItemSheet = ({ item, onChooseAisle, onSetPrice, onClose }: Props) => {
   const [saveManualItem] = useSaveManualItemMutation()
   const [deleteManualItem] = useDeleteManualItemMutation()
   const { name, nameKey, cost } = item
+  const typedLineRef = useRef('')
 
-  const closeWithUndo = (title: string, undo: () => unknown): void => {
+  /** Saves an edit of a manual item's line, which leaving the sheet would lose. */
+  const saveLineAndLeave = async (leaveSheet: () => void): Promise<void> => {
+    const line = collapseWhitespace(typedLineRef.current)
+    if (item.source === 'manual' && line !== '') {
+      await awaitWrite(saveManualItem({ ...item.record, line }))
+    }
+    leaveSheet()
+  }
+
+  const closeWithUndo = (title: string, onUndo: () => unknown): void => {
     onClose()
-    showToast({ title, action: { label: t('common.undo'), onPress: undo } })
+    showToast({ title, action: { label: t('common.undo'), onPress: onUndo } })
   }
 
   const markAsStaple = async (): Promise<void> => {
@@ -64,16 +76,22 @@ const ItemSheet = ({ item, onChooseAisle, onSetPrice, onClose }: Props) => {
   }
 
   return (
-    <Sheet title={formatItem(item)} onClose={onClose}>
+    <Sheet title={formatItem(item)} onClose={() => saveLineAndLeave(onClose)}>
       {item.source === 'manual' && (
-        <ManualItemForm record={item.record} onSaved={onClose} />
+        <ManualItemForm
+          record={item.record}
+          onChangeText={(text) => {
+            typedLineRef.current = text
+          }}
+          onSaved={onClose}
+        />
       )}
       <RowGroup>
         <Row
           title={t('shopping.item.aisle')}
           value={t(`shopping.sections.${item.aisle}`)}
           leading={<Icon name="storefront-outline" color="accent" />}
-          onPress={onChooseAisle}
+          onPress={() => saveLineAndLeave(onChooseAisle)}
         />
         {getPricedAmount(item).quantity !== null && (
           <ActionRow
@@ -84,7 +102,7 @@ const ItemSheet = ({ item, onChooseAisle, onSetPrice, onClose }: Props) => {
                 ? t('shopping.item.priceHint')
                 : t('shopping.item.cost', { amount: formatMoney(cost) })
             }
-            onPress={onSetPrice}
+            onPress={() => saveLineAndLeave(onSetPrice)}
           />
         )}
         {item.source === 'plan' ? (

@@ -2,16 +2,20 @@ import { useTranslation } from 'react-i18next'
 import Button from '../../components/Button'
 import TextField from '../../components/TextField'
 import { awaitWrite } from '../../components/toast/showToast'
-import type { ManualItemRecord } from '../../domain/shopping/shoppingItem'
+import {
+  MAX_ITEM_LINE_LENGTH,
+  type ManualItemRecord,
+} from '../../domain/shopping/shoppingItem'
 import { useSaveManualItemMutation } from '../../store/shopping'
 import { useItemLineField } from './useItemLineField'
 
 interface Props {
   record: ManualItemRecord
+  onChangeText: (text: string) => void
   onSaved: () => void
 }
 
-const ManualItemForm = ({ record, onSaved }: Props) => {
+const ManualItemForm = ({ record, onChangeText, onSaved }: Props) => {
   const { t } = useTranslation()
   const [saveManualItem] = useSaveManualItemMutation()
   const field = useItemLineField(record.line, async (line) => {
@@ -27,7 +31,11 @@ const ManualItemForm = ({ record, onSaved }: Props) => {
       returnKeyType="done"
       value={field.text}
       error={field.error}
-      onChangeText={field.changeText}
+      maxLength={MAX_ITEM_LINE_LENGTH}
+      onChangeText={(text) => {
+        field.changeText(text)
+        onChangeText(text)
+      }}
       onSubmitEditing={field.submitLine}
       trailing={
         field.isDirty && (

@@ -1,7 +1,8 @@
-import PriceSheet from '../../components/recipes/PriceSheet'
-import type { ShoppingList } from '../../database/shopping/shoppingList'
-import { getPricedAmount } from '../../domain/shopping/itemCost'
+import { useState } from 'react'
+import type { CalendarDay } from '../../domain/calendar'
+import { useGetShoppingListQuery } from '../../store/shopping'
 import AisleSheet from './AisleSheet'
+import ItemPriceSheet from './ItemPriceSheet'
 import ItemSheet from './ItemSheet'
 import StaplesSheet from './StaplesSheet'
 import UnpricedItemsSheet from './UnpricedItemsSheet'
@@ -14,14 +15,18 @@ export type OpenSheet =
 
 interface Props {
   sheet: OpenSheet
-  list: ShoppingList
+  /** Read once, so the sheet stays open when the week ends at midnight. */
+  initialWeekStart: CalendarDay
   onChange: (sheet: OpenSheet | null) => void
 }
 
 /** The one sheet that is open over the Shopping list. */
-const ShoppingSheet = ({ sheet, list, onChange }: Props) => {
+const ShoppingSheet = ({ sheet, initialWeekStart, onChange }: Props) => {
+  const [weekStart] = useState(initialWeekStart)
+  const { data: list } = useGetShoppingListQuery(weekStart)
   const closeSheet = (): void => onChange(null)
 
+  if (!list) return null
   if (sheet.name === 'staples') {
     return <StaplesSheet staples={list.staples} onClose={closeSheet} />
   }
@@ -45,8 +50,8 @@ const ShoppingSheet = ({ sheet, list, onChange }: Props) => {
       return <AisleSheet item={item} onClose={closeSheet} />
     case 'price':
       return (
-        <PriceSheet
-          ingredient={getPricedAmount(item)}
+        <ItemPriceSheet
+          item={item}
           onClose={() => onChange(sheet.nextSheet ?? null)}
         />
       )

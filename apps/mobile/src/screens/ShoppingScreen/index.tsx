@@ -43,8 +43,12 @@ const ShoppingScreen = ({
       ) : (
         <QueryFallback query={query} />
       )}
-      {list && sheet && (
-        <ShoppingSheet sheet={sheet} list={list} onChange={setSheet} />
+      {sheet && (
+        <ShoppingSheet
+          sheet={sheet}
+          initialWeekStart={weekStart}
+          onChange={setSheet}
+        />
       )}
     </WeekScreen>
   )

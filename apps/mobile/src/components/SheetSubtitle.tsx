@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native'
-import { SPACING } from '../../theme/metrics'
-import Text from '../Text'
+import { SPACING } from '../theme/metrics'
+import Text from './Text'
 
 /** The line under a Sheet's title. It must be the sheet's first child. */
 const SheetSubtitle = ({ text }: { text: string }) => (

@@ -1,5 +1,5 @@
-import Icon, { type IconName } from '../Icon'
-import Row from '../Row'
+import Icon, { type IconName } from './Icon'
+import Row from './Row'
 
 interface Props {
   icon: IconName
@@ -9,7 +9,7 @@ interface Props {
   onPress: () => unknown
 }
 
-/** One action in the sheet of a plan entry or a shopping item. */
+/** One action in a sheet. */
 const ActionRow = ({ icon, isDestructive, ...rowProps }: Props) => (
   <Row
     leading={<Icon name={icon} color={isDestructive ? 'danger' : 'accent'} />}
