@@ -70,8 +70,28 @@ describe('weeks', () => {
 
   test('a scroll event of a list with another width is ignored', async () => {
     await openPlanner()
-    await swipeToPage(0, { width: 0 })
+    await swipeToPage(1, { width: 0 })
     expect(screen.getByText('This week · Jan 11–17')).toBeVisible()
+  })
+
+  test('the offset of a list that has not scrolled yet is ignored', async () => {
+    await openPlanner()
+    await swipeToPage(0)
+    expect(screen.getByText('This week · Jan 11–17')).toBeVisible()
+  })
+
+  test("an entry's sheet stays open when the week ends", async () => {
+    const { services } = await openPlanner({
+      now: '2027-01-17T23:50:00',
+      seed: seedCurry,
+    })
+    await press(CURRY_TODAY)
+    services.clock.setNow('2027-01-18T00:10:00')
+    await setAppState('active')
+    await screen.findByText('This week · Jan 18–24', {
+      includeHiddenElements: true,
+    })
+    expect(await findControl('Remove from plan')).toBeVisible()
   })
 
   test('a button returns to this week', async () => {

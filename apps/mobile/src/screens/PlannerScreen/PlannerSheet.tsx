@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import MoveEntrySheet from '../../components/plan/MoveEntrySheet'
 import type { CalendarDay } from '../../domain/calendar'
 import type { PlanPosition } from '../../domain/planner/planEntry'
@@ -13,12 +14,14 @@ export type OpenSheet =
 
 interface Props {
   sheet: OpenSheet
-  weekStart: CalendarDay
+  /** Read once, so the sheet stays open when the week ends at midnight. */
+  initialWeekStart: CalendarDay
   onChange: (sheet: OpenSheet | null) => void
 }
 
 /** The one sheet that is open over the Planner. */
-const PlannerSheet = ({ sheet, weekStart, onChange }: Props) => {
+const PlannerSheet = ({ sheet, initialWeekStart, onChange }: Props) => {
+  const [weekStart] = useState(initialWeekStart)
   const { currentData: entries } = useGetWeekPlanQuery(weekStart)
   const closeSheet = (): void => onChange(null)
 

@@ -40,11 +40,13 @@ const WeekPager = ({ weekStart, onChange, renderWeek }: Props) => {
 
   // onChangeIndex waits 200 ms, which would leave the heading a week behind.
   const handleScroll = ({
-    nativeEvent,
+    nativeEvent: { contentOffset, layoutMeasurement },
   }: NativeSyntheticEvent<NativeScrollEvent>): void => {
-    // A list that was resized or replaced reports offsets that mean nothing.
-    if (Math.abs(nativeEvent.layoutMeasurement.width - width) > 1) return
-    const index = Math.round(nativeEvent.contentOffset.x / width)
+    // A list that was resized, or has not reached its initial index, reports
+    // offsets that no swipe caused. A swipe to page 0 is seen before offset 0.
+    const isResized = Math.abs(layoutMeasurement.width - width) > 1
+    if (isResized || contentOffset.x === 0) return
+    const index = Math.round(contentOffset.x / width)
     const visibleWeekStart = weekStarts[index]
     if (!visibleWeekStart || visibleWeekStart === weekStart) return
     const isOutermost = Math.abs(index - PAGE_RADIUS) === PAGE_RADIUS

@@ -51,7 +51,11 @@ const PlannerScreen = ({
         )}
       />
       {sheet && (
-        <PlannerSheet sheet={sheet} weekStart={weekStart} onChange={setSheet} />
+        <PlannerSheet
+          sheet={sheet}
+          initialWeekStart={weekStart}
+          onChange={setSheet}
+        />
       )}
     </WeekScreen>
   )
