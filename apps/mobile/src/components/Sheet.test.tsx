@@ -2,7 +2,7 @@ import BottomSheet from '@gorhom/bottom-sheet'
 import { PortalProvider } from '@gorhom/portal'
 import { NavigationContainer } from '@react-navigation/native'
 import { render, screen } from '@testing-library/react-native'
-import { fillField, press } from '../../test/actions'
+import { fillField, press, touchControl } from '../../test/actions'
 import { renderApp } from '../../test/renderApp'
 import Sheet from './Sheet'
 
@@ -38,6 +38,15 @@ test('a sheet that replaces another does not reuse its views', () => {
   screen.rerender(buildSheet('Second'))
 
   expect(screen.getByLabelText('Second') === firstView).toBe(false)
+})
+
+test('a double tap that closes a sheet does not switch to the tab under it', async () => {
+  await renderApp()
+  await press('Settings')
+  await press('Appearance, Match my phone')
+  await touchControl('Dark')
+  await touchControl('Home', { delayMs: 150 })
+  expect(screen.getByText('Delete all data')).toBeVisible()
 })
 
 describe('while another screen covers its own', () => {

@@ -160,6 +160,8 @@ const useStyles = createStyleHook((colors) => ({
     borderTopLeftRadius: RADII.largeCard,
     borderTopRightRadius: RADII.largeCard,
     backgroundColor: colors.background,
+    // In the dark palette, the backdrop alone does not show the sheet's edge.
+    boxShadow: `0 -1px 0 ${colors.separator}`,
   },
   handle: {
     alignSelf: 'center',

@@ -15,6 +15,7 @@ import RecipesScreen from '../screens/RecipesScreen'
 import SettingsScreen from '../screens/SettingsScreen'
 import ShoppingScreen from '../screens/ShoppingScreen'
 import type { TabParamList } from './routes'
+import TabButton from './TabButton'
 
 const Tab = createBottomTabNavigator<TabParamList>()
 
@@ -51,6 +52,7 @@ const TabNavigator = () => {
           tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
           tabBarLabelPosition: 'below-icon',
           tabBarAccessibilityLabel: label,
+          tabBarButton: (props) => <TabButton {...props} />,
           tabBarIcon: ({ focused }) => (
             <Icon
               name={focused ? icon : `${icon}-outline`}
