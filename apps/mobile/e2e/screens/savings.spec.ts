@@ -47,6 +47,8 @@ test('Home and Log Meal with meals', async ({ app, capture }) => {
   await capture('home', WITH_VARIANTS)
 
   await app.tap('Log Pad thai again')
+  await expect(app.getText('and earn a stamp')).toBeVisible()
+  await expect(app.getControl('Use Pad thai')).toBeVisible()
   await capture('log-meal', WITH_VARIANTS)
 
   await app.tap('Recipe, Pad thai')

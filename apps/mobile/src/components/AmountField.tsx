@@ -45,7 +45,8 @@ const AmountField = ({
       ref={inputRef}
       inputMode="decimal"
       selectTextOnFocus
-      placeholder={formatMoney(0)}
+      // A blank price is not 0, so the placeholder shows no digit.
+      placeholder={formatMoney(0).replace(/\p{Nd}/gu, '–')}
       value={isFocused || amount === undefined ? value : formatMoney(amount)}
       onFocus={(event) => {
         setIsFocused(true)

@@ -4,7 +4,7 @@ import Card from '../../components/Card'
 import EmptyState from '../../components/EmptyState'
 import { useStyles } from './styles'
 
-const FirstMealCard = ({ onLogMeal }: { onLogMeal: () => void }) => {
+const FirstMealCard = ({ onLogMeal }: { onLogMeal?: () => void }) => {
   const { t } = useTranslation()
   return (
     <Card style={useStyles().firstMealCard}>
@@ -13,7 +13,9 @@ const FirstMealCard = ({ onLogMeal }: { onLogMeal: () => void }) => {
         title={t('savings.home.emptyTitle')}
         message={t('savings.home.emptyMessage')}
       >
-        <Button label={t('savings.logMeal')} onPress={onLogMeal} />
+        {onLogMeal && (
+          <Button label={t('savings.logMeal')} onPress={onLogMeal} />
+        )}
       </EmptyState>
     </Card>
   )

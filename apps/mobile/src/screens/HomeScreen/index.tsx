@@ -7,6 +7,7 @@ import QueryFallback from '../../components/QueryFallback'
 import Screen from '../../components/Screen'
 import TabHeader from '../../components/TabHeader'
 import { getRecentRange } from '../../domain/savings/periods'
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight'
 import { useToday } from '../../store/device'
 import { useGetSavingsOverviewQuery } from '../../store/meals'
 import { useFirstWeekday } from '../../store/preferences'
@@ -24,6 +25,7 @@ const HomeScreen = () => {
   const styles = useStyles()
   const navigation = useNavigation()
   const greeting = useGreeting()
+  const isCompactHeight = useIsCompactHeight()
   const overviewQuery = useGetSavingsOverviewQuery(
     getRecentRange('week', CHART_WEEK_COUNT, useToday(), useFirstWeekday())
   )
@@ -39,6 +41,8 @@ const HomeScreen = () => {
   }
 
   const hasMeals = overview.total.mealCount > 0
+  // On a short screen, the button of the first meal's card would be out of view.
+  const isButtonFloating = hasMeals || isCompactHeight
   return (
     <Screen
       header={
@@ -46,9 +50,9 @@ const HomeScreen = () => {
           title={hasMeals ? greeting : t('savings.home.greeting.welcome')}
         />
       }
-      contentStyle={hasMeals && styles.contentAboveButton}
+      contentStyle={isButtonFloating && styles.contentAboveButton}
       overlay={
-        hasMeals && (
+        isButtonFloating && (
           <FloatingButton
             icon="add"
             label={t('savings.logMeal')}
@@ -68,7 +72,7 @@ const HomeScreen = () => {
         />
       ) : (
         <>
-          <FirstMealCard onLogMeal={logMeal} />
+          <FirstMealCard onLogMeal={isButtonFloating ? undefined : logMeal} />
           <TodayPlanCard />
         </>
       )}

@@ -7,6 +7,7 @@ import Screen from '../../components/Screen'
 import ScreenHeader from '../../components/ScreenHeader'
 import type { MealPrefill } from '../../database/savings/prefill'
 import { useDiscardGuard } from '../../hooks/useDiscardGuard'
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight'
 import DetailRows from './DetailRows'
 import type { ParsedMealForm } from './formSchema'
 import NameField from './NameField'
@@ -30,6 +31,8 @@ const MealForm = ({ title, mealId, prefill }: Props) => {
   const allowLeaving = useDiscardGuard(form.formState.isDirty)
   const { storedMeal, planEntryId } = prefill
   const isEditing = storedMeal !== null
+  // Pinned with the button, the preview would leave no room above the keyboard.
+  const isPreviewInline = useIsCompactHeight()
 
   const writeAndClose = async (
     write: () => Promise<boolean>
@@ -53,6 +56,15 @@ const MealForm = ({ title, mealId, prefill }: Props) => {
       )
     )
 
+  const preview = (
+    <SavingsPreview
+      form={form}
+      amountInput={amountInput}
+      mealId={mealId}
+      storedMeal={storedMeal}
+    />
+  )
+
   return (
     <Screen
       header={
@@ -73,12 +85,7 @@ const MealForm = ({ title, mealId, prefill }: Props) => {
       }
       footer={
         <>
-          <SavingsPreview
-            form={form}
-            amountInput={amountInput}
-            mealId={mealId}
-            storedMeal={storedMeal}
-          />
+          {!isPreviewInline && preview}
           <Button
             label={t(
               isEditing ? 'savings.form.saveChanges' : 'savings.form.save'
@@ -90,6 +97,7 @@ const MealForm = ({ title, mealId, prefill }: Props) => {
     >
       <NameField {...controller} isEditing={isEditing} />
       <PriceSection form={form} amountInput={amountInput} />
+      {isPreviewInline && preview}
       <DetailRows {...controller} storedMeal={storedMeal} />
       {isEditing && (
         <Button

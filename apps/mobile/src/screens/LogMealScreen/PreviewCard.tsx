@@ -9,9 +9,6 @@ interface Props {
   hasSavings?: boolean
 }
 
-/** The card is pinned above the keyboard, so it must leave room for a field. */
-const MAX_FONT_SCALE = 1.4
-
 const PreviewCard = ({ title, detail, amount, hasSavings }: Props) => {
   const styles = useStyles()
   const color = hasSavings ? 'savings' : 'textMuted'
@@ -21,18 +18,10 @@ const PreviewCard = ({ title, detail, amount, hasSavings }: Props) => {
       style={[styles.preview, hasSavings && styles.previewWithSavings]}
     >
       <View style={styles.previewText}>
-        <Text
-          variant="bodyStrong"
-          color={hasSavings ? color : 'text'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
+        <Text variant="bodyStrong" color={hasSavings ? color : 'text'}>
           {title}
         </Text>
-        <Text
-          variant="caption"
-          color={color}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
+        <Text variant="caption" color={color}>
           {detail}
         </Text>
       </View>

@@ -17,6 +17,7 @@ import TreatNameField, {
 import Text from '../../components/Text'
 import { awaitWrite } from '../../components/toast/showToast'
 import { useBackupRestore } from '../../hooks/useBackupRestore'
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight'
 import { restoreBackup } from '../../store/backup'
 import { useAppDispatch } from '../../store/hooks'
 import { preferencesChanged, usePreferences } from '../../store/preferences'
@@ -28,6 +29,7 @@ const OnboardingScreen = () => {
   const dispatch = useAppDispatch()
   const { currency, defaultBookSize, treatName } = usePreferences()
   const [startFirstBook] = useStartFirstBookMutation()
+  const isCompactHeight = useIsCompactHeight()
   const [isChoosingCurrency, setIsChoosingCurrency] = useState(false)
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(treatNameFormSchema),
@@ -57,7 +59,7 @@ const OnboardingScreen = () => {
       }
     >
       <View style={styles.hero}>
-        <Logo size={80} />
+        {!isCompactHeight && <Logo size={80} />}
         <Text role="heading" variant="title" align="center">
           {t('onboarding.title')}
         </Text>
