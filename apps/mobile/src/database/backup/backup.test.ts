@@ -201,3 +201,15 @@ describe('parsing', () => {
     )
   })
 })
+
+test('a restore keeps every index', async () => {
+  const { backup } = await parseText(await createBackupText())
+  const { runTransaction, connection } = await openTestDatabase()
+  const readSchema = () =>
+    connection.executeStatement('SELECT sql FROM sqlite_schema ORDER BY 1', [])
+  const expectedSchema = await readSchema()
+
+  await runTransaction((transaction) => writeBackup(transaction, backup))
+
+  expect(await readSchema()).toEqual(expectedSchema)
+})

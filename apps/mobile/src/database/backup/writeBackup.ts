@@ -3,7 +3,7 @@ import type { PortablePreferences } from '../../domain/preferences'
 import { getPriceKey } from '../../domain/prices/ingredientPrice'
 import { deriveMealColumns } from '../../domain/savings/meal'
 import type { Transaction } from '../database'
-import { deleteAllRecords } from '../deleteAllRecords'
+import { replaceAllRecords } from '../deleteAllRecords'
 import { insertRows, ROWS_PER_STATEMENT } from '../insertRows'
 import { derivePriceColumns } from '../prices/prices'
 import { refreshCookCounts } from '../recipes/cookCounts'
@@ -91,16 +91,17 @@ export const writeBackup = async (
     return onProgress?.(writtenCount / totalCount)
   }
 
-  await deleteAllRecords(transaction)
-  for (const name of TABLE_NAMES) {
-    await insertTable(
-      transaction,
-      name,
-      records[name],
-      derivers[name],
-      reportBatch
-    )
-  }
+  await replaceAllRecords(transaction, async () => {
+    for (const name of TABLE_NAMES) {
+      await insertTable(
+        transaction,
+        name,
+        records[name],
+        derivers[name],
+        reportBatch
+      )
+    }
+  })
   await refreshCookCounts(transaction)
   await refreshCostSortKeys(transaction)
   await transaction
