@@ -60,7 +60,13 @@ describe('a word that fits several ingredients', () => {
     ).toEqual(['red bell pepper'])
   })
 
-  test('names none of them by itself', () => {
+  test('names the plain kind by itself', () => {
+    expect(
+      findNames('Add the sugar.', ['granulated sugar', 'powdered sugar'])
+    ).toEqual(['granulated sugar'])
+  })
+
+  test('names none of them when none is the plain kind', () => {
     expect(findNames('Heat the oil.', OILS)).toEqual([])
   })
 

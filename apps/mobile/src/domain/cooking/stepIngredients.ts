@@ -15,6 +15,16 @@ const GENERAL_WORDS = new Set(
   small medium white black red green brown hot cold warm whole baby`)
 )
 
+/** They describe the kind that a bare "sugar", "salt" or "butter" means. */
+const PLAIN_WORDS = new Set(
+  splitStems(`plain all purpose unbleached white granulated caster raw cane salted
+  unsalted kosher sea fine table black ground fresh freshly whole large neutral
+  vegetable pure`)
+)
+
+/** A word that can tell two kinds of a food apart. */
+const QUALIFIER_PATTERN = /^(?!and$|the$).{3}/
+const PLURAL_PATTERN = /[^s]s$/
 const UNSPACED_SCRIPT_PATTERN = /[\u0e00-\u0e7f\u3040-\u9fff\uac00-\ud7af]/
 
 interface Alias {
@@ -30,9 +40,6 @@ interface Mention<Ingredient> extends Alias {
   startIndex: number
 }
 
-const isDistinctive = (stem: string): boolean =>
-  stem.length > 2 && !GENERAL_WORDS.has(stem)
-
 /** Returns the ways in which a step may refer to the name with `stems`. */
 const listAliases = (stems: string[], isEnglish: boolean): Alias[] => {
   // Longer endings rank higher, and the whole name above an ending of its length.
@@ -46,6 +53,8 @@ const listAliases = (stems: string[], isEnglish: boolean): Alias[] => {
     ...(isEnglish ? [] : stems.slice(0, 1)),
   ].map((stem) => ({ stems: [stem], rank: 1 }))
 
+  const isDistinctive = (stem: string): boolean =>
+    stem.length > 2 && !GENERAL_WORDS.has(stem)
   return [...endings, ...keywords].filter(
     (alias) =>
       alias.stems.length === stems.length || alias.stems.some(isDistinctive)
@@ -88,43 +97,50 @@ const findMentions = <Ingredient extends { name: string }>(
 }
 
 /**
- * Returns the ingredients that `stepText` mentions, in the recipe's order. A
- * word that fits different ingredients names all of them in the plural ("the
- * sugars"), else those that the word before it selects ("nut oil" for walnut
- * oil), else none, since a wrong amount is worse than no amount.
+ * Chooses among the `mentions` of one word. If they are different ingredients,
+ * the word names those that the word before it selects ("nut oil" for walnut
+ * oil), else all in the plural ("sugars"), else the plain kind ("sugar" for
+ * granulated sugar). It may name none: a wrong amount is worse than no amount.
  */
+const selectMentions = <Ingredient>(
+  mentions: Mention<Ingredient>[],
+  word: string,
+  previousStem: string
+): Mention<Ingredient>[] => {
+  const names = new Set(mentions.map(({ nameStems }) => nameStems.join()))
+  if (names.size <= 1) return mentions
+
+  const qualifiedMentions = mentions.filter(({ nameStems }) =>
+    nameStems.some(
+      (stem) =>
+        QUALIFIER_PATTERN.test(previousStem) && stem.endsWith(previousStem)
+    )
+  )
+  if (qualifiedMentions.length > 0) return qualifiedMentions
+  if (PLURAL_PATTERN.test(word)) return mentions
+  return mentions.filter(({ stems, nameStems }) =>
+    nameStems.every((stem) => stems.includes(stem) || PLAIN_WORDS.has(stem))
+  )
+}
+
+/** Returns the ingredients that `stepText` mentions, in the recipe's order. */
 export const findStepIngredients = <Ingredient extends { name: string }>(
   stepText: string,
   ingredients: Ingredient[],
   language: string | null
 ): Ingredient[] => {
   const isEnglish = getLanguageCode(language ?? 'en') === 'en'
-  const stepWords = splitWords(stepText)
   const stepStems = splitStems(stepText)
   const mentions = findMentions(stepStems, ingredients, isEnglish)
 
-  const isAmbiguous = ({ startIndex, nameStems }: Mention<Ingredient>) =>
-    mentions.some(
-      (other) =>
-        other.startIndex === startIndex &&
-        other.nameStems.join() !== nameStems.join()
-    )
-  const isPlural = ({ startIndex, stems }: Mention<Ingredient>) =>
-    /[^s]s$/.test(stepWords[startIndex + stems.length - 1] ?? '')
-  const isQualified = ({ startIndex, nameStems }: Mention<Ingredient>) => {
-    const qualifier = stepStems[startIndex - 1] ?? ''
-    return nameStems.some(
-      (stem) =>
-        stem === qualifier ||
-        (isDistinctive(qualifier) && stem.endsWith(qualifier))
-    )
-  }
-
   const mentionedIngredients = new Set(
-    mentions
-      .filter(
-        (mention) =>
-          !isAmbiguous(mention) || isPlural(mention) || isQualified(mention)
+    splitWords(stepText)
+      .flatMap((word, index) =>
+        selectMentions(
+          mentions.filter(({ startIndex }) => startIndex === index),
+          word,
+          stepStems[index - 1] ?? ''
+        )
       )
       .map(({ ingredient }) => ingredient)
   )
