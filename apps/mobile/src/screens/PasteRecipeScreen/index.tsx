@@ -15,7 +15,7 @@ import type { StackScreenProps } from '../../navigation/routes'
 import PastePreview from './PastePreview'
 
 /** Leaves the field's error and the Paste button in view on a small phone. */
-const INPUT_HEIGHT_RATIO = 0.3
+const INPUT_HEIGHT_RATIO = 0.36
 
 const PasteRecipeScreen = ({
   navigation,
