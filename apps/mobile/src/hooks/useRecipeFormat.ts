@@ -9,8 +9,6 @@ export interface RecipeFormatters {
   /** "1 h 30 min" */
   formatDuration(totalMinutes: number): string
   formatTag(tag: string): string
-  /** A computed amount, which is rounded in a currency without decimals. */
-  formatCost(amount: number): string
   /** "$1.85 a serving", or null while the cost is unknown. */
   formatServingCost(recipe: Pick<Recipe, 'cost' | 'servings'>): string | null
   /** "At least $3.10, 6 of 9 priced" */
@@ -19,13 +17,10 @@ export interface RecipeFormatters {
 
 export const useRecipeFormat = (): RecipeFormatters => {
   const { t } = useTranslation()
-  const { formatMoney, formatRoundedMoney } = useFormat()
+  const { formatComputedMoney } = useFormat()
 
-  return useMemo(() => {
-    const hasDecimals = formatMoney(0) !== formatRoundedMoney(0)
-    const formatCost = hasDecimals ? formatMoney : formatRoundedMoney
-    return {
-      formatCost,
+  return useMemo(
+    () => ({
       formatDuration: (totalMinutes) => {
         const hours = Math.floor(totalMinutes / 60)
         const minutes = totalMinutes % 60
@@ -38,14 +33,15 @@ export const useRecipeFormat = (): RecipeFormatters => {
         cost.total === null
           ? null
           : t('recipes.servingCost', {
-              amount: formatCost(Math.round(cost.total / servings)),
+              amount: formatComputedMoney(Math.round(cost.total / servings)),
             }),
       formatPartialCost: ({ knownSum, pricedCount, lineCount }) =>
         t('recipes.partialCost', {
-          amount: formatCost(knownSum),
+          amount: formatComputedMoney(knownSum),
           pricedCount,
           lineCount,
         }),
-    }
-  }, [t, formatMoney, formatRoundedMoney])
+    }),
+    [t, formatComputedMoney]
+  )
 }

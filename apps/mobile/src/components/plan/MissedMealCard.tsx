@@ -17,9 +17,6 @@ import { awaitWrite, showToast } from '../toast/showToast'
 import MoveEntrySheet from './MoveEntrySheet'
 import { useEntryNavigation } from './useEntryNavigation'
 
-/** The next question replaces a skipped one, and must not take a second tap. */
-const DOUBLE_TAP_INTERVAL_MS = 400
-
 const MissedMealPrompt = ({ entry }: { entry: PlannedMeal }) => {
   const { t } = useTranslation()
   const { formatDay } = useFormat()
@@ -37,7 +34,6 @@ const MissedMealPrompt = ({ entry }: { entry: PlannedMeal }) => {
       title: t('planner.missed.skipped', { title }),
       action: { label: t('common.undo'), onPress: () => writeIsSkipped(false) },
     })
-    await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS))
   }
 
   return (
@@ -87,7 +83,8 @@ const MissedMealPrompt = ({ entry }: { entry: PlannedMeal }) => {
 /** Asks about the latest planned meal that was not logged, if there is one. */
 const MissedMealCard = () => {
   const { data: entry } = useGetMissedMealQuery(useToday())
-  return entry ? <MissedMealPrompt entry={entry} /> : null
+  // The key gives each entry its own buttons, which ignore a double tap's second tap.
+  return entry ? <MissedMealPrompt key={entry.id} entry={entry} /> : null
 }
 
 export default MissedMealCard

@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native'
-import { findControl, press, pressTwice } from '../../../test/actions'
+import {
+  findControl,
+  press,
+  pressTwice,
+  touchControl,
+} from '../../../test/actions'
 import { logTestMeal } from '../../../test/mealFixtures'
 import {
   insertTestRecipe,
@@ -94,9 +99,8 @@ describe('a missed meal on Home', () => {
 
   test('a double tap on Skip skips one meal', async () => {
     await renderApp({ seed })
-    await findControl('Skip Stew')
-    await press('Skip Stew')
-    await press('Skip Pie')
+    await touchControl('Skip Stew')
+    await touchControl('Skip Pie', { delayMs: 150 })
     await screen.findByText('Skipped Stew')
     expect(screen.getByText("Did you cook Monday's Pie?")).toBeVisible()
   })

@@ -9,7 +9,7 @@ import { useUpdatePlanEntryMutation } from '../../store/planner'
 /** Shows each step at once and saves it. */
 const EntryServingsRow = ({ entry }: { entry: PlannedMeal }) => {
   const { t } = useTranslation()
-  const { formatMoney, formatRoundedMoney } = useFormat()
+  const { formatComputedMoney, formatRoundedMoney } = useFormat()
   const [updatePlanEntry] = useUpdatePlanEntryMutation()
   const [servings, setServings] = useState(entry.servings)
   const { id, expectedCost, expectedSavings } = entry
@@ -22,7 +22,9 @@ const EntryServingsRow = ({ entry }: { entry: PlannedMeal }) => {
 
   const estimates = [
     expectedCost !== null &&
-      t('planner.entry.expectedCost', { amount: formatMoney(expectedCost) }),
+      t('planner.entry.expectedCost', {
+        amount: formatComputedMoney(expectedCost),
+      }),
     expectedSavings &&
       t('planner.entry.expectedSavings', {
         amount: formatRoundedMoney(expectedSavings),

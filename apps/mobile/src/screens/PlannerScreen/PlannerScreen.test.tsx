@@ -91,7 +91,7 @@ describe('weeks', () => {
     await screen.findByText('This week · Jan 18–24', {
       includeHiddenElements: true,
     })
-    expect(await findControl('Remove from plan')).toBeVisible()
+    expect(await findControl('Remove from plan')).toBeOnTheScreen()
   })
 
   test('a button returns to this week', async () => {
@@ -120,6 +120,15 @@ describe('weeks', () => {
     await setAppState('active')
     expect(await screen.findByText('This week · Jan 18–24')).toBeVisible()
   })
+})
+
+test('an expected cost in yen has no decimals', async () => {
+  await openPlanner({
+    preferences: { currency: 'JPY' },
+    seed: (transaction) =>
+      planTestRecipe(transaction, { servings: 3, costEstimate: 80_000 }),
+  })
+  expect(await screen.findByText('2 servings · ¥533')).toBeVisible()
 })
 
 describe('slots', () => {

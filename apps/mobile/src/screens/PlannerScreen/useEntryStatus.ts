@@ -5,7 +5,7 @@ import { useFormat } from '../../hooks/useFormat'
 /** Returns "Cooked · saved $28.00", "Skipped" or "4 servings · $7.40". */
 export const useEntryStatus = (entry: PlannedMeal): string => {
   const { t } = useTranslation()
-  const { formatMoney } = useFormat()
+  const { formatMoney, formatComputedMoney } = useFormat()
   const { loggedMeal, expectedCost } = entry
 
   if (loggedMeal) {
@@ -16,6 +16,7 @@ export const useEntryStatus = (entry: PlannedMeal): string => {
   if (entry.isSkipped) return t('planner.entry.skipped')
 
   const servings = t('common.servingCount', { count: entry.servings })
-  if (expectedCost !== null) return `${servings} · ${formatMoney(expectedCost)}`
+  if (expectedCost !== null)
+    return `${servings} · ${formatComputedMoney(expectedCost)}`
   return entry.recipeId === null ? '' : servings
 }

@@ -3,7 +3,7 @@ import Text from '../../components/Text'
 import { needsPrice } from '../../domain/ingredients/ingredientKey'
 import type { Ingredient } from '../../domain/recipes/recipe'
 import type { RecipeCost } from '../../domain/recipes/recipeCost'
-import { useRecipeFormat } from '../../hooks/useRecipeFormat'
+import { useFormat } from '../../hooks/useFormat'
 
 interface Props {
   ingredient: Ingredient
@@ -13,12 +13,12 @@ interface Props {
 /** A line's cost, or a mark on a line that keeps the sum partial. */
 const IngredientCost = ({ ingredient, recipeCost }: Props) => {
   const { t } = useTranslation()
-  const { formatCost } = useRecipeFormat()
+  const { formatComputedMoney } = useFormat()
 
   if (ingredient.knownCost !== null) {
     return (
       <Text variant="caption" color="textMuted" isTabular>
-        {formatCost(ingredient.knownCost)}
+        {formatComputedMoney(ingredient.knownCost)}
       </Text>
     )
   }

@@ -6,6 +6,7 @@ import {
   press,
   pressInAlert,
   pressTwice,
+  touchControl,
 } from '../../../test/actions'
 import { logTestMeal } from '../../../test/mealFixtures'
 import { saveTestRecipe } from '../../../test/recipeFixtures'
@@ -89,6 +90,15 @@ test('the amount bought of a measured line is not prefilled', async () => {
   await press('Skip')
   await screen.findByText('Price of oil')
   expect(screen.getByLabelText('Amount bought')).toHaveDisplayValue('')
+})
+
+test('a double tap on Skip skips one price', async () => {
+  await openDetail()
+  await press('Price the rest')
+  await touchControl('Skip')
+  await screen.findByText('Price of oil')
+  await touchControl('Skip', { delayMs: 150 })
+  expect(screen.getByText('Price of oil')).toBeOnTheScreen()
 })
 
 test('a price by weight is refused for a line by volume', async () => {

@@ -25,9 +25,8 @@ const MAX_LARGE_TITLE_LENGTH = 48
 
 const RecipeOverview = ({ recipe, scaledCost }: Props) => {
   const { t } = useTranslation()
-  const { formatMoney, formatRoundedMoney } = useFormat()
-  const { formatCost, formatDuration, formatServingCost, formatTag } =
-    useRecipeFormat()
+  const { formatComputedMoney, formatMoney, formatRoundedMoney } = useFormat()
+  const { formatDuration, formatServingCost, formatTag } = useRecipeFormat()
   const { data: usage } = useGetRecipeUsageQuery(recipe.id)
 
   const unknown = t('recipes.detail.unknown')
@@ -82,7 +81,8 @@ const RecipeOverview = ({ recipe, scaledCost }: Props) => {
                 ? 'recipes.detail.estimatedCost'
                 : 'recipes.detail.homeCost'
             ),
-            value: scaledCost === null ? unknown : formatCost(scaledCost),
+            value:
+              scaledCost === null ? unknown : formatComputedMoney(scaledCost),
           },
           {
             label: t('recipes.detail.saved'),

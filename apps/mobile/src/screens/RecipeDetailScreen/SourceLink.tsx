@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next'
-import { Linking } from 'react-native'
 import Icon from '../../components/Icon'
+import { openLink } from '../../components/openLink'
 import Text from '../../components/Text'
-import { showToast } from '../../components/toast/showToast'
 import Touchable from '../../components/Touchable'
 import { findLink } from '../../domain/imports/link'
 import { getSourceHost } from '../../domain/recipes/sourceUrl'
@@ -29,11 +28,7 @@ const SourceLink = ({ sourceUrl }: { sourceUrl: string }) => {
       role="link"
       aria-label={t('recipes.detail.openSource', { site })}
       hitSlop={HIT_SLOP}
-      onPress={() =>
-        Linking.openURL(link.url).catch(() =>
-          showToast({ tone: 'error', title: t('recipes.detail.sourceFailed') })
-        )
-      }
+      onPress={() => openLink(link.url)}
       style={styles.sourceLink}
     >
       <Text

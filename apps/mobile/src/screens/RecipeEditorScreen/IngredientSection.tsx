@@ -16,6 +16,7 @@ import {
 } from '../../domain/recipes/ingredientEntries'
 import { resolveRecipeCost } from '../../domain/recipes/recipeCost'
 import type { AmountInput } from '../../hooks/useAmountInput'
+import { useFormat } from '../../hooks/useFormat'
 import { useRecipeFormat } from '../../hooks/useRecipeFormat'
 import { useGetPricesQuery } from '../../store/prices'
 import EditableList, {
@@ -38,7 +39,8 @@ const NO_PRICES: PricesByKey = {}
 
 const IngredientSection = ({ control, amountInput, rows, setRows }: Props) => {
   const { t } = useTranslation()
-  const { formatCost, formatPartialCost } = useRecipeFormat()
+  const { formatComputedMoney } = useFormat()
+  const { formatPartialCost } = useRecipeFormat()
 
   const lines = useMemo(
     () =>
@@ -75,13 +77,13 @@ const IngredientSection = ({ control, amountInput, rows, setRows }: Props) => {
           <IngredientText ingredient={entry.line} />
           {lineCost !== null && (
             <Text variant="caption" color="textMuted" isTabular>
-              {formatCost(lineCost)}
+              {formatComputedMoney(lineCost)}
             </Text>
           )}
         </>
       )
     },
-    [t, prices, formatCost]
+    [t, prices, formatComputedMoney]
   )
 
   const renderSheet = ({ value, onClose }: RowSheetProps<IngredientEntry>) => {
@@ -112,7 +114,7 @@ const IngredientSection = ({ control, amountInput, rows, setRows }: Props) => {
   const getTotalHint = (): string => {
     if (cost.total !== null) {
       return t('recipes.editor.totalCostSumHint', {
-        amount: formatCost(cost.total),
+        amount: formatComputedMoney(cost.total),
       })
     }
     return cost.pricedCount > 0
@@ -154,7 +156,7 @@ const IngredientSection = ({ control, amountInput, rows, setRows }: Props) => {
         placeholder={
           cost.total === null
             ? t('recipes.editor.optional')
-            : formatCost(cost.total)
+            : formatComputedMoney(cost.total)
         }
         hint={getTotalHint()}
       />

@@ -10,7 +10,7 @@ import { formatIngredientLine } from '../../domain/ingredients/formatIngredient'
 import type { LineEntry } from '../../domain/recipes/ingredientEntries'
 import type { IngredientDraft } from '../../domain/recipes/recipe'
 import { useAmountInput } from '../../hooks/useAmountInput'
-import { useRecipeFormat } from '../../hooks/useRecipeFormat'
+import { useFormat } from '../../hooks/useFormat'
 import type { RowSheetProps } from './EditableList'
 import { createIngredientSchema, formatQuantityField } from './ingredientSchema'
 import RowSheet from './RowSheet'
@@ -22,7 +22,7 @@ interface Props extends RowSheetProps<LineEntry> {
 
 const IngredientSheet = ({ value: entry, rememberedCost, onClose }: Props) => {
   const { t } = useTranslation()
-  const { formatCost } = useRecipeFormat()
+  const { formatComputedMoney } = useFormat()
   const { line } = entry
   const amountInput = useAmountInput(line.cost ?? 0)
 
@@ -120,7 +120,7 @@ const IngredientSheet = ({ value: entry, rememberedCost, onClose }: Props) => {
         placeholder={
           rememberedCost === null
             ? t('recipes.editor.optional')
-            : formatCost(rememberedCost)
+            : formatComputedMoney(rememberedCost)
         }
         hint={t(
           rememberedCost === null

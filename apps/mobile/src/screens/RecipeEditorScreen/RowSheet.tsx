@@ -8,7 +8,6 @@ import { styles } from './styles'
 interface Props {
   title: string
   onDone: () => unknown
-  /** Must read the form when called: it may be an earlier render's. */
   onDismiss: () => unknown
   onRemove: () => void
   children: ReactNode

@@ -34,7 +34,7 @@ interface Props {
 const ItemSheet = ({ item, onChooseAisle, onSetPrice, onClose }: Props) => {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { formatMoney } = useFormat()
+  const { formatComputedMoney } = useFormat()
   const [addStaple] = useAddStapleMutation()
   const [deleteStaple] = useDeleteStapleMutation()
   const [saveManualItem] = useSaveManualItemMutation()
@@ -100,7 +100,7 @@ const ItemSheet = ({ item, onChooseAisle, onSetPrice, onClose }: Props) => {
             subtitle={
               cost === null
                 ? t('shopping.item.priceHint')
-                : t('shopping.item.cost', { amount: formatMoney(cost) })
+                : t('shopping.item.cost', { amount: formatComputedMoney(cost) })
             }
             onPress={() => saveLineAndLeave(onSetPrice)}
           />

@@ -20,7 +20,7 @@ interface Props {
 const ExpectedTotal = ({ items, onPriceItems }: Props) => {
   const { t } = useTranslation()
   const styles = useStyles()
-  const { formatMoney } = useFormat()
+  const { formatComputedMoney } = useFormat()
   const { formatPartialCost } = useRecipeFormat()
   const tally = tallyItemCosts(items)
 
@@ -28,7 +28,9 @@ const ExpectedTotal = ({ items, onPriceItems }: Props) => {
   if (tally.pricedCount === tally.lineCount) {
     return (
       <Text variant="captionStrong">
-        {t('shopping.total.complete', { amount: formatMoney(tally.knownSum) })}
+        {t('shopping.total.complete', {
+          amount: formatComputedMoney(tally.knownSum),
+        })}
       </Text>
     )
   }
