@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { isTimerJustStarted, type Timer } from '../../domain/cooking/timer'
-import { useServices } from '../../services/ServicesContext'
+import type { Timer } from '../../domain/cooking/timer'
 import { useAppDispatch } from '../../store/hooks'
 import {
   pauseTimer,
@@ -20,24 +19,17 @@ import { useCountdown } from './useCountdown'
 const TimerBar = ({ timer }: { timer: Timer }) => {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
-  const { clock } = useServices()
   const countdown = useCountdown(timer)
   const duration = formatTimerLength(timer.durationSeconds)
   const removeTimer = () => dispatch(timerRemoved(timer.id))
 
   const isRunning = timer.status === 'running'
 
-  // This bar replaces the start button, so it receives a double tap's second tap.
-  const isSecondTap = (): boolean =>
-    isRunning && isTimerJustStarted(timer, clock.getNow().getTime())
-
   const togglePause = (): void => {
-    if (isSecondTap()) return
     dispatch(isRunning ? pauseTimer(timer) : startTimer(timer))
   }
 
   const cancelTimer = (): void => {
-    if (isSecondTap()) return
     removeTimer()
     showToast({
       title: t('cook.timers.cancelled'),

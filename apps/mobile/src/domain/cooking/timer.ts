@@ -1,12 +1,10 @@
 import { z } from 'zod'
 import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from './durationVocabulary'
 
-export const MILLISECONDS_PER_SECOND = 1000
+const MILLISECONDS_PER_SECOND = 1000
 
 /** A timer that ended longer than this before the app was opened stays silent. */
 const MAX_RINGING_DELAY_MS = 10 * SECONDS_PER_MINUTE * MILLISECONDS_PER_SECOND
-
-const DOUBLE_TAP_INTERVAL_MS = 500
 
 const timerSourceSchema = z.object({
   recipeId: z.string(),
@@ -67,13 +65,6 @@ export const createPausedTimer = (
   source: TimerSource,
   remainingMs: number
 ): Timer => ({ ...getTimerBase(source), status: 'paused', remainingMs })
-
-/** True while a press on the timer could be the second tap of its start. */
-export const isTimerJustStarted = (timer: Timer, now: number): boolean => {
-  const elapsedMs =
-    timer.durationSeconds * MILLISECONDS_PER_SECOND - getRemainingMs(timer, now)
-  return elapsedMs >= 0 && elapsedMs < DOUBLE_TAP_INTERVAL_MS
-}
 
 export const isTimerDue = (timer: Timer, now: number): boolean =>
   timer.status === 'running' && timer.endsAt <= now

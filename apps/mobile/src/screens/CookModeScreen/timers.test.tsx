@@ -1,5 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { findControl, press, pressTwice } from '../../../test/actions'
+import {
+  findControl,
+  press,
+  pressTwice,
+  touchControl,
+} from '../../../test/actions'
 import { advanceClock, openCookMode } from '../../../test/cooking'
 import { setAppState } from '../../../test/renderApp'
 import { createTestServices } from '../../../test/testServices'
@@ -54,9 +59,10 @@ describe('counting down', () => {
   test.each([[/^Pause 10 min timer/], ['Cancel 10 min timer']])(
     'the second tap of a double tap on Start does not act as %s',
     async (label) => {
-      const { services } = await startStepTimer()
-      advanceClock(services, 0.2)
-      await press(label)
+      await openCookMode()
+      await press('Next')
+      await touchControl('Start 10 min timer')
+      await touchControl(label, { delayMs: 200 })
       expect(await findControl(/^Pause 10 min timer/)).toBeOnTheScreen()
     }
   )
@@ -86,9 +92,8 @@ describe('counting down', () => {
 
   test('undoing a cancellation keeps the original end', async () => {
     const { services } = await startStepTimer()
-    advanceClock(services, 2)
     await press('Cancel 10 min timer')
-    advanceClock(services, 3)
+    advanceClock(services, 5)
     await press('Undo')
     await expectText('9:55')
   })
@@ -125,8 +130,7 @@ describe('notifications', () => {
       (store) => act(async () => store.dispatch(backupRestored())),
     ],
   ])('%s cancels it', async (_name, performAction) => {
-    const { services, store, timerAlerts } = await startStepTimer()
-    advanceClock(services, 1)
+    const { store, timerAlerts } = await startStepTimer()
     await performAction(store)
     await waitFor(() => expect(timerAlerts.getNotifications()).toEqual([]))
   })

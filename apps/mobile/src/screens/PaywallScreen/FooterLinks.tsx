@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
-import { Linking, View } from 'react-native'
+import { View } from 'react-native'
 import Button from '../../components/Button'
-import { showToast } from '../../components/toast/showToast'
+import { openLink } from '../../components/openLink'
 import { useServices } from '../../services/ServicesContext'
 import { useStyles } from './styles'
 
@@ -16,19 +16,11 @@ const FooterLinks = ({ onRestore, onManage }: Props) => {
   const styles = useStyles()
   const { config } = useServices()
 
-  const openPage = async (url: string): Promise<void> => {
-    try {
-      await Linking.openURL(url)
-    } catch {
-      showToast({ tone: 'error', title: t('plus.paywall.linkFailed') })
-    }
-  }
-
   const links = [
     { name: 'restore', onPress: onRestore },
     { name: 'manage', onPress: onManage },
-    { name: 'terms', onPress: () => openPage(config.termsUrl) },
-    { name: 'privacy', onPress: () => openPage(config.privacyUrl) },
+    { name: 'terms', onPress: () => openLink(config.termsUrl) },
+    { name: 'privacy', onPress: () => openLink(config.privacyUrl) },
   ] as const
 
   return (
