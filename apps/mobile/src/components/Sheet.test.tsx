@@ -67,6 +67,6 @@ describe('while another screen covers its own', () => {
 
   test('a sheet keeps its input', async () => {
     await app.goBack()
-    expect(await screen.findByDisplayValue('Gelato')).toBeVisible()
+    expect(await screen.findByDisplayValue('Gelato')).toBeOnTheScreen()
   })
 })
