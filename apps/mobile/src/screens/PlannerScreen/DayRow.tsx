@@ -12,7 +12,7 @@ import {
 } from '../../domain/planner/planEntry'
 import { useFormat } from '../../hooks/useFormat'
 import { useToday } from '../../store/device'
-import { usePreferences } from '../../store/preferences'
+import { useAppSelector } from '../../store/hooks'
 import EntryRow from './EntryRow'
 import { useStyles } from './styles'
 
@@ -37,7 +37,10 @@ const DayRow = ({
   const styles = useStyles()
   const { formatDay } = useFormat()
   const today = useToday()
-  const { showsBreakfast, showsLunch } = usePreferences()
+  const showsBreakfast = useAppSelector(
+    (state) => state.preferences.showsBreakfast
+  )
+  const showsLunch = useAppSelector((state) => state.preferences.showsLunch)
 
   const isEnabled = {
     breakfast: showsBreakfast,
