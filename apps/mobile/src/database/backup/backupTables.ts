@@ -26,6 +26,7 @@ export const BACKUP_TABLES = {
     }).omit({
       titleKey: true,
       searchText: true,
+      tagTokens: true,
       sourceUrlKey: true,
       costSortKey: true,
       cookCount: true,
