@@ -2,7 +2,6 @@ import { API_PORT } from '../support/environment'
 import { expect, test } from '../support/fixtures'
 
 const PAGE_URL = `http://127.0.0.1:${API_PORT}/dev/pages/lemon-chicken-orzo`
-const ROW_LAYOUT_MS = 500
 
 /** The name, amount bought and price of what the typical sample has not priced. */
 const MISSING_PRICES = [
@@ -18,7 +17,7 @@ const MISSING_PRICES = [
 test(
   'an imported recipe is costed from remembered prices',
   { tag: '@ingredient-prices' },
-  async ({ app, page }) => {
+  async ({ app }) => {
     await app.launchOnboarded({ sampleSet: 'typical' })
     await app.tap(/Recipes$/)
     await app.tap('Add recipe')
@@ -41,9 +40,6 @@ test(
     await app.tap(/Settings$/)
     await app.tap(/^Ingredient prices/)
     await expect(app.getControl(/^arborio rice/)).toBeVisible()
-    // The browser reports row sizes late, and FlashList throws on the size of
-    // a row that a search has removed in the meantime.
-    await page.waitForTimeout(ROW_LAYOUT_MS)
     await app.fill('Search prices', 'orzo')
     await app.tap(/^orzo/)
     await app.fill('Price paid', '2.99')

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import EmptyState from '../../components/EmptyState'
@@ -7,6 +6,7 @@ import Row from '../../components/Row'
 import RowGroupItem from '../../components/RowGroupItem'
 import StatTiles from '../../components/StatTiles'
 import Text from '../../components/Text'
+import VirtualList from '../../components/VirtualList'
 import type { CollectionReport } from '../../database/imports/importCollection'
 import { SPACING } from '../../theme/metrics'
 import { LIMITS } from './limits'
@@ -81,7 +81,7 @@ const CollectionReportView = ({ report }: { report: CollectionReport }) => {
   }
 
   return (
-    <FlashList
+    <VirtualList
       tabIndex={0}
       data={failures}
       ListHeaderComponent={summary}

@@ -1,9 +1,10 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list'
+import type { ListRenderItem } from '@shopify/flash-list'
 import { memo, useMemo } from 'react'
 import QueryFallback from '../../components/QueryFallback'
 import RowGroupItem from '../../components/RowGroupItem'
 import { useMealWrites } from '../../components/savings/useMealWrites'
 import { useBottomInset } from '../../components/Screen'
+import VirtualList from '../../components/VirtualList'
 import { useGetHistoryInfiniteQuery } from '../../store/meals'
 import { SPACING } from '../../theme/metrics'
 import ChartCard from './ChartCard'
@@ -38,7 +39,7 @@ const MealList = ({ search, onClearSearch }: Props) => {
     )
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -11,6 +10,7 @@ import Screen, { useBottomInset } from '../../components/Screen'
 import ScreenHeader from '../../components/ScreenHeader'
 import SearchField from '../../components/SearchField'
 import Text from '../../components/Text'
+import VirtualList from '../../components/VirtualList'
 import type { StoredPrice } from '../../database/prices/prices'
 import { useListPricesInfiniteQuery } from '../../store/prices'
 import { SPACING } from '../../theme/metrics'
@@ -58,7 +58,7 @@ const IngredientPricesScreen = () => {
       {query.isError || !prices ? (
         <QueryFallback query={query} />
       ) : (
-        <FlashList
+        <VirtualList
           data={prices}
           keyExtractor={({ key }) => key}
           renderItem={({ item, index }) => (

@@ -1,10 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import type { FlashListRef } from '@shopify/flash-list'
 import { memo, useEffect, useMemo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 import Button from '../../components/Button'
 import EmptyState from '../../components/EmptyState'
 import QueryFallback from '../../components/QueryFallback'
+import VirtualList from '../../components/VirtualList'
 import type { RecipeFilter, RecipeSummary } from '../../domain/recipes/recipe'
 import { useListRecipesInfiniteQuery } from '../../store/recipes'
 import RecipeCard from './RecipeCard'
@@ -55,7 +56,7 @@ const RecipeList = ({ filter, onClearFilter }: Props) => {
     )
   }
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={recipes}
       keyExtractor={({ id }) => id}

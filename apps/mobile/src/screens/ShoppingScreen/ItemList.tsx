@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native'
-import { FlashList } from '@shopify/flash-list'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Button from '../../components/Button'
@@ -9,6 +8,7 @@ import Row from '../../components/Row'
 import RowGroup from '../../components/RowGroup'
 import RowGroupItem from '../../components/RowGroupItem'
 import Text from '../../components/Text'
+import VirtualList from '../../components/VirtualList'
 import type { ShoppingList } from '../../database/shopping/shoppingList'
 import type { CalendarDay } from '../../domain/calendar'
 import { groupItems } from '../../domain/shopping/sections'
@@ -65,7 +65,7 @@ const ItemList = ({ weekStart, list, onOpenSheet }: Props) => {
   )
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={(row) => row.item.id}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -11,6 +10,7 @@ import Screen, { useBottomInset } from '../../components/Screen'
 import ScreenHeader from '../../components/ScreenHeader'
 import SectionHeader from '../../components/SectionHeader'
 import { awaitWrite } from '../../components/toast/showToast'
+import VirtualList from '../../components/VirtualList'
 import type { RedeemedBook } from '../../domain/savings/stamps'
 import { useServices } from '../../services/ServicesContext'
 import {
@@ -70,7 +70,7 @@ const StampBookScreen = () => {
       header={<ScreenHeader title={t('savings.book.title')} />}
     >
       {book ? (
-        <FlashList
+        <VirtualList
           data={pastBooks}
           keyExtractor={({ id }) => id}
           renderItem={({ item, index }) => (
