@@ -70,3 +70,11 @@ describe('while another screen covers its own', () => {
     expect(await screen.findByDisplayValue('Gelato')).toBeOnTheScreen()
   })
 })
+
+test('an open sheet hides the screens from TalkBack', async () => {
+  await renderApp({ isOnboarded: false })
+  await press('Currency, USD')
+  expect(
+    screen.getByTestId('screens', { includeHiddenElements: true })
+  ).toHaveProp('importantForAccessibility', 'no-hide-descendants')
+})

@@ -19,6 +19,7 @@ import Animated, { FadeOut } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { RADII, SPACING } from '../theme/metrics'
 import { createStyleHook } from '../theme/theme'
+import { useModalRegistration } from './ModalHost'
 import Portal from './Portal'
 import Text from './Text'
 import Touchable from './Touchable'
@@ -78,6 +79,7 @@ const Sheet = ({ title, onClose, isTall, children }: Props) => {
   const insets = useSafeAreaInsets()
   const sheetRef = useRef<BottomSheet>(null)
   const isFocused = useIsFocused()
+  useModalRegistration(isFocused)
 
   // The closing animation calls the callback that it started with.
   const onCloseRef = useRef(onClose)

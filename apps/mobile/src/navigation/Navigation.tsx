@@ -1,6 +1,6 @@
-import { PortalProvider } from '@gorhom/portal'
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { useMemo, type ReactNode } from 'react'
+import ModalHost from '../components/ModalHost'
 import TimerOverlay from '../components/timers/TimerOverlay'
 import { useDeviceRefresh } from '../hooks/useDeviceRefresh'
 import { useEntitlementRefresh } from '../hooks/useEntitlementRefresh'
@@ -33,10 +33,10 @@ const Navigation = ({ children }: { children?: ReactNode }) => {
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >
-      <PortalProvider>
+      <ModalHost>
         <StackNavigator />
         {children}
-      </PortalProvider>
+      </ModalHost>
       <TimerOverlay />
     </NavigationContainer>
   )
