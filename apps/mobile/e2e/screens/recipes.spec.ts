@@ -62,7 +62,7 @@ test('the list', async ({ app, capture }) => {
   await capture('recipes', { hasVariants: true })
   await app.tap(/^Sort recipes/)
   await capture('recipes-sort-sheet')
-  await app.tap('Cheapest a serving')
+  await app.tap('Cheapest per serving')
   await app.tap('Vegetarian')
   await capture('recipes-filtered')
   await app.fill('Search recipes or ingredients', 'durian')

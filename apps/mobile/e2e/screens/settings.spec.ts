@@ -54,11 +54,12 @@ test('restore', async ({ app, capture, page }) => {
     const { connection } = globalThis.pennypotDev
     const { executeStatement } = connection
     connection.executeStatement = (sql, parameters) =>
-      sql.startsWith('insert into "stamps"')
+      /^insert into "stamps"/i.test(sql)
         ? new Promise(() => {})
         : executeStatement(sql, parameters)
   })
   await app.tap('Restore')
+  await expect(app.getText('Restoring your backup')).toBeVisible()
   await capture('restore-progress')
 })
 

@@ -60,13 +60,17 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
   },
-  // Equal minimum widths centre the title beside up to two actions.
+  // Equal sides centre a title that fits; a longer one extends to the left.
   side: {
     flexGrow: 1,
     flexBasis: 0,
-    minWidth: 2 * MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
     flexDirection: 'row',
   },
-  actions: { justifyContent: 'flex-end', alignItems: 'center' },
+  actions: {
+    minWidth: 2 * MIN_TOUCH_SIZE,
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+  },
   title: { flexShrink: 1 },
 })

@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.sm,
   },
-  titles: { flexGrow: 1, flexBasis: '55%' },
+  titles: { flexGrow: 1, flexBasis: '62%' },
 })
