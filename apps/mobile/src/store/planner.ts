@@ -8,7 +8,6 @@ import {
 } from '../database/planner/planEntries'
 import {
   findMissedMeal,
-  findPlannedMeal,
   listPlannedMeals,
 } from '../database/planner/plannedMeals'
 import { getWeekEnd, type CalendarDay } from '../domain/calendar'
@@ -30,10 +29,6 @@ const plannerApi = databaseApi.injectEndpoints({
     }),
     getDayPlan: build.query<PlannedMeal[], CalendarDay>({
       query: (day) => (transaction) => listPlannedMeals(transaction, day, day),
-      providesTags: PLANNED_MEAL_TAGS,
-    }),
-    getPlanEntry: build.query<PlannedMeal | null, string>({
-      query: (id) => (transaction) => findPlannedMeal(transaction, id),
       providesTags: PLANNED_MEAL_TAGS,
     }),
     getMissedMeal: build.query<PlannedMeal | null, CalendarDay>({
@@ -82,7 +77,6 @@ export const {
   useDeletePlanEntriesMutation,
   useGetDayPlanQuery,
   useGetMissedMealQuery,
-  useGetPlanEntryQuery,
   useGetWeekPlanQuery,
   useRestorePlanEntryMutation,
   useUpdatePlanEntryMutation,

@@ -124,14 +124,6 @@ export const listPlannedMeals = (
 ): Promise<PlannedMeal[]> =>
   selectPlannedMeals(transaction, between(planEntries.date, firstDay, lastDay))
 
-export const findPlannedMeal = async (
-  transaction: Transaction,
-  id: string
-): Promise<PlannedMeal | null> => {
-  const [entry] = await selectPlannedMeals(transaction, eq(planEntries.id, id))
-  return entry ?? null
-}
-
 /** Finds the latest open entry of the days just before `today`. */
 export const findMissedMeal = async (
   transaction: Transaction,
