@@ -55,7 +55,7 @@ export const timersSlice = createSlice({
 const { timersElapsed, permissionRead } = timersSlice.actions
 export const { timerSaved, timerRemoved } = timersSlice.actions
 
-export const useTimers = (): Timer[] =>
+export const useCookTimers = (): Timer[] =>
   useAppSelector((state) => state.timers.items)
 
 const readPermission =

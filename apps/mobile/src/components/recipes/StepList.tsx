@@ -2,14 +2,14 @@ import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { SPACING } from '../../theme/metrics'
 import RowGroup from '../RowGroup'
-import StepText from './StepText'
+import StepInstruction from './StepInstruction'
 
 /** Read-only numbered steps. */
 const StepList = ({ steps }: { steps: readonly string[] }) => (
   <RowGroup>
     {steps.map((text, index) => (
       <View key={index} accessible style={styles.row}>
-        <StepText number={index + 1} text={text} />
+        <StepInstruction number={index + 1} text={text} />
       </View>
     ))}
   </RowGroup>

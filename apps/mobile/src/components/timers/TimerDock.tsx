@@ -1,5 +1,5 @@
 import { View } from 'react-native'
-import { useTimers } from '../../store/timers'
+import { useCookTimers } from '../../store/timers'
 import { SPACING } from '../../theme/metrics'
 import { createStyleHook } from '../../theme/theme'
 import TimerChips from './TimerChips'
@@ -7,7 +7,7 @@ import TimerChips from './TimerChips'
 /** Keeps timers in reach above the tab bar. */
 const TimerDock = () => {
   const styles = useStyles()
-  const timers = useTimers()
+  const timers = useCookTimers()
   if (timers.length === 0) return null
   return (
     <View style={styles.dock}>

@@ -6,7 +6,7 @@ import { useAppDispatch } from '../../store/hooks'
 import {
   dismissFinishedTimers,
   snoozeFinishedTimers,
-  useTimers,
+  useCookTimers,
 } from '../../store/timers'
 import { RADII, SPACING } from '../../theme/metrics'
 import { createStyleHook } from '../../theme/theme'
@@ -22,7 +22,7 @@ const TimerOverlay = () => {
   const styles = useStyles()
   const { top } = useSafeAreaInsets()
   const dispatch = useAppDispatch()
-  const finishedTimers = useTimers().filter(
+  const finishedTimers = useCookTimers().filter(
     ({ status }) => status === 'finished'
   )
   useTimerAlerts()

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { useTimers } from '../../store/timers'
+import { useCookTimers } from '../../store/timers'
 import { SPACING } from '../../theme/metrics'
 import Button from '../Button'
 import Sheet from '../Sheet'
@@ -18,7 +18,7 @@ interface Props {
 const TimersSheet = ({ recipeId, onClose }: Props) => {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const timers = useTimers()
+  const timers = useCookTimers()
 
   const openRecipe = (timerRecipeId: string): void => {
     onClose()

@@ -8,7 +8,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks'
 import {
   finishDueTimers,
   refreshTimerPermission,
-  useTimers,
+  useCookTimers,
 } from '../../store/timers'
 import { formatTimerLength, formatTimerSource } from './timerText'
 import { subscribeToTicks } from './useCountdown'
@@ -39,7 +39,7 @@ export const useTimerAlerts = (): void => {
   const { t } = useTranslation()
   const { timerAlerts } = useServices()
   const dispatch = useAppDispatch()
-  const timers = useTimers()
+  const timers = useCookTimers()
   const permission = useAppSelector((state) => state.timers.permission)
   const openedAt = useOpenedAt()
 

@@ -12,10 +12,7 @@ import { estimateWeek } from '../../domain/planner/estimate'
 import { deleteRecipe } from '../recipes/writeRecipes'
 import { deleteMeal } from '../savings/meals'
 import { copyPreviousWeek, updatePlanEntry } from './planEntries'
-import {
-  findMissedMeal,
-  listPlannedMeals,
-} from './plannedMeals'
+import { findMissedMeal, listPlannedMeals } from './plannedMeals'
 
 const getWeek = (weekStart = TEST_WEEK_START) =>
   runOperation(listPlannedMeals, weekStart, getWeekEnd(weekStart))

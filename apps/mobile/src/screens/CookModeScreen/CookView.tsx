@@ -9,7 +9,7 @@ import TimerChips from '../../components/timers/TimerChips'
 import { getTimerId } from '../../domain/cooking/timer'
 import type { Recipe } from '../../domain/recipes/recipe'
 import { useServices } from '../../services/ServicesContext'
-import { useTimers } from '../../store/timers'
+import { useCookTimers } from '../../store/timers'
 import CookControls from './CookControls'
 import { describeStep } from './describeStep'
 import FinishPage from './FinishPage'
@@ -36,7 +36,7 @@ interface Props {
 const CookView = ({ recipe, options, onLogMeal }: Props) => {
   const { t } = useTranslation()
   const { haptics } = useServices()
-  const timers = useTimers()
+  const timers = useCookTimers()
   const [openSheet, setOpenSheet] = useState<'textSize' | 'ingredients'>()
   const [isPageOverflowing, setIsPageOverflowing] = useState(false)
   const session = useCookSession(recipe, options)

@@ -8,7 +8,7 @@ import { getTimerId } from '../../domain/cooking/timer'
 import { formatIngredientLine } from '../../domain/ingredients/formatIngredient'
 import { useAppDispatch } from '../../store/hooks'
 import { usePreferences } from '../../store/preferences'
-import { startTimer, useTimers } from '../../store/timers'
+import { startTimer, useCookTimers } from '../../store/timers'
 import type { StepDetails } from './describeStep'
 import { styles } from './styles'
 
@@ -32,7 +32,7 @@ interface Props {
 const StepPage = ({ step, stepCount }: Props) => {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
-  const timers = useTimers()
+  const timers = useCookTimers()
   const { width } = useWindowDimensions()
   const { cookTextScale } = usePreferences()
 

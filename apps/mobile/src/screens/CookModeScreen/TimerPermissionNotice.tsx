@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useServices } from '../../services/ServicesContext'
 import { useAppSelector } from '../../store/hooks'
-import { useTimers } from '../../store/timers'
+import { useCookTimers } from '../../store/timers'
 import DismissibleNotice from './DismissibleNotice'
 
 /** Warns, while a timer runs, that it may not ring outside the app. */
@@ -10,7 +10,9 @@ const TimerPermissionNotice = () => {
   const { t } = useTranslation()
   const { timerAlerts } = useServices()
   const permission = useAppSelector((state) => state.timers.permission)
-  const hasRunningTimer = useTimers().some(({ status }) => status === 'running')
+  const hasRunningTimer = useCookTimers().some(
+    ({ status }) => status === 'running'
+  )
   const [isDismissed, setIsDismissed] = useState(false)
 
   if (permission === 'granted' || !hasRunningTimer || isDismissed) return null

@@ -10,7 +10,7 @@ import { useAppDispatch } from '../../store/hooks'
 import {
   dismissFinishedTimers,
   startTimer,
-  useTimers,
+  useCookTimers,
 } from '../../store/timers'
 import type { StepDetails } from './describeStep'
 import { useVoiceSession, type VoiceControl } from './useVoiceSession'
@@ -33,7 +33,7 @@ export const useVoiceCooking = ({
 }: Options): VoiceControl => {
   const { t, i18n } = useTranslation()
   const dispatch = useAppDispatch()
-  const timers = useTimers()
+  const timers = useCookTimers()
 
   const speakMessage = (text: string): void =>
     voice.speak({ text, language: i18n.language })

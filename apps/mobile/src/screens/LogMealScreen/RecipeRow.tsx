@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import Button from '../../components/Button'
-import RecipePicker from '../../components/recipes/RecipePicker'
+import RecipeSelector from '../../components/recipes/RecipeSelector'
 import Row from '../../components/Row'
 import Sheet from '../../components/Sheet'
 import type { MealFormController } from './useMealForm'
@@ -38,7 +38,7 @@ const RecipeRow = ({ form, linkRecipe, unlinkRecipe }: Props) => {
               }}
             />
           )}
-          <RecipePicker
+          <RecipeSelector
             selectedId={recipe?.id}
             onSelect={({ id }) => {
               setIsPicking(false)

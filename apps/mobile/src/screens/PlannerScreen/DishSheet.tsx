@@ -5,7 +5,7 @@ import ChipRow from '../../components/ChipRow'
 import IconBadge from '../../components/IconBadge'
 import Notice from '../../components/Notice'
 import SheetSubtitle from '../../components/SheetSubtitle'
-import RecipePicker from '../../components/recipes/RecipePicker'
+import RecipeSelector from '../../components/recipes/RecipeSelector'
 import Row from '../../components/Row'
 import RowGroup from '../../components/RowGroup'
 import SearchField from '../../components/SearchField'
@@ -86,7 +86,7 @@ const DishPicker = ({ onSelect }: DishPickerProps) => {
           />
         </RowGroup>
       )}
-      <RecipePicker searchText={searchText} onSelect={selectRecipe} />
+      <RecipeSelector searchText={searchText} onSelect={selectRecipe} />
     </>
   )
 }

@@ -1,6 +1,6 @@
 import { memo, useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
-import StepText from '../../components/recipes/StepText'
+import StepInstruction from '../../components/recipes/StepInstruction'
 import { parseSteps } from '../../domain/recipes/parseSteps'
 import { MAX_STEP_LENGTH, splitStep } from '../../domain/recipes/splitStep'
 import EditableList, { type RowsProps } from './EditableList'
@@ -15,7 +15,7 @@ interface Props extends RowsProps<string> {
 }
 
 const renderStep = (text: string, index: number) => (
-  <StepText number={index + 1} text={text} />
+  <StepInstruction number={index + 1} text={text} />
 )
 
 const StepSection = ({ control, rows, setRows }: Props) => {

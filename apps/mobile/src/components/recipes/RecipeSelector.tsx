@@ -59,7 +59,7 @@ const RecipeRows = memo(function RecipeRows({
 })
 
 /** A searchable list of recipes, most cooked first, for a tall Sheet. */
-const RecipePicker = ({ searchText: callerText, ...rowProps }: Props) => {
+const RecipeSelector = ({ searchText: callerText, ...rowProps }: Props) => {
   const { t } = useTranslation()
   const [typedText, setTypedText] = useState('')
   const searchText = (callerText ?? typedText).trim()
@@ -101,4 +101,4 @@ const RecipePicker = ({ searchText: callerText, ...rowProps }: Props) => {
   )
 }
 
-export default RecipePicker
+export default RecipeSelector

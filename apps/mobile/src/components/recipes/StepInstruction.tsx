@@ -4,7 +4,13 @@ import { createStyleHook } from '../../theme/theme'
 import Text from '../Text'
 
 /** A step's number and text, side by side. */
-const StepText = ({ number, text }: { number: number; text: string }) => {
+const StepInstruction = ({
+  number,
+  text,
+}: {
+  number: number
+  text: string
+}) => {
   const styles = useStyles()
   return (
     <View style={styles.step}>
@@ -18,7 +24,7 @@ const StepText = ({ number, text }: { number: number; text: string }) => {
   )
 }
 
-export default StepText
+export default StepInstruction
 
 const useStyles = createStyleHook((colors) => ({
   step: {
