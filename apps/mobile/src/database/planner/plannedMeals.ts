@@ -59,9 +59,11 @@ const listLoggedMeals = (transaction: Transaction, entryIds: string[]) =>
     .from(meals)
     .where(inArray(meals.planEntryId, entryIds))
 
-const selectPlannedMeals = async (
+/** Lists the entries from `firstDay` to `lastDay`, by day and slot. */
+export const listPlannedMeals = async (
   transaction: Transaction,
-  condition: SQL
+  firstDay: CalendarDay,
+  lastDay: CalendarDay
 ): Promise<PlannedMeal[]> => {
   const rows = await transaction
     .select({
@@ -74,7 +76,7 @@ const selectPlannedMeals = async (
     })
     .from(planEntries)
     .leftJoin(recipes, eq(recipes.id, planEntries.recipeId))
-    .where(condition)
+    .where(between(planEntries.date, firstDay, lastDay))
     .orderBy(planEntries.createdAt)
   if (rows.length === 0) return []
 
@@ -115,14 +117,6 @@ const selectPlannedMeals = async (
     })
     .sort(comparePositions)
 }
-
-/** Lists the entries from `firstDay` to `lastDay`, by day and slot. */
-export const listPlannedMeals = (
-  transaction: Transaction,
-  firstDay: CalendarDay,
-  lastDay: CalendarDay
-): Promise<PlannedMeal[]> =>
-  selectPlannedMeals(transaction, between(planEntries.date, firstDay, lastDay))
 
 /** Finds the latest open entry of the days just before `today`. */
 export const findMissedMeal = async (
