@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import { clock } from './clock'
 import { databaseFile } from './databaseFile'
 import DatePicker from './DatePicker'
 import { dialogs } from './dialogs'
@@ -14,7 +15,7 @@ import { temporaryFiles } from './temporaryFiles'
 /** Creates the services that need no setting and no custom native module. */
 export const createStandardServices = () =>
   ({
-    clock: { getNow: () => new Date() },
+    clock,
     databaseFile,
     DatePicker,
     dialogs,

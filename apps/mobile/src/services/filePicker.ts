@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker'
-import { File } from 'expo-file-system'
+import { File, FileMode } from 'expo-file-system'
 
 export interface PickedFile {
   name: string
@@ -26,7 +26,8 @@ export const filePicker: FilePickerService = {
       name: asset.name,
       byteCount: file.size,
       readBytes: async (offset, length) => {
-        const handle = file.open()
+        // The default mode also writes, which fails on a copy of a read-only file.
+        const handle = file.open(FileMode.ReadOnly)
         try {
           handle.offset = offset
           return handle.readBytes(length)

@@ -1,5 +1,6 @@
 import type { Storage } from 'redux-persist'
 import type { AppConfig } from './appConfig'
+import type { ClockService } from './clock'
 import type { CrashReportService } from './crashReports'
 import type { DatabaseFileService } from './databaseFile'
 import type { DatePickerComponent } from './DatePicker'
@@ -19,7 +20,7 @@ import type { TimerAlertService } from './timerAlerts'
 /** Everything outside the app's own code. An entry point supplies it. */
 export interface Services {
   config: AppConfig
-  clock: { getNow(): Date }
+  clock: ClockService
   crashReports: CrashReportService
   databaseFile: DatabaseFileService
   DatePicker: DatePickerComponent

@@ -4,8 +4,13 @@ import {
   Recognition,
   resetSpeechMocks,
   setInstalledLocales,
+  Speech,
 } from '../../../test/speechMocks'
-import { findRecognitionLocale, getAvailability } from './availability'
+import {
+  findRecognitionLocale,
+  getAvailability,
+  VOICE_LIST_TIMEOUT_MS,
+} from './availability'
 
 jest.mock('expo-speech', () => require('../../../test/speechMocks').Speech)
 jest.mock('expo-speech-recognition', () => ({
@@ -24,6 +29,7 @@ const setPlatform = (os, version) => {
 }
 
 beforeEach(resetSpeechMocks)
+afterEach(() => jest.useRealTimers())
 
 describe('on iOS', () => {
   beforeEach(() => setPlatform('ios', '18.0'))
@@ -70,6 +76,14 @@ describe('on Android', () => {
   test('a rejected locale check confirms nothing', async () => {
     Recognition.getSupportedLocales.mockRejectedValue(new Error('error_8'))
     expect(await getAvailability()).toBe('unconfirmed')
+  })
+
+  test('a voice list that times out confirms nothing', async () => {
+    jest.useFakeTimers()
+    Speech.getAvailableVoicesAsync.mockReturnValue(new Promise(() => {}))
+    const availability = getAvailability()
+    await jest.advanceTimersByTimeAsync(VOICE_LIST_TIMEOUT_MS)
+    expect(await availability).toBe('unconfirmed')
   })
 
   test('network voices do not count', async () => {

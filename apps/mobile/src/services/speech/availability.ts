@@ -11,6 +11,8 @@ export const DEFAULT_RECOGNITION_LOCALE = 'en-US'
 /** Below this level, Android treats on-device recognition as a preference. */
 const MIN_ANDROID_API_LEVEL = 33
 
+export const VOICE_LIST_TIMEOUT_MS = 10_000
+
 const hasAndroidRecognizer = (): boolean =>
   Platform.OS === 'android' &&
   Platform.Version >= MIN_ANDROID_API_LEVEL &&
@@ -39,8 +41,20 @@ export const findRecognitionLocale = async (): Promise<string | null> => {
 export const getMissingLocaleReason = () =>
   hasAndroidRecognizer() ? 'languageNotInstalled' : 'unsupportedDevice'
 
+/** expo-speech never answers once Android has recreated the activity. */
+const listVoices = (): Promise<Voice[]> =>
+  new Promise((resolve, reject) => {
+    const timeoutId = setTimeout(
+      () => reject(new Error(`No voice list in ${VOICE_LIST_TIMEOUT_MS} ms`)),
+      VOICE_LIST_TIMEOUT_MS
+    )
+    getAvailableVoicesAsync()
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timeoutId))
+  })
+
 export const listOfflineVoices = async (): Promise<Voice[]> => {
-  const voices = await getAvailableVoicesAsync()
+  const voices = await listVoices()
   // AVSpeechSynthesizer lists only voices that are on the device.
   if (Platform.OS === 'ios') return voices
   const identifiers = await OnDeviceSpeech.getOfflineVoiceIdentifiers()
