@@ -1,3 +1,4 @@
+import { readForeignNumber } from './foreignNumbers'
 import type { Amount, Match, QuantityRange } from './ingredient'
 import {
   type Measure,
@@ -7,9 +8,10 @@ import {
   readPackageSize,
   removeApproximation,
 } from './measure'
-import { readQuantity } from './quantity'
+import { readNumber, readQuantity } from './quantity'
 import { isContainerUnit, readUnit } from './units'
 import {
+  LENGTH_MEASURED_FOOD,
   PREPARATION_ADVERB,
   PREPARATION_VERB,
   SIZE_WORD,
@@ -43,19 +45,19 @@ const ADJECTIVE_BEFORE_NUMBER_PATTERN = new RegExp(
 )
 /** Foods whose name starts with a unit. */
 const UNIT_LIKE_NAME_PATTERN =
-  /^(?:rib (?:eye|roast|chop|steak)|(?:strip|cube) (?:steak|loin)|stem ginger|leaf (?:lettuce|gelatin)|pound cake|sheet (?:pan|cake)|st\.? louis|glass noodle|bar sugar|brick pastry)/i
+  /^(?:rib (?:eye|roast|chop|steak)|(?:strip|cube) (?:steak|loin)|stem ginger|leaf (?:lettuce|gelatin)|pound cake|sheet (?:pan|cake)|st\.? louis|glass noodle|bar sugar|brick pastry|gram (?:flour|dal)|pot (?:roast|barley|sticker))/i
 /** Follows a number that is part of a name: "2% milk", "7-Up", "five spice". */
 const NUMBER_IN_NAME_PATTERN = /^(?: ?%|-\p{L}|:\d| (?:and|&) half| spice)/iu
 const COUNT_SUFFIX_PATTERN =
-  /^ ?(?:[x×*](?=[ \d])|[,-] |(?:of )?an? |(?:of|de|each) |(?:nos\.?|no\.)(?: |$))? ?/i
-/** Foods that are measured by length: "2 inch ginger". */
-const MEASURED_BY_LENGTH_PATTERN =
-  /^(?:of )?(?:fresh )?(?:ginger|galangal|turmeric|cinnamon)\b(?! stick)/i
-/** Words for 1 and for ½ that count only before a unit: "eine Prise". */
-const FOREIGN_NUMBER_PATTERN =
-  /^(?:eine?|une?|un[ao]|uma?|een|ett|(medi[oa]|mei[oa]|mezz[oa])) /i
-/** A wider range before a container is a count and a size: "2-14 oz cans". */
-const MAX_SIZE_RANGE_RATIO = 2
+  /^ ?(?:[x×*](?=[ \d])|[,+-] |(?:of )?an? |(?:of|de|each|ea|ish|or so) |(?:nos\.?|no\.)(?: |$))? ?/i
+const TEMPERATURE_PATTERN = /^\d+ ?[°º]|^\d{3} ?(?:[CF]|degrees)\b(?!\.? ?c\b)/i
+const DOZEN_PATTERN =
+  /^ (?:a )?(?:dozen|doz\.?|dutzend|douzaines?|docenas?|dúzias?)(?= |$)/i
+const LENGTH_MEASURED_PATTERN = new RegExp(LENGTH_MEASURED_FOOD, 'i')
+/** Joins a count and a size: "2-14 oz cans", "half a 400 g tin". */
+const COUNT_SEPARATOR_PATTERN = /^ ?(?:- ?|a )/
+/** A wider range is a count and a size: "2-14 oz cans", "2 - 200 g steaks". */
+const MAX_RANGE_RATIOS = { container: 2, imperialWeight: 2.5, other: 20 }
 
 function readDescribedUnit(
   text: string
@@ -101,6 +103,15 @@ function addEquivalent(amount: Match<AmountWithNotes>): Match<AmountWithNotes> {
   }
 }
 
+function isCountAndSize(
+  { quantity, quantityMax, unit }: Measure,
+  isContainer: boolean
+): boolean {
+  const unitKind = /^(?:oz|lb)$/.test(unit) ? 'imperialWeight' : 'other'
+  const maxRatio = MAX_RANGE_RATIOS[isContainer ? 'container' : unitKind]
+  return quantityMax !== null && quantityMax > quantity * maxRatio
+}
+
 function readMeasuredAmount(
   measure: Match<Measure>,
   text: string
@@ -111,24 +122,28 @@ function readMeasuredAmount(
   })
   const nextUnit = readUnit(amount.rest)
   // Some sites repeat the unit in the name: "500 g g tomatoes".
-  if (nextUnit?.value === measure.value.unit) {
+  if (
+    nextUnit?.value === measure.value.unit &&
+    !UNIT_LIKE_NAME_PATTERN.test(amount.rest)
+  ) {
     return { value: amount.value, rest: nextUnit.rest }
   }
-  if (!nextUnit || !isContainerUnit(nextUnit.value)) return amount
-
-  const { quantity, quantityMax } = measure.value
-  if (quantityMax !== null && quantityMax > quantity * MAX_SIZE_RANGE_RATIO) {
-    return readAfterCount({ quantity }, text.replace(/^\d+ ?- ?/, ''))
+  const isContainer = nextUnit !== null && isContainerUnit(nextUnit.value)
+  const count = readNumber(text)
+  const separator = COUNT_SEPARATOR_PATTERN.exec(count?.rest ?? '')?.[0]
+  if (count && separator && isCountAndSize(measure.value, isContainer)) {
+    const sizeText = count.rest.slice(separator.length)
+    return readAfterCount({ quantity: count.value }, sizeText)
   }
   // "400g tin" is one tin of that size.
-  return readAfterCount({ quantity: 1 }, text)
+  return isContainer ? readAfterCount({ quantity: 1 }, text) : amount
 }
 
 function readCountedAmount(text: string): Match<AmountWithNotes> | null {
   const count = readQuantity(text)
   if (!count || NUMBER_IN_NAME_PATTERN.test(count.rest)) return null
   if (text.startsWith('00 ')) return null
-  const dozen = /^ (?:a )?dozen\b/i.exec(count.rest)?.[0] ?? ''
+  const dozen = DOZEN_PATTERN.exec(count.rest)?.[0] ?? ''
   const factor = dozen ? 12 : 1
   const { quantity, quantityMax } = count.value
   return readAfterCount(
@@ -141,6 +156,7 @@ function readCountedAmount(text: string): Match<AmountWithNotes> | null {
 }
 
 function readNumberedAmount(text: string): Match<AmountWithNotes> | null {
+  if (TEMPERATURE_PATTERN.test(text)) return null
   const measure = readMeasure(text)
   if (measure) return readMeasuredAmount(measure, text)
   // "2 x 5cm pieces" is a count, while "9x13 inch" is one size.
@@ -148,17 +164,26 @@ function readNumberedAmount(text: string): Match<AmountWithNotes> | null {
     return readCountedAmount(text)
   }
   const { value, rest } = readAfterCount({}, text)
-  const unit =
-    value.unit || (MEASURED_BY_LENGTH_PATTERN.test(rest) ? 'piece' : '')
-  return { value: { ...value, unit, quantity: unit ? 1 : null }, rest }
+  return { value: { ...value, quantity: value.unit ? 1 : null }, rest }
+}
+
+/** Counts a length alone as one piece, if `name` is measured by length. */
+export function countLengthAsPiece(
+  amount: AmountWithNotes,
+  name: string
+): AmountWithNotes {
+  const isLengthOnly =
+    amount.quantity === null &&
+    amount.unit === '' &&
+    readLength(amount.packageSize ?? '') !== null
+  return isLengthOnly && LENGTH_MEASURED_PATTERN.test(name)
+    ? { ...amount, quantity: 1, unit: 'piece' }
+    : amount
 }
 
 function readForeignAmount(text: string): Match<AmountWithNotes> | null {
-  const word = FOREIGN_NUMBER_PATTERN.exec(text)
-  if (!word) return null
-  const quantity = word[1] ? 0.5 : 1
-  const amount = readAfterCount({ quantity }, text.slice(word[0].length))
-  return amount.value.unit ? amount : null
+  const number = readForeignNumber(text)
+  return number && readNumberedAmount(`${number.value} ${number.rest}`)
 }
 
 /** Reads "pinch of salt" or "small bunch mint", which have no quantity. */
@@ -174,7 +199,7 @@ function readUnitOnlyAmount(text: string): Match<AmountWithNotes> | null {
 
 /** Reads the amount at the start of normalised `text`. */
 export function readLeadingAmount(text: string): Match<AmountWithNotes> | null {
-  const exactText = removeApproximation(text)
+  const exactText = removeApproximation(text).replace(/^[x×] ?(?=\d)/, '')
 
   const adjective = ADJECTIVE_BEFORE_NUMBER_PATTERN.exec(exactText)
   const describedAmount =

@@ -6,6 +6,7 @@ import {
   PREPARATION_VERB,
   PREPARED_PRODUCT,
   PRODUCT_STATE,
+  PRODUCT_VARIETY,
   SIZE_WORD,
   UNMEASURED_AMOUNT,
 } from './vocabulary'
@@ -28,12 +29,12 @@ const LEADING_PREPARATION_PATTERN = new RegExp(
   'i'
 )
 const LEADING_SIZE_PATTERN = new RegExp(
-  `^(${SIZE_WORD}(?:(?:[ -](?:or|to)[ -]|[/-])${SIZE_WORD})?|heaping|heaped|scant|level),? (?!gem|neck)`,
+  `^(${SIZE_WORD}(?:(?:[ -](?:or|to)[ -]|[/-])${SIZE_WORD})?|heaping|heaped|scant|level),? (?!gem|neck|bohnen)`,
   'i'
 )
 const LEADING_REMARK_PATTERN =
   /^(\([^()]*\)|(?:plus|minus|\+) (?:[\d¼-¾/. ]+ )?[\p{L}.]+|or \d+ (?:small|medium|large)),? (?=\S)/u
-const LEADING_ADJECTIVE_PATTERN = new RegExp(`^${NAME_ADJECTIVE},? `, 'i')
+const LEADING_ADJECTIVE_PATTERN = new RegExp(`^${NAME_ADJECTIVE}(?:, ?| )`, 'i')
 const PREPARED_PRODUCT_PATTERN = new RegExp(`^${PREPARED_PRODUCT}`, 'i')
 const NOTE_START_PATTERN = new RegExp(
   `,(?!\\d)|;|、| [-+] |(?!${OPTIONAL_PLURAL}) ?\\(| \\[| (?=${NOTE_OPENER}(?:[ ,]|$)|${UNMEASURED_AMOUNT}$|${PREPARATIONS}(?:$|[,(]| (?:\\(|in|into|and|with|to|for|on|fine\\w*|thin\\w*)\\b)|or (?:[\\d¼-¾⅐-⅞]|(?:to|as|more|less|a|an|other|any|use|substitute) ))`,
@@ -45,7 +46,7 @@ const INNER_PARENTHESES_PATTERN = new RegExp(
 )
 
 const TRAILING_STATE_PATTERN = new RegExp(
-  `^(?:, ${PRODUCT_STATE}(?=$|,| \\()| \\(${PRODUCT_STATE}\\))`,
+  `^(?:, ${PRODUCT_STATE}(?=$|,| \\()|, ${PRODUCT_VARIETY}$| \\((?:${PRODUCT_STATE}|${PRODUCT_VARIETY})\\))`,
   'i'
 )
 
@@ -73,7 +74,7 @@ function readLeadingWords(text: string, isPackaged: boolean): Description {
 
     if (sizeMatch) size = sizeMatch[1] ?? null
     else if (noteMatch) notes.push(noteMatch[1] ?? '')
-    else adjectives += match[0].replace(',', '')
+    else adjectives += match[0].replace(/, ?/, ' ')
     rest = rest.slice(match[0].length)
   }
 }

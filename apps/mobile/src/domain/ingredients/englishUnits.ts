@@ -31,10 +31,17 @@ export const ENGLISH_UNITS: readonly UnitDefinition[] = [
     'gramů',
     'г',
     'гр',
+    'грамм',
+    'грамма',
+    'граммов',
+    'γρ',
+    'غرام',
+    'גרם',
     '克',
     'グラム'
   ),
   defineWeight(10, 'dkg', 'dkg', 'dag', 'deka'),
+  defineWeight(100, 'hg', 'hg'),
   defineWeight(
     1000,
     'kg',
@@ -44,6 +51,7 @@ export const ENGLISH_UNITS: readonly UnitDefinition[] = [
     'kilogramme',
     'kilogramm',
     'kilogramo',
+    'quilo',
     'кг',
     '千克',
     '公斤'
@@ -55,6 +63,7 @@ export const ENGLISH_UNITS: readonly UnitDefinition[] = [
     'ml',
     'ml',
     'cc',
+    'c c',
     'milliliter',
     'millilitre',
     'mililitro',
@@ -83,14 +92,16 @@ export const ENGLISH_UNITS: readonly UnitDefinition[] = [
     'teaspoon',
     'tea spoon',
     'teaspoonful',
-    'tspn'
+    'tspn',
+    'teasp'
   ),
   defineVolume(
     CUP_MILLILITRES / 24,
     'dessertspoon',
     'dessertspoons',
     'dessert spoon',
-    'dsp'
+    'dsp',
+    'dstspn'
   ),
   defineVolume(
     CUP_MILLILITRES / 16,
@@ -102,7 +113,9 @@ export const ENGLISH_UNITS: readonly UnitDefinition[] = [
     'tb',
     'tbl',
     'tblsp',
-    'tbspn'
+    'tbspn',
+    'tblspn',
+    'tbl spoon'
   ),
   defineVolume(
     CUP_MILLILITRES / 8,
@@ -129,6 +142,7 @@ export const ENGLISH_UNITS: readonly UnitDefinition[] = [
   defineContainer('container', 'containers'),
   defineContainer('envelope', 'envelopes'),
   defineContainer('jar', 'jars'),
+  defineContainer('pot', 'pots'),
   defineContainer('punnet', 'punnets'),
   defineContainer('sachet', 'sachets'),
   defineContainer('tub', 'tubs'),
@@ -145,6 +159,7 @@ export const ENGLISH_UNITS: readonly UnitDefinition[] = [
   defineCount('piece', 'pieces', 'pc'),
   defineCount('ball', 'balls'),
   defineCount('bar', 'bars'),
+  defineCount('bowl', 'bowls'),
   defineCount('bulb', 'bulbs'),
   defineCount('bundle', 'bundles'),
   defineCount('chunk', 'chunks'),
@@ -161,6 +176,7 @@ export const ENGLISH_UNITS: readonly UnitDefinition[] = [
   defineCount('knob', 'knobs'),
   defineCount('ladle', 'ladles'),
   defineCount('link', 'links'),
+  defineCount('mug', 'mugs'),
   defineCount('pod', 'pods'),
   defineCount('rasher', 'rashers'),
   defineCount('recipe', 'recipes'),
@@ -171,6 +187,7 @@ export const ENGLISH_UNITS: readonly UnitDefinition[] = [
   defineCount('shot', 'shots'),
   defineCount('slice', 'slices'),
   defineCount('spear', 'spears'),
+  defineCount('spoon', 'spoons'),
   defineCount('spoonful', 'spoonfuls'),
   defineCount('sprig', 'sprigs'),
   defineCount('square', 'squares'),

@@ -4,7 +4,12 @@ import { splitDescription } from './description'
 import type { ParsedIngredient } from './ingredient'
 import { readPackageSize } from './measure'
 import { normalizeLine } from './normalizeLine'
-import { PRODUCT_STATE, removeOptionalPlurals } from './vocabulary'
+import { isCanUnit } from './units'
+import {
+  PRODUCT_STATE,
+  PRODUCT_VARIETY,
+  removeOptionalPlurals,
+} from './vocabulary'
 
 const IRREGULAR_SINGULARS = new Map([
   ['leaves', 'leaf'],
@@ -16,6 +21,10 @@ const IRREGULAR_SINGULARS = new Map([
   ['chillis', 'chili'],
 ])
 const PRODUCT_STATE_PATTERN = new RegExp(`^${PRODUCT_STATE}$`)
+const TRAILING_VARIETY_PATTERN = new RegExp(
+  `^(.+)(?:, | \\()(${PRODUCT_VARIETY})\\)?$`,
+  'i'
+)
 const TAP_WATER_PATTERN =
   /^(?:(?:very|fresh|freshly|just|room temperature|cold|cool|warm|lukewarm|tepid|hot|boiling|boiled|ice|iced|filtered|tap|pasta|cooking|kaltes|warmes|lauwarmes|heisses|kochendes) )*(?:water|wasser|eau|agua|acqua|vatten|vand|vann|woda|voda|viz|su|вода|水)$/
 
@@ -48,7 +57,10 @@ export function splitStems(text: string): string[] {
 /** A name typed into its own field may still end with a preparation note. */
 function splitNameWords(name: string): string[] {
   const text = normalizeLine(name)
-  const words = splitWords(splitDescription(text, true).name || text)
+  const productName = splitDescription(text, true).name || text
+  const words = splitWords(
+    productName.replace(TRAILING_VARIETY_PATTERN, '$2 $1')
+  ).map((word) => (word === 'tinned' ? 'canned' : word))
   // "chickpeas (canned)" is "canned chickpeas".
   const lastWord = words.at(-1) ?? ''
   return PRODUCT_STATE_PATTERN.test(lastWord)
@@ -67,16 +79,23 @@ const analyzeName = memoizeByText((name) => {
 
 /**
  * Identifies what is bought. Case, accents, English plural endings and notes
- * do not change the key; words such as "dried" and the package size do.
+ * do not change the key; words such as "dried", a can as the `unit` and the
+ * package size do.
  */
 export function getIngredientKey({
   name,
+  unit = '',
   packageSize = null,
 }: {
   name: string
+  unit?: string
   packageSize?: string | null
 }): string {
-  const nameKey = analyzeName(name).nameKey
+  const words = analyzeName(name).nameKey
+  const nameKey =
+    unit !== '' && isCanUnit(unit) && !words.startsWith('canned ')
+      ? `canned ${words}`
+      : words
   if (!packageSize) return nameKey
   const size = normalizeLine(packageSize).toLowerCase()
   return `${nameKey}|${readPackageSize(size)?.value ?? size}`

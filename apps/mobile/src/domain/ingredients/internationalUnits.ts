@@ -14,7 +14,8 @@ export const INTERNATIONAL_UNITS: readonly UnitDefinition[] = [
   // German and Dutch
   defineVolume(15, 'EL', 'EL', 'esslöffel', 'essl', 'eetlepel'),
   defineVolume(5, 'TL', 'TL', 'teelöffel', 'teel', 'theelepel'),
-  defineWeight(500, 'Pfund', 'Pfund'),
+  defineWeight(500, 'Pfund', 'Pfund', 'pfd'),
+  defineWeight(500, 'pond', 'pond'),
   defineCount('Prise', 'Prisen'),
   defineCount('Msp.', 'Msp.', 'messerspitze'),
   defineCount('Bund', 'Bund', 'bd'),
@@ -47,6 +48,7 @@ export const INTERNATIONAL_UNITS: readonly UnitDefinition[] = [
     'càs',
     'cas',
     'cs',
+    'c à table',
     'cuil à soupe',
     'cuill à soupe',
     'cuillère à soupe',
@@ -79,9 +81,12 @@ export const INTERNATIONAL_UNITS: readonly UnitDefinition[] = [
   defineCount('poignée', 'poignées'),
   defineCount('verre', 'verres'),
   defineContainer('boîte', 'boîtes', 'boite'),
+  defineContainer('paquet', 'paquets'),
+  defineContainer('barquette', 'barquettes'),
   // Spanish and Portuguese
   defineVolume(15, 'cucharada', 'cucharadas', 'cda'),
   defineVolume(5, 'cucharadita', 'cucharaditas', 'cdta', 'cdita'),
+  defineVolume(15, 'c.s.', 'c.s.'),
   defineVolume(240, 'taza', 'tazas'),
   defineVolume(
     15,
@@ -122,7 +127,10 @@ export const INTERNATIONAL_UNITS: readonly UnitDefinition[] = [
   defineCount('unid.', 'unid.', 'unidad', 'unidade'),
   defineContainer('lata', 'latas'),
   defineContainer('sobre', 'sobres'),
+  defineContainer('paquete', 'paquetes'),
+  defineContainer('pacote', 'pacotes'),
   // Italian
+  defineWeight(100, 'etto', 'etti'),
   defineVolume(15, 'cucchiaio', 'cucchiai'),
   defineVolume(5, 'cucchiaino', 'cucchiaini'),
   defineCount('pizzico', 'pizzichi'),
@@ -132,7 +140,10 @@ export const INTERNATIONAL_UNITS: readonly UnitDefinition[] = [
   defineCount('foglia', 'foglie'),
   defineCount('bicchiere', 'bicchieri'),
   defineContainer('bustina', 'bustine'),
-  // Danish, Norwegian and Swedish
+  defineContainer('confezione', 'confezioni'),
+  defineContainer('barattolo', 'barattoli'),
+  // Danish, Finnish, Norwegian and Swedish
+  defineVolume(15, 'rkl', 'rkl'),
   defineVolume(15, 'msk', 'msk', 'matsked', 'matskedar'),
   defineVolume(15, 'spsk', 'spsk', 'spiseskefuld'),
   defineVolume(15, 'ss', 'ss', 'spiseskje', 'spiseskjeer'),
@@ -171,6 +182,7 @@ export const INTERNATIONAL_UNITS: readonly UnitDefinition[] = [
   defineCount('szt.', 'szt.', 'sztuka', 'sztuki', 'sztuk'),
   defineCount('szczypta', 'szczypty'),
   defineCount('ząbek', 'ząbki'),
+  defineContainer('puszka', 'puszki'),
   defineCount('db', 'db', 'darab'),
   defineCount('csipet', 'csipet'),
   defineCount('gerezd', 'gerezd'),
@@ -182,11 +194,33 @@ export const INTERNATIONAL_UNITS: readonly UnitDefinition[] = [
   defineVolume(100, 'çay bardağı', 'çay bardağı'),
   defineCount('adet', 'adet'),
   defineCount('diş', 'diş'),
-  defineVolume(15, 'ст. л.', 'ст. л.'),
-  defineVolume(5, 'ч. л.', 'ч. л.'),
+  defineVolume(
+    15,
+    'ст. л.',
+    'ст. л.',
+    'ст ложка',
+    'ст ложки',
+    'столовая ложка',
+    'столовые ложки',
+    'столовых ложек'
+  ),
+  defineVolume(
+    5,
+    'ч. л.',
+    'ч. л.',
+    'ч ложка',
+    'ч ложки',
+    'чайная ложка',
+    'чайные ложки',
+    'чайных ложек'
+  ),
   defineCount('стакан', 'стакана', 'стаканов'),
   defineCount('шт.', 'шт.'),
-  // Hindi
+  defineContainer('банка', 'банки'),
+  defineContainer('пачка', 'пачки'),
+  // Hindi and Indonesian
+  defineVolume(15, 'sdm', 'sdm'),
+  defineVolume(5, 'sdt', 'sdt'),
   defineCount('katori', 'katori'),
   // Japanese, Chinese and Korean
   defineVolume(15, '大さじ', '大さじ', '大匙'),
@@ -196,6 +230,8 @@ export const INTERNATIONAL_UNITS: readonly UnitDefinition[] = [
   defineVolume(5, '茶匙', '茶匙'),
   defineVolume(15, '큰술', '큰술'),
   defineVolume(5, '작은술', '작은술'),
+  defineVolume(200, '컵', '컵'),
+  defineCount('斤', '斤'),
   defineContainer('缶', '缶'),
   defineContainer('袋', '袋'),
   defineContainer('パック', 'パック'),

@@ -1,4 +1,8 @@
 import {
+  readFrenchTeaspoon,
+  startsWithLargeAbbreviation,
+} from './ambiguousUnits'
+import {
   formatAmount,
   formatQuantity,
   formatQuantityRange,
@@ -18,7 +22,7 @@ export type Measure = QuantityRange & { unit: string }
 
 const APPROXIMATION_PATTERN = new RegExp(`^${APPROXIMATION}`, 'i')
 const LENGTH_UNIT_PATTERN =
-  /^[ -]{0,2}(?:(cm|mm)\b|inch(?:es)?\b|in\b\.?|["”″]|'')(?:-(?:long|thick|wide))?/i
+  /^[ -]{0,2}(?:(cm|mm)\b|inch(?:es)?\b|in\b\.?|["”″]|'')(?:-(?:long|thick|wide|diameter))?/i
 const BRACKETED_PATTERN = /^(?:\( ?([^()]+?) ?\)|\[([^[\]]+)\]) ?/
 /** Units that are written side by side as one amount: "1 lb 2 oz". */
 const SUBUNITS = new Map([
@@ -88,6 +92,17 @@ function addSecondPart({ value, rest }: Match<Measure>): Match<Measure> | null {
   }
 }
 
+/** Reads the grams of "1 kg 200 de bœuf", which have no unit. */
+function addBareGrams({ value, rest }: Match<Measure>): Match<Measure> | null {
+  const grams =
+    value.unit === 'kg' && /^\d{3} (?=de |d['’]|di )/.exec(rest)?.[0]
+  if (!grams) return null
+  return {
+    value: { ...value, quantity: value.quantity + Number(grams) / 1000 },
+    rest: rest.slice(grams.length),
+  }
+}
+
 /** Reads the end of "a cup and a half" or "1 taza y media". */
 function addTrailingHalf({
   value,
@@ -107,8 +122,13 @@ function addTrailingHalf({
 /** Reads a quantity with a weight or volume unit from the start of `text`. */
 export function readMeasure(text: string): Match<Measure> | null {
   const quantity = readQuantity(removeApproximation(text))
-  const unit = quantity && readMeasureUnit(quantity.rest)
-  if (!quantity || !unit) return null
+  if (!quantity) return null
+  const upperBound = quantity.value.quantityMax ?? quantity.value.quantity
+  if (startsWithLargeAbbreviation(upperBound, quantity.rest)) return null
+  const unit =
+    readFrenchTeaspoon(upperBound, quantity.rest) ??
+    readMeasureUnit(quantity.rest)
+  if (!unit) return null
   const measure = {
     value: { ...quantity.value, unit: unit.value },
     rest: unit.rest,
@@ -118,6 +138,7 @@ export function readMeasure(text: string): Match<Measure> | null {
     addUpperBound(measure) ??
     addTrailingHalf(measure) ??
     addSecondPart(measure) ??
+    addBareGrams(measure) ??
     measure
   )
 }
@@ -162,6 +183,7 @@ export function readEquivalent(text: string): Match<string> | null {
 /** Reads "14-ounce", "(14 oz)" or "400g/14oz" as the size of one item. */
 export function readPackageSize(text: string): Match<string> | null {
   const bracketed = readBracketed(text)
+  if (/\btotal\b/i.test(bracketed?.value ?? '')) return null
   const size = readSize(bracketed?.value ?? text)
   if (!size) return null
   const { rest } = bracketed ?? size

@@ -1,6 +1,8 @@
 // Word copies its bullets as U+F0A7, U+F0B7 and the letter "o".
 const LIST_MARKER_PATTERN =
   /^(?:[-–—*+>＊•·・‣⁃\u2190-\u21ff\u25a0-\u27bf\uf0a7\uf0b7\ufe0f]|o(?=\t| \d)|\p{Extended_Pictographic}|\[[ x]?\]|\s)+/u
+const LINE_NUMBER_PATTERN = /^(\d{1,2})(?:[.)]\s*|\s+(?=\d+(?![\d/])))/
+const MIN_NUMBERED_LINE_COUNT = 3
 
 export function splitLines(text: string): string[] {
   return text.split(/\r\n|[\r\n\u2028\u2029]/)
@@ -11,6 +13,20 @@ export function removeListMarker(line: string): string {
   return line.replace(LIST_MARKER_PATTERN, '')
 }
 
+/**
+ * Removes the numbers of a list that counts from 1. Only the sequence shows
+ * that "3.100 g sugar" and "3 100 g sugar" are line 3.
+ */
+export function removeLineNumbers(lines: readonly string[]): string[] {
+  const matches = lines.map((line) => LINE_NUMBER_PATTERN.exec(line))
+  const isNumbered =
+    lines.length >= MIN_NUMBERED_LINE_COUNT &&
+    matches.every((match, index) => Number(match?.[1]) === index + 1)
+  return lines.map((line) =>
+    isNumbered ? line.replace(LINE_NUMBER_PATTERN, '') : line
+  )
+}
+
 /** Maps the digits, punctuation and spaces of any keyboard to ASCII. */
 export function normalizeLine(line: string): string {
   return (
@@ -19,8 +35,10 @@ export function normalizeLine(line: string): string {
       .replace(/[\uff01-\uff5e]/g, (character) => character.normalize('NFKC'))
       // Both Arabic-Indic digit blocks start at a multiple of 16.
       .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
-      .replace(/٫/g, '.')
-      .replace(/[⁄∕]/g, '/')
+      .replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - 0x966))
+      .replace(/٫|(?<=\d)·(?=\d)/g, '.')
+      .replace(/[⁄∕]|(?<=\d)\\(?=\d)/g, '/')
+      .replace(/[¹²³⁴-⁹]\/[₁-₉]/g, (text) => ` ${text.normalize('NFKC')}`)
       .replace(/[‐-―−]/g, '-')
       .replace(/[\u00ad\u200b\u200e\u200f\u2060]/g, '')
       .replace(/\s+/g, ' ')

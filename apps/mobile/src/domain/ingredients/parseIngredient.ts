@@ -1,4 +1,9 @@
-import { type AmountWithNotes, NO_AMOUNT, readLeadingAmount } from './amount'
+import {
+  type AmountWithNotes,
+  countLengthAsPiece,
+  NO_AMOUNT,
+  readLeadingAmount,
+} from './amount'
 import {
   type Description,
   MAX_PARSED_LENGTH,
@@ -6,55 +11,115 @@ import {
 } from './description'
 import { joinNotes } from './formatIngredient'
 import { readGroupHeading } from './groupHeading'
-import type { GroupedIngredient, ParsedIngredient } from './ingredient'
+import type { GroupedIngredient, Match, ParsedIngredient } from './ingredient'
+import { readLeadingNote } from './leadingNote'
 import { readPackageSize, removeApproximation } from './measure'
-import { normalizeLine, removeListMarker, splitLines } from './normalizeLine'
+import {
+  normalizeLine,
+  removeLineNumbers,
+  removeListMarker,
+  splitLines,
+} from './normalizeLine'
 import { readQuantity } from './quantity'
 import { findTrailingAmount } from './trailingAmount'
-import { canonicalizeUnit, isContainerUnit, isCountUnit } from './units'
+import {
+  canonicalizeUnit,
+  getUnitDimension,
+  isContainerUnit,
+  isCountUnit,
+} from './units'
 
 const CONNECTOR_PATTERN = /^(?:(?:of|de|di) (?:an? |the )?|d['’]|[,:.-] ?)/i
-const LIST_NUMBER_PATTERN = /^\(?\d{1,2}[.)] /
+const LIST_NUMBER_PATTERN = /^\(?[1-9]\d?[.)] /
 const UNIT_AFTER_NAME_PATTERN =
   /^((?:\S+ ){0,2}(?:garlic(?= clove)|celery|lemon ?grass|fennel(?= bulb)|asparagus|bread(?= loa| slice)|bacon|\w+(?= sprig))) (cloves?|bulbs?|spears?|sticks?|stalks?|ribs?|sprigs?|loaf|loaves|slices?|rashers?|strips?)$/i
-const CITRUS_PART =
-  '(?:finely |freshly )?(?:grated |squeezed )?(?:juice|zest|rind|peel)'
-/** "Juice of 2 limes" buys limes, so what precedes the amount is a note. */
-const NOTE_BEFORE_AMOUNT_PATTERN = new RegExp(
-  `^(?:(?:the )?(${CITRUS_PART}(?: (?:and|&) ${CITRUS_PART})?)(?: only)? (?:of|from) |(optional|garnish|to serve|for serving): ?)`,
-  'i'
-)
+const TIME_UNIT_PATTERN = /^(?:min|minute|hr|hour|day)s?\b/i
+/** Italian puts a metric unit before its number: "zucchero g 200". */
+const UNIT_BEFORE_NUMBER_PATTERN =
+  /^(\D* |)(gr?|kg|hg|[mcd]l)\.? ?(\d+(?:[.,]\d+)?)(?=$| \D+$)/
+/** The count of "400 g tin tomatoes x 2" and "200 g x 2 steaks". */
+const MULTIPLIER_PATTERN =
+  /^(\D+?) \(?[x×] ?([1-9]\d?)\)?$|^[x×] ?([1-9]\d?) (\D+)$/
+/** A remark that the food comes from a can: "(1 tin)", "from a 14 oz can". */
+const CAN_REMARK_PATTERN =
+  /(?:^|\(|, )(?:(?:about|from|in) )?(?:an?|one|two|[\d¼-¾/]+) (?:x ?)?(?:\(?[\d.]+[ -]?(?:g|oz|ounce)\.?\)? )?(?:can|tin)s?(?=$|[),])|(?:\(|, )(?:canned|tinned)(?=$|[),])/i
+/** By weight these are sold in cans; by count or by cup the cook cuts them. */
+const CANNED_BY_WEIGHT_PATTERN = /^(?:chopped|diced|peeled) (?:plum )?tomato/i
 
 type LineParts = Description & { amount: AmountWithNotes }
 
 function describeAmount(amount: AmountWithNotes, text: string): LineParts {
   const description = text.replace(CONNECTOR_PATTERN, '').trim()
+  const isFromCan =
+    !isContainerUnit(amount.unit) &&
+    [description, amount.equivalent ?? ''].some((part) =>
+      CAN_REMARK_PATTERN.test(part)
+    )
+  const isPackaged =
+    isFromCan ||
+    isContainerUnit(amount.unit) ||
+    (getUnitDimension(amount.unit) === 'weight' &&
+      CANNED_BY_WEIGHT_PATTERN.test(description))
+  const { name, size, notes } = splitDescription(description, isPackaged)
+  // The matching key is made from the name, so the name must state the can.
+  const needsState = isFromCan && name !== '' && !/canned|tinned/i.test(name)
   return {
-    amount,
-    ...splitDescription(description, isContainerUnit(amount.unit)),
+    amount: countLengthAsPiece(amount, name),
+    name: needsState ? `canned ${name}` : name,
+    size,
+    notes,
   }
 }
 
+function describeLeadingAmount({
+  value: amount,
+  rest,
+}: Match<AmountWithNotes>): LineParts {
+  const [, nameBefore, countAfter, countBefore, nameAfter] =
+    MULTIPLIER_PATTERN.exec(rest) ?? []
+  const name = nameBefore ?? nameAfter
+  if (!name || amount.quantity === null || amount.quantityMax !== null)
+    return describeAmount(amount, rest)
+  const quantity = amount.quantity * Number(countAfter ?? countBefore)
+  return describeAmount({ ...amount, quantity }, name)
+}
+
+/** Reads a line that starts with a note and an amount, or returns null. */
+function splitPrefixedLine(text: string): LineParts | null {
+  const prefix = readLeadingNote(text)
+  const leading = prefix && readLeadingAmount(prefix.rest)
+  if (!prefix || !leading) return null
+  const parts = describeLeadingAmount(leading)
+  // In "Sauce: 200 ml" the prefix is the food, and "Marinade: 2 hours" has none.
+  return parts.name && !TIME_UNIT_PATTERN.test(parts.name)
+    ? { ...parts, notes: [prefix.value, ...parts.notes] }
+    : null
+}
+
 function splitLine(text: string): LineParts {
-  const prefix = NOTE_BEFORE_AMOUNT_PATTERN.exec(text)
-  const amountText = text.slice(prefix?.[0].length)
-  const leading = readLeadingAmount(amountText)
-  if (!leading) {
-    const trailing = findTrailingAmount(text)
+  const prefixedParts = splitPrefixedLine(text)
+  if (prefixedParts) return prefixedParts
+  const leading = readLeadingAmount(text)
+  // In "Stick celery - 2" and "Cloves: 4" the first word only looks like a unit.
+  const mayBeNameFirst =
+    !leading || (leading.value.quantity === null && /(?::| -) ?\d/.test(text))
+  const trailing = mayBeNameFirst ? findTrailingAmount(text) : null
+  if (!leading || trailing) {
     return describeAmount(
       trailing?.amount ?? NO_AMOUNT,
       trailing?.description ?? text
     )
   }
 
-  const parts = describeAmount(leading.value, leading.rest)
-  if (prefix) parts.notes.unshift(prefix.slice(1).join('').toLowerCase())
+  const parts = describeLeadingAmount(leading)
   if (parts.name !== '' || !isCountUnit(parts.amount.unit)) return parts
-  // In "4 cloves" the count unit is the ingredient.
-  const { quantity, quantityMax } = parts.amount
+  // In "4 cloves" and "1 200 g pack" the count unit is the ingredient.
+  const { quantity, quantityMax, packageSize, unit } = parts.amount
+  const amount = { ...NO_AMOUNT, quantity, quantityMax, packageSize }
+  if (packageSize) return { ...parts, amount, name: unit }
   return describeAmount(
-    { ...NO_AMOUNT, quantity, quantityMax },
-    readQuantity(removeApproximation(amountText))?.rest ?? amountText
+    amount,
+    readQuantity(removeApproximation(text))?.rest ?? text
   )
 }
 
@@ -103,7 +168,11 @@ export function parseIngredientLine(line: string): ParsedIngredient {
   const parsed =
     text.length > MAX_PARSED_LENGTH
       ? unparsed
-      : movePackageSizeFromNotes(moveUnitFromName(splitLine(text)))
+      : movePackageSizeFromNotes(
+          moveUnitFromName(
+            splitLine(text.replace(UNIT_BEFORE_NUMBER_PATTERN, '$1$3 $2'))
+          )
+        )
   const { amount, name, size, notes } = parsed.name ? parsed : unparsed
   const equivalent = amount.equivalent && `(${amount.equivalent})`
   // Some sites publish 0 for "to taste".
@@ -122,9 +191,11 @@ export function parseIngredientLine(line: string): ParsedIngredient {
 
 /** Parses one ingredient a line. A heading names the group of those below it. */
 export function parseIngredientLines(text: string): GroupedIngredient[] {
-  const lines = splitLines(text)
-    .map((line) => line.trim())
-    .filter((line) => /[\p{L}\p{N}]/u.test(line))
+  const lines = removeLineNumbers(
+    splitLines(text)
+      .map((line) => line.trim())
+      .filter((line) => /[\p{L}\p{N}]/u.test(line))
+  )
   const ingredients: GroupedIngredient[] = []
   let group: string | null = null
   lines.forEach((line, index) => {

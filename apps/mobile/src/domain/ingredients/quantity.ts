@@ -1,5 +1,7 @@
 import type { Match, QuantityRange } from './ingredient'
 import { normalizeLine } from './normalizeLine'
+import { readGroupedInteger, readSpacedDecimal } from './separatedNumber'
+import { isCountUnit, readUnit } from './units'
 
 const NUMBER_WORDS =
   'one two three four five six seven eight nine ten eleven twelve'.split(' ')
@@ -8,18 +10,18 @@ const DENOMINATORS: Record<string, number> = { half: 2, third: 3, quarter: 4 }
 const VULGAR_FRACTION = '[¼-¾⅐-⅞]'
 const FRACTION = String.raw`(?:${VULGAR_FRACTION}|\d{1,2} ?/ ?[1-9]\d?(?![\d.]))`
 const MIXED_NUMBER_PATTERN = new RegExp(
-  String.raw`^(?:(\d{1,4})(?: (?:and|&|e|y|et) |[ と-]|(?=${VULGAR_FRACTION})))?(${FRACTION})`
+  String.raw`^(?:(\d{1,4})(?: (?:and|e|y|et|und) | ?[&-] ?|[ と.,]|(?=${VULGAR_FRACTION})))?(${FRACTION})`
 )
-/** "1.500 g" and "1,500 g" are thousands; "1.500 kg" and "1,500 kg" are not. */
-const GROUPED_INTEGER_PATTERN =
-  /^[1-9]\d{0,2}(?:,\d{3}(?! ?(?:kg|kilo|l\b|lit))|\.\d{3}(?= ?(?:g|gr|gram\w*|ml)\b)| 000)(?![.,]?\d)/i
-const DECIMAL_PATTERN = /^(?:\d{1,7}(?:[.,]\d+)?|[.,]\d+)(?!\d)/
-const NUMBER_WORD_PATTERN = /^[a-z]+(?= |$)/i
+/** "11/2" is "1 1/2" that lost its space. */
+const JOINED_MIXED_NUMBER_PATTERN = /^([1-9])(1\/[2348]|2\/3|3\/4)(?![\d.])/
+const SLASHED_NUMBERS_PATTERN = /^(\d{1,4}) ?\/ ?(\d{1,4})(?![\d.])/
+const DECIMAL_PATTERN = /^(?:\d{1,7}(?:[.,'’]\d+)?|[.,]\d+)(?!\d)/
+const NUMBER_WORD_PATTERN = /^[a-z]+(?= |-and-|$)/i
 /** "Quarter the onions" and "quarter pounder" hold no fraction. */
 const FRACTION_WORD_PATTERN =
   /^(?:(?:a|(one|two|three))[ -])?(half|third|quarter(?! (?:the |and |pounder)))s?(?= |$)/i
 const RANGE_SEPARATOR_PATTERN =
-  /^ ?(?:-? ?(?:to|or) |[-~〜]|(?:bis|à|a|ou|o|tot|till|til) ) ?/i
+  /^ ?(?:-? ?(?:to|or) |[-~〜]|(?:bis|oder|à|a|até|ou|o|tot|till|til|do|до|или|ila|tai) ) ?/i
 
 function evaluateFraction(fraction: string): number {
   // NFKC expands "½" to "1⁄2", with U+2044 as its slash.
@@ -46,13 +48,28 @@ function readFractionWords(text: string): Match<number> | null {
   }
 }
 
-function readNumber(text: string): Match<number> | null {
+/** Reads "10/12" or "200/250", whose slash separates the bounds of a range. */
+function readSlashedRange(text: string): Match<QuantityRange> | null {
+  const [matchedText = '', lower, upper] =
+    SLASHED_NUMBERS_PATTERN.exec(text) ?? []
+  const [quantity, quantityMax] = [Number(lower), Number(upper)]
+  if (!(quantity >= 4 && quantityMax > quantity)) return null
+  const rest = text.slice(matchedText.length)
+  const isFraction =
+    (quantity % 2 === 1 && [8, 16].includes(quantityMax)) ||
+    (quantity < 10 && !isCountUnit(readUnit(rest)?.value ?? ''))
+  return isFraction ? null : { value: { quantity, quantityMax }, rest }
+}
+
+/** Reads one number, in digits or in English words. */
+export function readNumber(text: string): Match<number> | null {
   const createMatch = (matchedText: string, value: number): Match<number> => ({
     value,
     rest: text.slice(matchedText.length),
   })
 
-  const mixedNumber = MIXED_NUMBER_PATTERN.exec(text)
+  const mixedNumber =
+    JOINED_MIXED_NUMBER_PATTERN.exec(text) ?? MIXED_NUMBER_PATTERN.exec(text)
   if (mixedNumber) {
     const [matchedText, integer = '0', fraction = ''] = mixedNumber
     return createMatch(
@@ -60,12 +77,10 @@ function readNumber(text: string): Match<number> | null {
       Number(integer) + evaluateFraction(fraction)
     )
   }
-  const groupedInteger = GROUPED_INTEGER_PATTERN.exec(text)?.[0]
-  if (groupedInteger) {
-    return createMatch(groupedInteger, Number(groupedInteger.replace(/\D/, '')))
-  }
+  const separatedNumber = readGroupedInteger(text) ?? readSpacedDecimal(text)
+  if (separatedNumber) return separatedNumber
   const decimal = DECIMAL_PATTERN.exec(text)?.[0]
-  if (decimal) return createMatch(decimal, Number(decimal.replace(',', '.')))
+  if (decimal) return createMatch(decimal, Number(decimal.replace(/\D/, '.')))
 
   const word = NUMBER_WORD_PATTERN.exec(text)?.[0] ?? ''
   const wordValue = evaluateNumberWord(word)
@@ -76,7 +91,7 @@ function readNumber(text: string): Match<number> | null {
 }
 
 function readAddend(text: string): Match<number> | null {
-  const operator = /^(?: ?\+ ?| (and) )/i.exec(text)
+  const operator = /^(?: ?\+ ?|[ -](and)[ -])/i.exec(text)
   if (!operator) return null
   const addendText = text.slice(operator[0].length)
   return operator[1] ? readFractionWords(addendText) : readNumber(addendText)
@@ -100,6 +115,8 @@ export function readUpperBound(text: string): Match<number> | null {
 
 /** Reads a number or an ascending range from the start of normalised `text`. */
 export function readQuantity(text: string): Match<QuantityRange> | null {
+  const slashedRange = readSlashedRange(text)
+  if (slashedRange) return slashedRange
   const lowerBound = readSum(text)
   if (!lowerBound) return null
   const upperBound = readUpperBound(lowerBound.rest)

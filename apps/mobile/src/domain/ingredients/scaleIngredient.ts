@@ -1,5 +1,5 @@
 import { formatAmount } from './formatAmount'
-import { inflectName } from './inflectName'
+import { inflectName, isCountedName } from './inflectName'
 import type { ParsedIngredient } from './ingredient'
 import { readMeasure } from './measure'
 import { readQuantity } from './quantity'
@@ -32,7 +32,7 @@ function scaleQuantities<Value extends Scalable>(
   }
 }
 
-/** Scales "120 g" or "2 sticks"; with `isIntroduced`, also "3 carrots". */
+/** Scales "120 g", "2 sticks" or "1 lemon"; with `isIntroduced`, any amount. */
 function scaleAmountText(
   text: string,
   factor: number,
@@ -44,7 +44,10 @@ function scaleAmountText(
   const countUnit = measure ? null : readUnit(count.rest)
   const unit = measure?.value.unit ?? countUnit?.value ?? ''
   const rest = (countUnit ?? count).rest.trimStart()
-  const isAlone = unit !== '' && /^(?:total)?$/.test(rest)
+  const isAlone =
+    unit === ''
+      ? /^[\d¼-¾]/.test(text) && isCountedName(rest)
+      : /^(?:total)?$/.test(rest)
   if (!(isAlone || isIntroduced) || UNSCALED_PATTERN.test(rest)) return text
 
   const amount = scaleQuantities({ ...count.value, unit }, factor)

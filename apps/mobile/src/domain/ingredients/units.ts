@@ -5,10 +5,14 @@ import type { UnitDefinition } from './unitDefinition'
 import { OPTIONAL_PLURAL, removeOptionalPlurals } from './vocabulary'
 
 const MAX_UNIT_WORD_COUNT = 3
+const CAN_UNITS = new Set('can Dose blik lata dåse puszka 缶'.split(' '))
 const UNIT_WORD_PATTERN = new RegExp(
   String.raw`^ ?(?:\p{L}+(?:${OPTIONAL_PLURAL})?\.?|\(\p{L}{3,4}\))`,
   'u'
 )
+
+/** The "T" of "T bone" is no spoon, and the "c." of "c. de sucre" is no cup. */
+const UNIT_LIKE_WORD_PATTERN = /^ ?(?:t bone|c\.? (?:à |de |d['’])|c\/)/i
 
 function getLookupKey(spelling: string): string {
   return removeOptionalPlurals(spelling.toLowerCase())
@@ -60,6 +64,11 @@ export function isContainerUnit(unit: string): boolean {
   return findDefinition(unit)?.kind === 'container'
 }
 
+/** True for "can" and its translations. */
+export function isCanUnit(unit: string): boolean {
+  return CAN_UNITS.has(canonicalizeUnit(unit))
+}
+
 /**
  * Returns 'weight', 'volume', or the canonical count unit itself. Quantities
  * convert into each other only when their dimensions are equal.
@@ -85,7 +94,10 @@ export function readUnit(text: string): Match<string> | null {
     const definition = findDefinition(text.slice(0, endIndex))
     const rest = text.slice(endIndex)
     // "T-bone" and "l'huile" only start like a unit.
-    if (definition && !/^[-'’]\p{L}/u.test(rest)) {
+    const isOtherWord =
+      /^[-'’]\p{L}/u.test(rest) ||
+      (wordCount === 0 && UNIT_LIKE_WORD_PATTERN.test(text))
+    if (definition && !isOtherWord) {
       longestMatch = { value: definition.spellings[0], rest: rest.trimStart() }
     }
   }

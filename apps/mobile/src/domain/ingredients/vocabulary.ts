@@ -3,7 +3,7 @@ function joinAlternatives(words: string): string {
   return `(?:${words.trim().split(/\s+/).join('|')})`
 }
 
-export const APPROXIMATION = String.raw`(?:(?:about|approximately|approx|around|roughly|at least|up to|circa|ca|etwa|environ|plm|ongeveer)\b\.? ?|[~約约] ?)`
+export const APPROXIMATION = String.raw`(?:(?:about|approximately|approx|around|roughly|at least|up to|circa|ca|etwa|environ|plm|ongeveer|ungefähr|cirka|cca|aprox|env|kb|ok|max)\b\.? ?|(?:około|около|примерно) |(?:[~≈±約约]|\+?/-) ?)`
 
 /** The ending of "egg(s)" and "Zwiebel(n)". */
 export const OPTIONAL_PLURAL = String.raw`\((?:e?[sn]|er?)\)`
@@ -17,13 +17,14 @@ export function removeOptionalPlurals(text: string): string {
 /** Describes the size of an item or how full a measure is. */
 export const SIZE_WORD = `(?:(?:very |extra[- ])?${joinAlternatives(`
   small medium large big jumbo little tiny huge sm md med lg lge xl
+  gr kl (?:mittel|m\\.-)?gro(?:ß|ss)e[nrs]? kleine[nrs]? grote
 `)}(?:[- ]sized?)?\\.?)`
 
 /** Describes a unit, and is part of the name anywhere else ("thick cream"). */
 export const UNIT_ADJECTIVE = joinAlternatives(`
   heaped heaping level rounded scant generous good healthy hefty full whole
   thick thin fat plump long packed fresh (?:thumb|walnut|good)[-\\s]sized?
-  gestr\\.? geh\\.? gehäufter? gestrichener? kl\\. kleine[rs]? gro(?:ß|ss)e[rs]? púpozott
+  gestr\\.? geh\\.? gehäufter? gestrichener? púpozott
 `)
 
 export const PREPARATION_ADVERB = joinAlternatives(`
@@ -44,6 +45,30 @@ export const PREPARATION_VERB = joinAlternatives(`
 /** Changes what is bought, so it stays in the name wherever it stands. */
 export const PRODUCT_STATE = joinAlternatives(`
   canned tinned cooked dried frozen ground smoked salted unsalted
+`)
+
+/** Names a variety, so it stays in the name when it follows it: "sugar, brown". */
+export const PRODUCT_VARIETY = joinAlternatives(String.raw`
+  red green yellow white brown black dark milk plain wholemeal self[-\s]ra?ising
+`)
+
+/** Foods that are bought by count, with the weight of one: "2 150 g steaks". */
+export const PORTION_NOUN = joinAlternatives(String.raw`
+  \p{L}*fill?et(?=s) fillet \p{L}*steak breast thigh chop cutlet burger shank
+  loaf ball yogh?urt(?=s)
+`)
+
+/** German and Dutch foods that are counted, so "gr." before one is their size. */
+export const LARGE_COUNTED_FOOD = joinAlternatives(String.raw`
+  ei(?:er|eren|gelb|weiß)? ui(?:en)? paprikas?(?!\s\p{L})
+  \p{L}*(?:zwiebel|kartoffel|tomate|möhre|karotte|gurke|rübe|schote|zehe|knolle|aubergine|schalotte|zitrone|limette|orange|banane|birne|[aä]pfel|appel|wortel|zucchini|avocado|mango|kohlrabi|kohl|kürbis|kopf|lauch(?<!(?:knob|schnitt|bär)lauch)|porree|champignon|brokkoli|brust|filet|schnitzel|hähnchen|brötchen)(?:e?n|s)?
+`)
+
+/** Foods that are measured by length: "2 inch ginger". */
+export const LENGTH_MEASURED_FOOD = joinAlternatives(String.raw`
+  ginger galangal turmeric cinnamon lemon\s?grass horseradish kombu daikon
+  cucumber leek adrak dalchini ingwer gember gingembre jengibre gengibre zenzero
+  ingef[äæ]ra? imbir имбир
 `)
 
 /** Products whose name starts with a preparation verb. */

@@ -9,6 +9,9 @@ import { parseQuantity, readQuantity } from '../ingredients/quantity'
 export const parseQuantityField = (
   text: string,
   unit: string
-): QuantityRange | null =>
-  parseQuantity(text) &&
-  (readQuantity(normalizeLine(`${text} ${unit}`))?.value ?? null)
+): QuantityRange | null => {
+  const range = parseQuantity(text)
+  const match = readQuantity(normalizeLine(`${text} ${unit}`))
+  const isWholeText = match?.rest.trim() === normalizeLine(unit)
+  return range && isWholeText ? match.value : range
+}
