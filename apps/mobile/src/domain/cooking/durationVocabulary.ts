@@ -26,13 +26,14 @@ export const TIME_UNITS: TimeUnit[] = [
   defineUnit(
     SECONDS_PER_HOUR,
     String.raw`h hs hrs? hours? std stunden? heures? horas? or[ae] uur uren tim
-    timm(?:e|ar) tunti[a-z]* godz\p{L}* hodin\p{L}* ór[aá]\p{L}* saat jam giờ ч
+    timm(?:e|ar) tunti[a-z]* godz\p{L}* hodin\p{L}* ór[aá]\p{L}* saat giờ
+    jam(?!\s(?:jar|pot|tart|dough?nut|donut|sandwich)) ч(?!\.?\s?л(?:ож|(?!\p{L})))
     час(?:а|ов)? годин\p{L}* ώρ(?:α|ες) ساعة ساعات שעות घंटे`,
     '時間|个?小时|個?小時|시간|ชั่วโมง'
   ),
   defineUnit(
     SECONDS_PER_MINUTE,
-    String.raw`mins? mn minu\p{L}* minú\p{L}* perc\p{L}* dakika dk menit phút
+    String.raw`mins? mn minu\p{L}* minú\p{L}* perc(?:ig|et|re|en|cel|es|nyi|enként)? dakika dk menit phút
     мин(?:ут\p{L}*)? хв(?:илин\p{L}*)? λεπτά دقيقة دقائق דקות मिनट`,
     // 分 also forms fractions and degrees, as in 3分の1, 8分目 and 7分立て.
     '分[钟鐘]|分(?!の ?\\d|[目立満满熟之量割])|분(?!의)|นาที'
@@ -69,6 +70,23 @@ const HOUR_WORD = '(?:hour|stunde|heure|hora|ora|uur|timme)'
 
 /** Applied in order, after number words have become digits. */
 const PHRASE_REPLACEMENTS: [RegExp, string][] = [
+  // The number of "gas mark 4 - 25 minutes" is neither a bound nor an integer part.
+  [/(?:^step|\b(?:at gas|gas mark|thermostat)) \d+(?= (?:- )?[\d¼-¾])/g, ''],
+  [/\b(?:an?|1) hundred(?: and)? (\d\d)\b/g, '1$1'],
+  [/\b(\d{1,2}):([0-5]\d) ?(?:h|hrs?|hours?|std|stunden?)\b/g, '$1 h $2 min'],
+  [/\b(\d{1,2}):([0-5]\d) ?min\p{L}*/gu, '$1 min $2 sec'],
+  // These decimals of an hour are always meant as minutes: "1.30 hrs".
+  [/\b(\d)[.,](10|15|20|30|40|45) ?(?:h|hrs?|hours?|std)\b/g, '$1 h $2 min'],
+  [/\b(\d), 5(?= (?:std|stunde|heure|hora|uur))/g, '$1.5'],
+  // Nobody times two thirds of a minute, so "2/3 minutes" is a range.
+  [/(?<![\d.,]|\d[ -]|and )([2-9]) ?\/ ?(\d\d?)(?= ?(?:min|mn|sec))/g, '$1-$2'],
+  [
+    /(?:\b3\/4|¾|\btrois quarts) d['’]heure\b|\bdreiviertel ?stunde\b/g,
+    '45 min',
+  ],
+  [/(?:\b1\/4|¼) d['’]heure\b/g, '15 min'],
+  [/полтора часа|półtorej godziny/g, '90 min'],
+  [/pół godziny/g, '30 min'],
   [/\b(\d+) and (?:a|1)[- ]half\b/g, '$1.5'],
   [/\b(?:3|3\/4)[- ](?:quarters )?of an hour\b/g, '45 min'],
   [/\b(?:quarter|1\/4)(?: of an)?[- ]hour\b|\bquart d['’]heure\b/g, '15 min'],
@@ -91,6 +109,11 @@ const PHRASE_REPLACEMENTS: [RegExp, string][] = [
       'g'
     ),
     '1 $1',
+  ],
+  [/(?<![\d¼-¾] ?)\b(?=hour and a half|hora y media|hora e meia)/g, '1 '],
+  [
+    /\b(hours?|heures?|horas?) (?:and a quarter|et quart|y cuarto)\b/g,
+    '$1 15 min',
   ],
   [/\b(between|entre|zwischen) (\d+) (?:and|et|y|e|und) /g, '$1 $2-'],
 ]

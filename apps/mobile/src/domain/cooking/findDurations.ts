@@ -1,6 +1,7 @@
 import type { Match } from '../ingredients/ingredient'
 import { normalizeLine } from '../ingredients/normalizeLine'
 import { readQuantity } from '../ingredients/quantity'
+import { readUnit } from '../ingredients/units'
 import {
   NORDIC_HOUR,
   NORDIC_LANGUAGES,
@@ -30,11 +31,15 @@ const NUMBER_START_PATTERN = /[\d¼-¾⅐-⅞]|(?<![\p{L}\d])\.\d/gu
 const NUMBER_PATTERN = /^[.,]?[\d¼-¾⅐-⅞]+(?:[.,/]\d+)?/
 const UNIT_PREFIX_PATTERN =
   /^[ +-]{0,3}(?:(?:or so|or more|more|additional|extra|further|full|weitere|bonnes) )?/
-const HALF_SUFFIX_PATTERN = /^(?: and a half| et demie| y media| e mezz[ao]|半)/
+const HALF_SUFFIX_PATTERN =
+  /^(?: and a half| et demie| y media| e mezz[ao]| e meia|半)/
 const PART_SEPARATOR_PATTERN = /^[.,]? ?(?:(?:and|und|et|y|e|en|och|og|&) )?/
 const RANGE_SEPARATOR_PATTERN = /^\.? ?(?:[-~〜]|(?:to|or|bis|à|a|tot) ) ?/
-/** The minutes of "1h30" and "1 h 15". */
-const BARE_MINUTES_PATTERN = /^ ?([0-5]\d)(?![\d°/]|[.,]\d)/
+/** The minutes of "1h30" and "1 hour 15". */
+const BARE_MINUTES_PATTERN = /^\.? ?([0-5]\d)(?![\d°/]|[.,]\d)/
+/** Follows a point in time: "1 hour, 10 minutes before the end add the peas". */
+const RELATIVE_TIME_PATTERN =
+  /^\.? (?:before the end|later|from the end|vor|avant)\b/
 
 const skipPattern = (text: string, pattern: RegExp): string =>
   text.replace(pattern, '')
@@ -87,17 +92,23 @@ const readRemainder = (
   if (part) {
     const isSmaller =
       part.value.unitSeconds < unitSeconds && part.value.seconds < unitSeconds
-    return isSmaller ? part : null
+    const isSeparate =
+      /^[.,]/.test(rest) && RELATIVE_TIME_PATTERN.test(part.rest)
+    return isSmaller && !isSeparate ? part : null
   }
 
   const bareMinutes = BARE_MINUTES_PATTERN.exec(rest)
-  if (!bareMinutes || !/^(?:h|heures?)$/.test(unitText)) return null
+  if (!bareMinutes || unitSeconds !== SECONDS_PER_HOUR) return null
+  const textAfter = rest.slice(bareMinutes[0].length)
+  // In "1 h 50 g de beurre" and "1 hour 12 muffins" the number counts food.
+  const isUsualMinutes = unitText === 'h' || Number(bareMinutes[1]) % 5 === 0
+  if (!isUsualMinutes || readUnit(textAfter)) return null
   return {
     value: {
       seconds: Number(bareMinutes[1]) * SECONDS_PER_MINUTE,
       maxSeconds: null,
     },
-    rest: rest.slice(bareMinutes[0].length),
+    rest: textAfter,
   }
 }
 

@@ -25,9 +25,13 @@ const MAX_TEXT_LENGTH = 40
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966]
 
 // The cent sign is excluded: "50¢" is not 50 units.
-const CURRENCY_SYMBOL = '[a-z]{0,3}(?!¢)\\p{Sc}'
-const CURRENCY_ABBREVIATION =
-  '(?:kr|zł|kč|ft|rp|rs|rm|fr)\\.?|[a-z]{3}|[r円元원]'
+const CURRENCY_SYMBOL = '[a-z]{0,3}(?!¢)\\p{Sc}(?:us|ca|au)?'
+const CURRENCY_NAMES = `usd eur gbp cad aud nzd jpy chf sek nok dkk pln czk huf
+  inr brl mxn ron zar euros? dollars? pounds? yen won lei kr zł kč ft rp rs rm fr
+  tl руб грн лв`
+const CURRENCY_ABBREVIATION = `(?:${CURRENCY_NAMES.split(/\s+/).join('|')})\\.?|s/|[r円元원]`
+/** Only capitals make any three letters a code: "5 mil" and "50 cts" are not 5 and 50. */
+const CURRENCY_CODE = /^[A-Z]{3}(?=[ \d])|(?<=[ \d])[A-Z]{3}$/
 const CURRENCY_MARK = `(?:${CURRENCY_SYMBOL}|${CURRENCY_ABBREVIATION})`
 const LEADING_CURRENCY = new RegExp(`^${CURRENCY_MARK}\\s*`, 'iu')
 const TRAILING_CURRENCY = new RegExp(`\\s*${CURRENCY_MARK}$`, 'iu')
@@ -50,8 +54,12 @@ const normalizeNumberText = (text: string): string =>
     .replace(/\p{Nd}/gu, convertDigit)
     .replace(/[٬’]/g, "'")
     .trim()
+    .replace(CURRENCY_CODE, '¤')
+    .replace(/^(\d+) ?€ ?(\d\d)$/, '$1.$2')
     .replace(LEADING_CURRENCY, '')
     .replace(TRAILING_CURRENCY, '')
+    // "12,-", "12:-" and "120/-" are whole amounts.
+    .replace(/(?<=\d)[.,:/][-–—]{1,2}$/, '')
 
 /** Returns the index of the decimal separator in `text`, or -1 without one. */
 const findDecimalIndex = (text: string, regionSeparator: string): number => {
