@@ -111,3 +111,12 @@ test('removes Markdown from an ingredient, and keeps a bold heading', () => {
     parseCollectionRecipe(encodeMelaRecipe({ ingredients })).draft.ingredients
   ).toMatchObject([{ quantity: 1, name: 'dashi', group: 'Broth' }])
 })
+
+test.each([
+  ['1', true],
+  ['0', false],
+])('reads the favourite flag %j written as text', (favorite, isFavorite) => {
+  expect(parseCollectionRecipe(encodeMelaRecipe({ favorite }))).toMatchObject({
+    draft: { isFavorite },
+  })
+})

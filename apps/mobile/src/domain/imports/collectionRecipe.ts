@@ -33,9 +33,9 @@ const paprikaTextSchema = textSchema.transform((text) =>
   text.replace(/ ?\[photo:[^[\]]*\]|\[recipe:([^[\]]*)\]/g, '$1')
 )
 const flagSchema = z
-  .union([z.boolean(), z.number()])
+  .union([z.boolean(), z.number(), z.string()])
   .nullish()
-  .transform(Boolean)
+  .transform((flag) => /^(?:1|true|yes)$/i.test(String(flag)))
 
 const paprikaSchema = z
   .object({

@@ -5,6 +5,7 @@ import {
   removeListMarker,
   splitLines,
 } from '../ingredients/normalizeLine'
+import { parseIngredientLine } from '../ingredients/parseIngredient'
 import { readQuantity } from '../ingredients/quantity'
 import { isCountUnit, readUnit } from '../ingredients/units'
 import { collapseWhitespace } from '../text'
@@ -19,11 +20,28 @@ const DETAIL_LABEL_PATTERN =
   /^(?:(?:prep|preparation|cook|cooking|total) time|servings|serves|yield):?$/i
 const TABLE_RULE_PATTERN = /^\|[ :|-]+$/
 
+/** Splits a list in columns, whose tab-separated cells are whole ingredients. */
+function splitColumns(line: string): string[] {
+  const cells = line
+    .split('\t')
+    .map((cell) => cell.trim())
+    .filter(Boolean)
+  const isList =
+    cells.length > 1 &&
+    cells.every(
+      (cell) =>
+        /^[\d¼-¾⅐-⅞]/.test(cell) &&
+        parseIngredientLine(cell).quantity !== null &&
+        readLoneUnit(cell) === null
+    )
+  return isList ? cells : [line]
+}
+
 /** Splits `text` into lines, with one detail or one table row to a line. */
 export function splitPastedText(text: string): string[] {
-  const rawLines = splitLines(text).map((line) =>
-    collapseWhitespace(line).replace(CHAT_PREFIX_PATTERN, '')
-  )
+  const rawLines = splitLines(text)
+    .flatMap(splitColumns)
+    .map((line) => collapseWhitespace(line).replace(CHAT_PREFIX_PATTERN, ''))
   const lines: string[] = []
   rawLines.forEach((line, index) => {
     const isTableHeader =
@@ -64,13 +82,18 @@ export function joinIngredientCells(lines: readonly string[]): string[] {
   if (firstIndex < 0) return cells
 
   const cellAbove = cells[firstIndex - 1] ?? ''
+  // "Flour:" is a heading unless the list also ends with an amount.
   const isNameFirst =
-    /^\D+$/.test(cellAbove) && readGroupHeading(cellAbove) === null
+    /^\D+$/.test(cellAbove) &&
+    (readGroupHeading(cellAbove) === null || units.at(-1) !== null)
   const rows: string[] = []
   cells.forEach((cell, index) => {
+    const isFractionPart =
+      /^\d+$/.test(cells[index - 1] ?? '') && /^(?:[¼-¾⅐-⅞]|\d\/\d)/.test(cell)
     const continuesRow = isNameFirst
       ? units[index] !== null
-      : units[index - 1] !== null && !/^[\d¼-¾⅐-⅞]/.test(cell)
+      : isFractionPart ||
+        (units[index - 1] !== null && !/^[\d¼-¾⅐-⅞]/.test(cell))
     rows.push(index > 0 && continuesRow ? `${rows.pop()} ${cell}` : cell)
   })
   return rows

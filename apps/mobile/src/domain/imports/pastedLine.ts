@@ -1,3 +1,4 @@
+import { readForeignNumber } from '../ingredients/foreignNumbers'
 import { readGroupHeading } from '../ingredients/groupHeading'
 import { normalizeLine, removeListMarker } from '../ingredients/normalizeLine'
 import { parseIngredientLine } from '../ingredients/parseIngredient'
@@ -38,8 +39,9 @@ const SECTION_PATTERNS = SECTION_HEADINGS.map(
 )
 
 const COUNT = String.raw`(?:about )?\d(?:\.\d)?[^.]{0,30}`
+const DURATION = String.raw`(?:ca\. )?(?:\d+ ?(?:h|std|stunden?|min[a-z]*|mn)\.? ?){1,2}\d{0,2}`
 const PEOPLE =
-  'servings?|portions?|people|persons?|portionen|personen|personnes|personas|porciones|persone|porções|portioner'
+  'servings?|portions?|people|persons?|portionen|personen|personnes|personas|porciones|persone|porções|portioner|порций|порции'
 const DETAIL_PATTERNS: readonly (readonly [keyof RecipeDetails, RegExp])[] = [
   [
     'servings',
@@ -60,6 +62,20 @@ const DETAIL_PATTERNS: readonly (readonly [keyof RecipeDetails, RegExp])[] = [
     new RegExp(`^prep(?:aration)?(?: time:?|:)? (${COUNT})$`, 'i'),
   ],
   [
+    'preparation',
+    new RegExp(
+      `^(?:(?:temps de )?préparation|zubereitung(?:szeit)?|arbeitszeit|preparación|preparazione): (${DURATION})$`,
+      'i'
+    ),
+  ],
+  [
+    'cooking',
+    new RegExp(
+      `^(?:(?:temps de )?cuisson|(?:koch|back)zeit|cocción|cottura): (${DURATION})$`,
+      'i'
+    ),
+  ],
+  [
     'cooking',
     new RegExp(`^(?:cook(?:ing)?|bak(?:e|ing))(?: time:?|:) (${COUNT})$`, 'i'),
   ],
@@ -71,7 +87,7 @@ const DETAIL_PATTERNS: readonly (readonly [keyof RecipeDetails, RegExp])[] = [
   ['link', /^(?:(?:source|from|link|via|recipe):? )?(https?:\/\/\S+)$/i],
 ]
 const DETAIL_SEPARATOR_PATTERN =
-  / ?[|·•] ?|[,;] | (?=(?:prep|cook|total) time\b|(?:servings|serves|yield):? \d)/i
+  / ?[|·•] ?|[,;] | (?=(?:prep|cook|total)(?: time\b|: \d)|(?:servings|serves|yield):? \d)/i
 
 const COOKING_VERBS =
   `add allow arrange bake beat blend blitz boil bring brown\\s(?:the|off)
@@ -87,6 +103,9 @@ const INSTRUCTION_PATTERN = new RegExp(
   `^(?:${COOKING_VERBS})(?:[ ,.!]|$)|^in an? `,
   'i'
 )
+/** "Mix vegetables - 1 cup" and "Cut beans: 200 g" only start like a step. */
+const VERB_NAMED_FOOD_PATTERN =
+  /^(?:mix|cut) (?!the |in )(?:[a-z]+ ){0,2}[a-z]+ ?[:–-]? [\d¼-¾/.]+ ?(?:g|gms?|grams?|kg|cups?|tbsp|tsp)$/i
 const MAX_NAME_WORD_COUNT = 7
 const MIN_SENTENCE_WORD_COUNT = 3
 
@@ -115,9 +134,14 @@ export function readSectionHeading(
 /** Reads a line of only details, such as "Serves 4 | Prep: 10 min". */
 export function readDetails(line: string): Partial<RecipeDetails> | null {
   const details: Partial<RecipeDetails> = {}
-  const parts = normalizeLine(removeListMarker(line)).split(
-    DETAIL_SEPARATOR_PATTERN
-  )
+  const parts = normalizeLine(removeListMarker(line))
+    // "Serves - 4" and "Cuisson : 45 min" are "Serves: 4" and "Cuisson: 45 min".
+    .replace(
+      /(?<=^[\p{L} ]{3,25}) ?(?::-|[:=-]) ?(?=\d|ca\. )|(?<=\p{L}) [:-] (?=\d)/gu,
+      ': '
+    )
+    .replace(/ (prep|cook|total) (?=\d)/gi, ' $1: ')
+    .split(DETAIL_SEPARATOR_PATTERN)
   for (const part of parts) {
     const detail = DETAIL_PATTERNS.find(([, pattern]) => pattern.test(part))
     if (!detail) return null
@@ -129,6 +153,7 @@ export function readDetails(line: string): Partial<RecipeDetails> | null {
 
 export function classifyLine(line: string): LineKind {
   const text = removeStepMarker(line)
+  if (VERB_NAMED_FOOD_PATTERN.test(text)) return 'ingredient'
   if (INSTRUCTION_PATTERN.test(text)) return 'instruction'
   if (readGroupHeading(line) !== null) return 'heading'
 
@@ -142,5 +167,7 @@ export function classifyLine(line: string): LineKind {
   if (isSentence || hasLongName) {
     return /^(?:\d|step)/i.test(line) ? 'instruction' : 'prose'
   }
-  return quantity !== null || unit !== '' ? 'ingredient' : 'unknown'
+  // An article starts steps too: "Eine Pfanne erhitzen".
+  const hasQuantity = quantity !== null && readForeignNumber(text) === null
+  return hasQuantity || unit !== '' ? 'ingredient' : 'unknown'
 }

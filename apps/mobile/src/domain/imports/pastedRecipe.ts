@@ -1,6 +1,10 @@
 import { parseIngredientLines } from '../ingredients/parseIngredient'
-import { removeListMarker } from '../ingredients/normalizeLine'
+import {
+  removeLineNumbers,
+  removeListMarker,
+} from '../ingredients/normalizeLine'
 import { EMPTY_RECIPE_DRAFT, type RecipeDraft } from '../recipes/recipe'
+import { splitInlineList, splitParagraph } from './inlineLists'
 import { findLink } from './link'
 import { joinIngredientCells, splitPastedText } from './pastedLayout'
 import {
@@ -27,6 +31,10 @@ const MAX_TITLE_LENGTH = 100
 const HASHTAGS_PATTERN = /^#\S+(?: #\S+)+$/
 /** Among the steps, "10 minutes" and "Bake: 1 hour" are not the recipe's times. */
 const STEP_TIME_PATTERN = /^(?:(?:cook|bake): )?\d+ ?(?:h|min)/i
+/** "450 kcal | 30g protein" and "Carbs: 50g" look like ingredients. */
+const NUTRITION_PATTERN =
+  /^(?:\d+ ?(?:kcal|calories)(?! [a-z]{4,} [a-z])|(?:calories|kcal):? \d|(?:protein|carbs|carbohydrates|fat|fib(?:re|er)|sodium):? [\d.]+ ?m?g(?:$| ?[|,]))/i
+const TITLE_REMARK_PATTERN = / ?\(([^()]+)\)$/
 const BOLD_LINE_PATTERN = /^\*\*[^*\d.:]+\*\*$/
 const AMOUNT_PATTERN = /[\d¼-¾⅐-⅞](?!\d*[ -]?(?:min|ingredient|分))|^an? /i
 
@@ -36,36 +44,6 @@ interface Line {
   /** The section that a heading above this line has named. */
   section: Section | null
   followsBlankLine: boolean
-}
-
-/** Splits "2 eggs, 1 cup milk, salt", but not "2 eggs, beaten". */
-function splitInlineList(text: string, minAmountCount: number): string[] {
-  const items = text.replace(/\.$/, '').split(/[,;] |、/)
-  const amountCount = items.filter((item) => /^[\d¼-¾⅐-⅞]/.test(item)).length
-  if (amountCount < minAmountCount || /\([^)]{0,200}[,;]/.test(text))
-    return [text]
-  const lines: string[] = []
-  for (const item of items.flatMap((part) => part.split(/ and (?=\d)/))) {
-    const isNote =
-      lines.length > 0 &&
-      /^(?:\w+ly |(?!(?:red|dried|mixed) )\w+ed$|beaten|to taste|for )/.test(
-        item
-      )
-    lines.push(isNote ? `${lines.pop()}, ${item}` : item.replace(/^and /, ''))
-  }
-  return lines
-}
-
-/** Splits a one-paragraph recipe: "Crêpes: 2 eggs, 1 cup milk. Whisk. Fry." */
-function splitParagraph(text: string): string[] {
-  const [, label, list = '', method] =
-    /^(?:([^:\d]{1,60}): )?([\d¼-¾⅐-⅞].*?)(?:\. (\p{Lu}.*))?$/u.exec(text) ?? []
-  const items = splitInlineList(list, 2)
-  if (items.length < 3 && !(items.length === 2 && method)) return [text]
-  if (removeStepMarker(list) !== list) return [text]
-  return [label && `${label}:`, ...items, method].filter(
-    (line) => line !== undefined
-  )
 }
 
 /** Splits `text` into lines, and takes out its headings and details. */
@@ -86,7 +64,10 @@ function readLines(text: string): { lines: Line[]; details: RecipeDetails } {
     const isGroup = section !== null && BOLD_LINE_PATTERN.test(rawLine)
     const line = removeMarkdown(rawLine) + (isGroup ? ':' : '')
     const isStepTime = section === 'steps' && STEP_TIME_PATTERN.test(line)
-    const lineDetails = isStepTime ? null : readDetails(line)
+    // A later "Makes 2 jars" does not replace "Serves 4".
+    const isSecondYield =
+      details.servings !== '' && /^(?:makes|yields?)\b.{0,10}\d/i.test(line)
+    const lineDetails = isStepTime || isSecondYield ? null : readDetails(line)
     if (lineDetails || !/[\p{L}\p{N}]/u.test(line)) {
       Object.assign(details, lineDetails)
       followsBlankLine = true
@@ -97,7 +78,11 @@ function readLines(text: string): { lines: Line[]; details: RecipeDetails } {
     let texts =
       section === 'steps' || section === 'notes' ? [line] : splitParagraph(line)
     // "Tip: ..." is one note, and does not end the section that it stands in.
-    const lineSection: Section | null = HASHTAGS_PATTERN.test(line)
+    const isNote =
+      isSecondYield ||
+      HASHTAGS_PATTERN.test(line) ||
+      (section !== 'ingredients' && NUTRITION_PATTERN.test(line))
+    const lineSection: Section | null = isNote
       ? 'notes'
       : (heading?.section ?? section)
     if (heading?.section === 'notes' && heading.content) {
@@ -163,7 +148,7 @@ function cleanTitle(text: string): string {
 /** Returns the section of `line` from its look and the lines around it. */
 function inferSection(
   line: Line,
-  nextLine: Line | undefined,
+  [previousLine, nextLine]: (Line | undefined)[],
   currentSection: Section | null
 ): Section {
   const precedesStep =
@@ -189,9 +174,14 @@ function inferSection(
         : 'steps'
     case 'heading':
       return precedesStep ? 'steps' : 'ingredients'
-    case 'unknown':
+    case 'unknown': {
       if (currentSection === null) return 'ingredients'
-      return line.followsBlankLine && precedesStep ? 'steps' : currentSection
+      const startsNumberedSteps =
+        previousLine?.kind === 'ingredient' && /^1[.)] /.test(line.text)
+      return startsNumberedSteps || (line.followsBlankLine && precedesStep)
+        ? 'steps'
+        : currentSection
+    }
   }
 }
 
@@ -216,7 +206,11 @@ function assignSections(lines: readonly Line[]): Record<Section, string[]> {
         isWrappedContinuation(lines[index - 1]?.text ?? '', line.text)
       section = isWrapped
         ? 'steps'
-        : inferSection(line, lines[index + 1], currentSection ?? section)
+        : inferSection(
+            line,
+            [lines[index - 1], lines[index + 1]],
+            currentSection ?? section
+          )
     }
     // A heading with no ingredient below it would otherwise be lost.
     const nextLine = lines[index + 1]
@@ -244,18 +238,24 @@ export function parsePastedRecipe(text: string): RecipeDraft {
   const { ingredients, steps, notes } = assignSections(
     lines.filter((line) => line !== titleLine)
   )
-  const servings = parseServings(details.servings)
+  const title = titleLine ? cleanTitle(titleLine.text) : ''
+  const titleYield = readDetails(
+    TITLE_REMARK_PATTERN.exec(title)?.[1] ?? ''
+  )?.servings
+  const servings = parseServings(details.servings || (titleYield ?? ''))
   // A yield such as "Makes 1.5 litres" has no field.
   if (servings === null) notes.push(details.servings)
   return {
     ...EMPTY_RECIPE_DRAFT,
-    title: titleLine ? cleanTitle(titleLine.text) : '',
+    title,
     servings,
     sourceUrl: details.link || null,
     totalMinutes: getTotalMinutes(details),
     notes: notes.join('\n').trim(),
     ingredients: parseIngredientLines(
-      joinIngredientCells(ingredients).map(removeStepMarker).join('\n')
+      removeLineNumbers(joinIngredientCells(ingredients))
+        .map(removeStepMarker)
+        .join('\n')
     ).map((ingredient) => ({ ...ingredient, cost: null })),
     steps: parseStepLines(steps),
   }

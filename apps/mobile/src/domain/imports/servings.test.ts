@@ -16,3 +16,17 @@ test.each([
 ])('parseServings reads %j as %j', (text, expected) => {
   expect(parseServings(text)).toBe(expected)
 })
+
+test.each(['9-inch pie', '26 cm Springform', '9x13 pan'])(
+  'the pan size %j is not a number of servings',
+  (text) => {
+    expect(parseServings(text)).toBeNull()
+  }
+)
+
+test.each(['4/6', '4 à 6 personnes', '1 Kuchen (4 Portionen)'])(
+  '%j is 4 servings',
+  (text) => {
+    expect(parseServings(text)).toBe(4)
+  }
+)

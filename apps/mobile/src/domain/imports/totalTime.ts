@@ -8,13 +8,34 @@ export interface RecipeTimes {
 
 const MAX_TIME_LENGTH = 100
 
+const MINUTES_PER_DAY = 24 * 60
+const COMPACT_TIME_PATTERN =
+  /^(?:PT)?(?:(\d{1,3}) ?[h:] ?)?(?:(\d{1,4}) ?m?)?(?::00)?$/i
+const DAYS_PATTERN =
+  /(?<![\d.,/])(\d{1,2}) ?(?:d|days?|tage?|jours?|días?|dias?|giorn[oi])\b/i
+
 /** Reads "1 hr 20 mins", "1:20", "PT1H20M" or a bare number of minutes. */
-function parseMinutes(timeText: string): number {
-  const text = timeText.trim().slice(0, MAX_TIME_LENGTH)
+function parseTerm(text: string): number {
   const [isCompact, hours = '0', minutes = '0'] =
-    /^(?:PT)?(?:(\d{1,3}) ?[h:] ?)?(?:(\d{1,4}) ?m?)?$/i.exec(text) ?? []
+    COMPACT_TIME_PATTERN.exec(text.trim()) ?? []
   if (isCompact) return Number(hours) * 60 + Number(minutes)
-  return Math.round((findDurations(text)[0]?.seconds ?? 0) / 60)
+  const days = Number(DAYS_PATTERN.exec(text)?.[1] ?? 0)
+  // Within a time field, "time" and "timer" are the Danish and Norwegian hour.
+  const seconds = findDurations(text, 'da')[0]?.seconds ?? 0
+  return days * MINUTES_PER_DAY + Math.round(seconds / 60)
+}
+
+/** Adds the terms of "20 min + 1 hr chilling". */
+function parseMinutes(timeText: string): number {
+  return (
+    timeText
+      .trim()
+      .slice(0, MAX_TIME_LENGTH)
+      // Pages repeat a unit for screen readers: "1 hour hour 30 minutes minutes".
+      .replace(/\b(hour|minute)(s?) (?:hour|hr|minute|min)s?\b/gi, '$1$2')
+      .split(/\+| plus /i)
+      .reduce((sum, term) => sum + parseTerm(term), 0)
+  )
 }
 
 /** Returns the stated total, or else the preparation and cooking times added. */
