@@ -22,7 +22,7 @@ export const createFaultyConnection = (
       areReadsFailing = isFailing
     },
     executeStatement: async (sql, parameters) => {
-      const isWrite = /^\s*(insert|update|delete)/i.test(sql)
+      const isWrite = /^\s*(insert|update|delete|drop|create)/i.test(sql)
       if (isWrite ? remainingWriteCount-- === 0 : areReadsFailing) {
         throw new Error('disk I/O error')
       }

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm'
+import { getTableName, sql } from 'drizzle-orm'
 import { getTableConfig, type SQLiteTable } from 'drizzle-orm/sqlite-core'
 import type { Transaction } from './database'
 import * as schema from './schema'
@@ -7,43 +7,49 @@ const countForeignKeys = (table: SQLiteTable): number =>
   getTableConfig(table).foreignKeys.length
 
 /**
- * Referencing tables come first. Deleting a referenced row searches them, which
- * is slow unless they are empty.
+ * Referencing tables come first, because SQLite deletes the rows of a table
+ * that is still referenced one at a time.
  */
 const TABLES = Object.values(schema).sort(
   (left, right) => countForeignKeys(right) - countForeignKeys(left)
 )
 
-/** Building an index once is faster than updating it for every row. */
-const runWithoutIndexes = async (
+const readDefinitions = async (
   transaction: Transaction,
-  task: () => Promise<void>
-): Promise<void> => {
-  const indexes = await transaction.values<[name: string, definition: string]>(
-    sql`SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND sql IS NOT NULL`
+  type: 'table' | 'index'
+): Promise<string[]> => {
+  const rows = await transaction.values<[string]>(
+    sql`SELECT sql FROM sqlite_schema WHERE type = ${type} AND tbl_name IN ${TABLES.map(getTableName)} AND sql IS NOT NULL`
   )
-  for (const [name] of indexes) {
-    await transaction.run(sql`DROP INDEX ${sql.identifier(name)}`)
-  }
-  await task()
-  for (const [, definition] of indexes) {
-    await transaction.run(sql.raw(definition))
-  }
+  return rows.flat()
 }
 
-/** Empties every table, then calls `insertRecords`, which has no indexes to read. */
+const runStatements = async (
+  transaction: Transaction,
+  statements: string[]
+): Promise<void> => {
+  for (const statement of statements) await transaction.run(sql.raw(statement))
+}
+
+/**
+ * Drops and recreates every table, then calls `insertRecords`. The indexes are
+ * built after it, which is faster than updating them for every row.
+ */
 export const replaceAllRecords = async (
   transaction: Transaction,
   insertRecords: () => Promise<void>
 ): Promise<void> => {
-  // Checks references at the commit, so the order of the tables is free.
+  // Checks references at the commit, so the order of the inserts is free.
   await transaction.run(sql`PRAGMA defer_foreign_keys = ON`)
   // Overwrites the freed pages, so that the file keeps no deleted text.
   await transaction.run(sql`PRAGMA secure_delete = ON`)
-  await runWithoutIndexes(transaction, async () => {
-    for (const table of TABLES) await transaction.delete(table)
-    await insertRecords()
-  })
+
+  const tableDefinitions = await readDefinitions(transaction, 'table')
+  const indexDefinitions = await readDefinitions(transaction, 'index')
+  for (const table of TABLES) await transaction.run(sql`DROP TABLE ${table}`)
+  await runStatements(transaction, tableDefinitions)
+  await insertRecords()
+  await runStatements(transaction, indexDefinitions)
 }
 
 export const deleteAllRecords = (transaction: Transaction): Promise<void> =>
