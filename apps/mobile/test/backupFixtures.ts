@@ -1,7 +1,6 @@
 import { createDraft, insertPrices } from '../dev/sampleData/sampleRecipes'
 import { createBackup } from '../src/database/backup/createBackup'
 import { addPlanEntry } from '../src/database/planner/planEntries'
-import { applyChangedPrices } from '../src/database/recipes/recipeCosts'
 import { insertRecipes } from '../src/database/recipes/writeRecipes'
 import { getCurrentBook, redeemBook } from '../src/database/savings/stampBooks'
 import * as schema from '../src/database/schema'
@@ -9,6 +8,7 @@ import { startStampBook } from '../src/database/setup'
 import { addDays } from '../src/domain/calendar'
 import { DEFAULT_PREFERENCES } from '../src/domain/preferences'
 import { getTestNow, logTestMeal } from './mealFixtures'
+import { applyAllChangedPrices } from './recipeFixtures'
 import { openTestDatabase } from './testDatabase'
 
 /** Writes rows to every table, with a redeemed book if `meals` fill one. */
@@ -27,7 +27,7 @@ export const insertEveryKindOfRecord = async (
     dietaryTags: ['vegan'],
   })
   const [recipeId] = await insertRecipes(transaction, [draft], now)
-  await applyChangedPrices(transaction)
+  await applyAllChangedPrices(transaction)
   const entry = {
     id: 'entry',
     date,

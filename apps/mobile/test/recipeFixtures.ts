@@ -1,5 +1,6 @@
 import { createDraft } from '../dev/sampleData/sampleRecipes'
 import { generateId } from '../src/database/generateId'
+import { applyChangedPriceBatch } from '../src/database/recipes/recipeCosts'
 import { saveRecipe } from '../src/database/recipes/writeRecipes'
 import { getTestNow } from './mealFixtures'
 
@@ -14,6 +15,10 @@ export const saveTestRecipe = async (
   })
   await saveRecipe(transaction, { id, draft }, now)
   return id
+}
+
+export const applyAllChangedPrices = async (transaction) => {
+  while (await applyChangedPriceBatch(transaction));
 }
 
 /** Returns every row of the tables that recipes and prices touch. */

@@ -1,5 +1,6 @@
 import { deleteAllRecords } from '../../src/database/deleteAllRecords'
 import { startStampBook } from '../../src/database/setup'
+import { applyChangedPrices } from '../../src/store/changedPrices'
 import { DATABASE_TAGS, databaseApi } from '../../src/store/databaseApi'
 import { preferencesChanged } from '../../src/store/preferences'
 import type { AppThunk } from '../../src/store/store'
@@ -31,5 +32,6 @@ export const loadSampleData =
       await insertSamplePlan(transaction, context)
       await insertSampleMeals(transaction, context)
     })
+    await dispatch(applyChangedPrices())
     dispatch(databaseApi.util.invalidateTags([...DATABASE_TAGS]))
   }

@@ -44,6 +44,7 @@ export const DATABASE_TAGS = [
   'Stamps',
   'Recipes',
   'Prices',
+  'CostSortKeys',
   'Plan',
   'Shopping',
 ] as const

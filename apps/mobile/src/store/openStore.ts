@@ -1,6 +1,7 @@
 import { openDatabase } from '../database/database'
 import type { Services } from '../services/services'
 import { finishRestore } from './backup'
+import { applyChangedPrices } from './changedPrices'
 import { createStore, rehydrateStore, type AppStore } from './store'
 
 /**
@@ -17,6 +18,7 @@ export const openStore = async (services: Services): Promise<AppStore> => {
     })
     const persistor = await rehydrateStore(store)
     await store.dispatch(finishRestore())
+    void store.dispatch(applyChangedPrices())
     return store
   } catch (error) {
     await connection.close()

@@ -10,8 +10,8 @@ import type {
   IngredientPrice,
   PricesByKey,
 } from '../domain/prices/ingredientPrice'
+import { applyChangedPricesAfterWrite } from './changedPrices'
 import { databaseApi } from './databaseApi'
-import { createPageOptions } from './pageOptions'
 
 interface PriceChange {
   price: IngredientPrice
@@ -19,10 +19,14 @@ interface PriceChange {
   replacedKey?: string
 }
 
-const pricesApi = databaseApi.injectEndpoints({
+export const pricesApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
     listPrices: build.infiniteQuery<StoredPrice[], string, number>({
-      infiniteQueryOptions: createPageOptions(PRICE_PAGE_SIZE),
+      infiniteQueryOptions: {
+        initialPageParam: 0,
+        getNextPageParam: (page, _pages, pageIndex) =>
+          page.length < PRICE_PAGE_SIZE ? undefined : pageIndex + 1,
+      },
       query:
         ({ queryArg, pageParam }) =>
         (transaction) =>
@@ -41,10 +45,12 @@ const pricesApi = databaseApi.injectEndpoints({
           await savePrices(transaction, [price], now)
         },
       invalidatesTags: ['Prices'],
+      onQueryStarted: applyChangedPricesAfterWrite,
     }),
     deletePrice: build.mutation<null, string>({
       query: (key) => (transaction) => deletePrices(transaction, [key]),
       invalidatesTags: ['Prices'],
+      onQueryStarted: applyChangedPricesAfterWrite,
     }),
   }),
 })

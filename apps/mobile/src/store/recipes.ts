@@ -20,18 +20,26 @@ import type {
   RecipeFilter,
   RecipeSummary,
 } from '../domain/recipes/recipe'
+import { applyChangedPricesAfterWrite } from './changedPrices'
 import { databaseApi } from './databaseApi'
-import { createPageOptions } from './pageOptions'
 
 export const recipesApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
-    listRecipes: build.infiniteQuery<RecipeSummary[], RecipeFilter, number>({
-      infiniteQueryOptions: createPageOptions(RECIPE_PAGE_SIZE),
+    listRecipes: build.infiniteQuery<
+      RecipeSummary[],
+      RecipeFilter,
+      string | null
+    >({
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        // Only a full page has a recipe at this index.
+        getNextPageParam: (page) => page[RECIPE_PAGE_SIZE - 1]?.id,
+      },
       query:
         ({ queryArg, pageParam }) =>
         (transaction) =>
           listRecipes(transaction, queryArg, pageParam),
-      providesTags: ['Recipes', 'Prices', 'Meals'],
+      providesTags: ['Recipes', 'Prices', 'CostSortKeys', 'Meals'],
     }),
     listRecipeTags: build.query<string[], void>({
       query: () => listRecipeTags,
@@ -58,6 +66,7 @@ export const recipesApi = databaseApi.injectEndpoints({
         (transaction, { now }) =>
           saveRecipe(transaction, entry, now),
       invalidatesTags: ['Recipes', 'Prices'],
+      onQueryStarted: applyChangedPricesAfterWrite,
     }),
     setRecipeFavorite: build.mutation<null, Pick<Recipe, 'id' | 'isFavorite'>>({
       query: (change) => (transaction) =>

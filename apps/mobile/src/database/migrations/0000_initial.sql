@@ -13,7 +13,8 @@ CREATE TABLE `plan_entries` (
 CREATE INDEX `plan_entries_date` ON `plan_entries` (`date`);--> statement-breakpoint
 CREATE INDEX `plan_entries_recipe` ON `plan_entries` (`recipe_id`);--> statement-breakpoint
 CREATE TABLE `changed_prices` (
-	`key` text PRIMARY KEY NOT NULL
+	`key` text PRIMARY KEY NOT NULL,
+	`last_recipe_id` text DEFAULT '' NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `ingredient_prices` (
@@ -47,7 +48,7 @@ CREATE TABLE `ingredients` (
 	FOREIGN KEY (`recipe_id`) REFERENCES `recipes`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `ingredients_recipe` ON `ingredients` (`recipe_id`,`position`);--> statement-breakpoint
+CREATE INDEX `ingredients_recipe` ON `ingredients` (`recipe_id`,`position`,`price_key`,`base_quantity`,`cost`);--> statement-breakpoint
 CREATE INDEX `ingredients_price` ON `ingredients` (`price_key`,`recipe_id`);--> statement-breakpoint
 CREATE TABLE `recipes` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -63,7 +64,7 @@ CREATE TABLE `recipes` (
 	`language` text,
 	`total_minutes` integer,
 	`cost_estimate` integer,
-	`cost_sort_key` real,
+	`cost_sort_key` real DEFAULT 0 NOT NULL,
 	`cook_count` integer DEFAULT 0 NOT NULL,
 	`dietary_tags` text NOT NULL,
 	`skill` text,
@@ -73,9 +74,9 @@ CREATE TABLE `recipes` (
 	`notes` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `recipes_recent` ON `recipes` (`created_at`,`id`,`is_favorite`,`tag_tokens`,`title_key`);--> statement-breakpoint
-CREATE INDEX `recipes_most_cooked` ON `recipes` (`cook_count`,`created_at`,`id`,`is_favorite`,`tag_tokens`,`title_key`);--> statement-breakpoint
-CREATE INDEX `recipes_cheapest` ON `recipes` (`cost_sort_key`,`id`,`is_favorite`,`tag_tokens`,`title_key`);--> statement-breakpoint
+CREATE INDEX `recipes_recent` ON `recipes` (`created_at`,`id`,`is_favorite`,`tag_tokens`,`title_key`,`search_text`);--> statement-breakpoint
+CREATE INDEX `recipes_most_cooked` ON `recipes` (`cook_count`,`created_at`,`id`,`is_favorite`,`tag_tokens`,`title_key`,`search_text`);--> statement-breakpoint
+CREATE INDEX `recipes_cheapest` ON `recipes` (`cost_sort_key`,`id`,`is_favorite`,`tag_tokens`,`title_key`,`search_text`);--> statement-breakpoint
 CREATE INDEX `recipes_title` ON `recipes` (`title_key`);--> statement-breakpoint
 CREATE INDEX `recipes_source_url` ON `recipes` (`source_url_key`);--> statement-breakpoint
 CREATE INDEX `recipes_tags` ON `recipes` (`dietary_tags`);--> statement-breakpoint

@@ -70,7 +70,7 @@ export const deletePrices = async (
     .delete(ingredientPrices)
     .where(isAnyOf(ingredientPrices.key, keys))
   await transaction.run(
-    sql`INSERT OR IGNORE INTO ${changedPrices} SELECT value FROM json_each(${JSON.stringify(keys)})`
+    sql`INSERT OR REPLACE INTO ${changedPrices} (key) SELECT value FROM json_each(${JSON.stringify(keys)})`
   )
 }
 

@@ -1,4 +1,5 @@
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm'
+import { and, asc, desc, eq, not, sql, type SQL } from 'drizzle-orm'
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
 import type {
   RecipeFilter,
   RecipeSort,
@@ -8,26 +9,46 @@ import { getTagToken, normalizeTags, sortTags } from '../../domain/recipes/tags'
 import { containsWords } from '../conditions'
 import type { Transaction } from '../database'
 import { recipes } from '../schema'
-import { applyChangedPrices, getRecipeCosts } from './recipeCosts'
+import { getRecipeCosts } from './recipeCosts'
 
 export const RECIPE_PAGE_SIZE = 30
 
-const NEWEST_FIRST = [desc(recipes.createdAt), desc(recipes.id)]
+interface SortOrder {
+  /** The leading columns of an index, ending with `id`. */
+  columns: SQLiteColumn[]
+  isDescending: boolean
+}
 
-const SORT_ORDERS: Record<RecipeSort, SQL[]> = {
-  recent: NEWEST_FIRST,
-  mostCooked: [desc(recipes.cookCount), ...NEWEST_FIRST],
-  cheapest: [sql`${recipes.costSortKey} NULLS LAST`, sql`${recipes.id}`],
+const SORT_ORDERS: Record<RecipeSort, SortOrder> = {
+  recent: { columns: [recipes.createdAt, recipes.id], isDescending: true },
+  mostCooked: {
+    columns: [recipes.cookCount, recipes.createdAt, recipes.id],
+    isDescending: true,
+  },
+  cheapest: { columns: [recipes.costSortKey, recipes.id], isDescending: false },
+}
+
+/** The subquery's unary plus lets SQLite seek by every column, not only the first. */
+const isAfterRecipe = (
+  { columns, isDescending }: SortOrder,
+  recipeId: string
+): SQL => {
+  const sortKey = sql.join(columns, sql`, `)
+  const cursorKey = sql.join(
+    columns.map((column) => sql`+${column}`),
+    sql`, `
+  )
+  const operator = isDescending ? sql`<` : sql`>`
+  return sql`(${sortKey}) ${operator} (SELECT ${cursorKey} FROM ${recipes} WHERE ${recipes.id} = ${recipeId})`
 }
 
 const hasTag = (tag: string): SQL =>
   sql`instr(${recipes.tagTokens}, ${getTagToken(tag)}) > 0`
 
-const selectPage = (
+const selectRows = (
   transaction: Transaction,
   condition: SQL | undefined,
-  order: SQL[],
-  pageIndex: number
+  { columns, isDescending }: SortOrder
 ) =>
   transaction
     .select({
@@ -42,47 +63,55 @@ const selectPage = (
     })
     .from(recipes)
     .where(condition)
-    .orderBy(...order)
+    .orderBy(...columns.map(isDescending ? desc : asc))
     .limit(RECIPE_PAGE_SIZE)
-    .offset(pageIndex * RECIPE_PAGE_SIZE)
 
-const selectFilteredPage = async (
+const selectPage = async (
   transaction: Transaction,
   { searchText, sort, isFavoritesOnly, tags }: RecipeFilter,
-  pageIndex: number
+  cursorId: string | null
 ) => {
   const order = SORT_ORDERS[sort]
   const chipMatch = and(
     isFavoritesOnly ? eq(recipes.isFavorite, true) : undefined,
     ...tags.map(hasTag)
   )
-  const titleMatch = containsWords(recipes.titleKey, searchText)
-  const titleRows = await selectPage(
-    transaction,
-    and(chipMatch, titleMatch),
-    order,
-    pageIndex
-  )
-  if (!titleMatch || titleRows.length === RECIPE_PAGE_SIZE) return titleRows
+  const selectMatches = (...conditions: (SQL | undefined)[]) =>
+    selectRows(transaction, and(chipMatch, ...conditions), order)
+  const isAfterCursor =
+    cursorId === null ? undefined : isAfterRecipe(order, cursorId)
 
-  // The page reaches the ingredient matches, which takes a scan of the table.
-  return selectPage(
-    transaction,
-    and(chipMatch, containsWords(recipes.searchText, searchText)),
-    [desc(titleMatch), ...order],
-    pageIndex
+  const titleMatch = containsWords(recipes.titleKey, searchText)
+  if (!titleMatch) return selectMatches(isAfterCursor)
+
+  const ingredientMatch = and(
+    not(sql`(${titleMatch})`),
+    containsWords(recipes.searchText, searchText)
   )
+  const isPastTitleMatches =
+    cursorId !== null &&
+    (await transaction.$count(
+      recipes,
+      and(eq(recipes.id, cursorId), ingredientMatch)
+    )) > 0
+  if (isPastTitleMatches) return selectMatches(ingredientMatch, isAfterCursor)
+
+  const titleRows = await selectMatches(titleMatch, isAfterCursor)
+  if (titleRows.length === RECIPE_PAGE_SIZE) return titleRows
+  const ingredientRows = await selectMatches(ingredientMatch)
+  return [...titleRows, ...ingredientRows].slice(0, RECIPE_PAGE_SIZE)
 }
 
-/** Returns one page. In a search, title matches precede ingredient matches. */
+/**
+ * Returns the page after the recipe `cursorId`, or the first page. In a search,
+ * title matches precede ingredient matches.
+ */
 export const listRecipes = async (
   transaction: Transaction,
   filter: RecipeFilter,
-  pageIndex: number
+  cursorId: string | null
 ): Promise<RecipeSummary[]> => {
-  if (filter.sort === 'cheapest') await applyChangedPrices(transaction)
-
-  const rows = await selectFilteredPage(transaction, filter, pageIndex)
+  const rows = await selectPage(transaction, filter, cursorId)
   const costs = await getRecipeCosts(
     transaction,
     rows.map(({ id }) => id)

@@ -1,11 +1,23 @@
 import fc from 'fast-check'
-import { insertPrices } from '../../../dev/sampleData/sampleRecipes'
+import {
+  createDraft,
+  insertPrices,
+} from '../../../dev/sampleData/sampleRecipes'
 import { getTestNow } from '../../../test/mealFixtures'
-import { saveTestRecipe } from '../../../test/recipeFixtures'
+import {
+  applyAllChangedPrices,
+  saveTestRecipe,
+} from '../../../test/recipeFixtures'
 import { openTestDatabase } from '../../../test/testDatabase'
 import { recipes } from '../schema'
 import { getRecipe } from './readRecipe'
-import { applyChangedPrices, getRecipeCosts } from './recipeCosts'
+import {
+  applyChangedPriceBatch,
+  getRecipeCosts,
+  RECIPES_PER_PRICE_BATCH,
+  UNKNOWN_COST_SORT_KEY,
+} from './recipeCosts'
+import { insertRecipes } from './writeRecipes'
 
 const readCost = async (fields) => {
   const database = await openTestDatabase()
@@ -80,16 +92,53 @@ test('the costs in SQL equal those in TypeScript', async () => {
             costs: lines.map(([, cost]) => cost),
           })
           await insertPrices(transaction, { [pricedLine]: price }, getTestNow())
-          await applyChangedPrices(transaction)
+          await applyAllChangedPrices(transaction)
 
           const { cost, servings } = await getRecipe(transaction, 'a')
           const [{ costSortKey }] = await transaction.select().from(recipes)
           expect((await getRecipeCosts(transaction, ['a'])).get('a')).toEqual(
             cost
           )
-          expect(costSortKey).toBe(cost.total && cost.total / servings)
+          expect(costSortKey).toBe(
+            cost.total === null ? UNKNOWN_COST_SORT_KEY : cost.total / servings
+          )
         })
     ),
     { seed: 1 }
   )
+})
+
+describe('a price that more recipes use than one batch holds', () => {
+  let runTransaction
+  const setRicePrice = (price) =>
+    runTransaction((transaction) =>
+      insertPrices(transaction, { '1 kg rice': price }, getTestNow())
+    )
+  const readSortKeys = () =>
+    runTransaction(async (transaction) =>
+      (await transaction.select().from(recipes)).map((row) => row.costSortKey)
+    )
+
+  beforeEach(async () => {
+    ;({ runTransaction } = await openTestDatabase())
+    const draft = createDraft({ ingredients: ['1 kg rice'], servings: 1 })
+    const drafts = Array(2 * RECIPES_PER_PRICE_BATCH).fill(draft)
+    await runTransaction((transaction) =>
+      insertRecipes(transaction, drafts, getTestNow())
+    )
+    await setRicePrice(300)
+  })
+
+  test('one batch updates only its recipes', async () => {
+    await runTransaction(applyChangedPriceBatch)
+    const updatedKeys = (await readSortKeys()).filter((key) => key === 300)
+    expect(updatedKeys).toHaveLength(RECIPES_PER_PRICE_BATCH)
+  })
+
+  test('a change between two batches reaches every recipe', async () => {
+    await runTransaction(applyChangedPriceBatch)
+    await setRicePrice(500)
+    await runTransaction(applyAllChangedPrices)
+    expect(new Set(await readSortKeys())).toEqual(new Set([500]))
+  })
 })

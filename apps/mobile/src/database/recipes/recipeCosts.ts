@@ -1,4 +1,4 @@
-import { eq, sql, type SQL } from 'drizzle-orm'
+import { and, eq, gt, sql, type SQL } from 'drizzle-orm'
 import {
   resolveRecipeCost,
   type RecipeCost,
@@ -11,6 +11,12 @@ import {
   ingredients,
   recipes,
 } from '../schema'
+
+/** Sorts a recipe whose cost is unknown after all others. */
+export const UNKNOWN_COST_SORT_KEY = Number.MAX_SAFE_INTEGER
+
+/** Keeps one transaction well under a frame. */
+export const RECIPES_PER_PRICE_BATCH = 50
 
 // `tallyCosts` in SQL, so that costing many recipes reads no ingredient rows
 // into JavaScript. A property test holds the two equal.
@@ -57,20 +63,43 @@ export const refreshCostSortKeys = async (
   await transaction
     .update(recipes)
     .set({
-      costSortKey: sql`1.0 * coalesce(${recipes.costEstimate}, ${completeSum}) / ${recipes.servings}`,
+      costSortKey: sql`coalesce(1.0 * coalesce(${recipes.costEstimate}, ${completeSum}) / ${recipes.servings}, ${UNKNOWN_COST_SORT_KEY})`,
     })
     .where(condition)
 }
 
-/** Brings `costSortKey` up to date with the prices that have changed. */
-export const applyChangedPrices = async (
+/**
+ * Recomputes `costSortKey` for the next recipes that use a changed price.
+ * Returns false if no change was pending.
+ */
+export const applyChangedPriceBatch = async (
   transaction: Transaction
-): Promise<void> => {
+): Promise<boolean> => {
   const change = await transaction.select().from(changedPrices).limit(1).get()
-  if (change === undefined) return
-  await refreshCostSortKeys(
-    transaction,
-    sql`${recipes.costEstimate} IS NULL AND ${recipes.id} IN (SELECT ${ingredients.recipeId} FROM ${ingredients} WHERE ${ingredients.priceKey} IN ${changedPrices})`
-  )
-  await transaction.delete(changedPrices)
+  if (change === undefined) return false
+
+  const rows = await transaction
+    .selectDistinct({ recipeId: ingredients.recipeId })
+    .from(ingredients)
+    .where(
+      and(
+        eq(ingredients.priceKey, change.key),
+        gt(ingredients.recipeId, change.lastRecipeId)
+      )
+    )
+    .orderBy(ingredients.recipeId)
+    .limit(RECIPES_PER_PRICE_BATCH)
+  const recipeIds = rows.map(({ recipeId }) => recipeId)
+  await refreshCostSortKeys(transaction, isAnyOf(recipes.id, recipeIds))
+
+  // Only a full batch has an id at this index.
+  const lastRecipeId = recipeIds[RECIPES_PER_PRICE_BATCH - 1]
+  const isThisChange = eq(changedPrices.key, change.key)
+  await (lastRecipeId === undefined
+    ? transaction.delete(changedPrices).where(isThisChange)
+    : transaction
+        .update(changedPrices)
+        .set({ lastRecipeId })
+        .where(isThisChange))
+  return true
 }

@@ -26,9 +26,11 @@ export const ingredientPrices = sqliteTable(
 )
 
 /**
- * Prices that changed since `recipes.costSortKey` was last brought up to date.
- * One price can affect most recipes, so that waits for a sort by cost.
+ * Prices that `recipes.costSortKey` does not reflect yet. One price can affect
+ * most recipes, so `applyChangedPriceBatch` updates them a batch at a time.
  */
 export const changedPrices = sqliteTable('changed_prices', {
   key: text().primaryKey(),
+  /** The recipes up to this id have been updated. */
+  lastRecipeId: text().notNull().default(''),
 })

@@ -28,7 +28,7 @@ export const recipes = sqliteTable(
     totalMinutes: integer(),
     costEstimate: integer(),
     /** Derived: `refreshCostSortKeys`. The cost of a serving, for sorting only. */
-    costSortKey: real(),
+    costSortKey: real().notNull().default(0),
     /** Derived: `refreshCookCounts`. The number of linked meals. */
     cookCount: integer().notNull().default(0),
     dietaryTags: text({ mode: 'json' }).$type<string[]>().notNull(),
@@ -38,34 +38,32 @@ export const recipes = sqliteTable(
     updatedAt: text().notNull(),
     notes: text().notNull(),
   },
-  (table) => [
-    // Each sort index ends with the filters' columns, so a filter reads no rows.
-    index('recipes_recent').on(
-      table.createdAt,
-      table.id,
+  (table) => {
+    // Each sort index ends with these, so that a filter reads no table rows.
+    const filterColumns = [
       table.isFavorite,
       table.tagTokens,
-      table.titleKey
-    ),
-    index('recipes_most_cooked').on(
-      table.cookCount,
-      table.createdAt,
-      table.id,
-      table.isFavorite,
-      table.tagTokens,
-      table.titleKey
-    ),
-    index('recipes_cheapest').on(
-      table.costSortKey,
-      table.id,
-      table.isFavorite,
-      table.tagTokens,
-      table.titleKey
-    ),
-    index('recipes_title').on(table.titleKey),
-    index('recipes_source_url').on(table.sourceUrlKey),
-    index('recipes_tags').on(table.dietaryTags),
-  ]
+      table.titleKey,
+      table.searchText,
+    ]
+    return [
+      index('recipes_recent').on(table.createdAt, table.id, ...filterColumns),
+      index('recipes_most_cooked').on(
+        table.cookCount,
+        table.createdAt,
+        table.id,
+        ...filterColumns
+      ),
+      index('recipes_cheapest').on(
+        table.costSortKey,
+        table.id,
+        ...filterColumns
+      ),
+      index('recipes_title').on(table.titleKey),
+      index('recipes_source_url').on(table.sourceUrlKey),
+      index('recipes_tags').on(table.dietaryTags),
+    ]
+  }
 )
 
 export const ingredients = sqliteTable(
@@ -91,7 +89,14 @@ export const ingredients = sqliteTable(
     baseQuantity: real().notNull(),
   },
   (table) => [
-    index('ingredients_recipe').on(table.recipeId, table.position),
+    // Covers the cost of a recipe.
+    index('ingredients_recipe').on(
+      table.recipeId,
+      table.position,
+      table.priceKey,
+      table.baseQuantity,
+      table.cost
+    ),
     index('ingredients_price').on(table.priceKey, table.recipeId),
   ]
 )
