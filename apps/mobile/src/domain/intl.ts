@@ -79,25 +79,59 @@ export const roundAmount = (amount: number, currency: string): number => {
   return Math.round(amount / step) * step
 }
 
+export interface NumberLocale {
+  languageTag: string
+  /** The device's setting, which can differ from that of `languageTag`. */
+  decimalSeparator: string
+}
+
+// A point that is not between digits belongs to a symbol, as in "kr.".
+const SEPARATOR_PATTERN = /(\p{Nd})([.,٫])(?=\p{Nd})/gu
+
+const currencySeparators = new Map<string, string | undefined>()
+
+/** Returns the decimal separator that Intl writes for `currency`. */
+const getCurrencySeparator = (
+  currency: string,
+  localeTag: string
+): string | undefined =>
+  getCachedValue(currencySeparators, `${localeTag} ${currency}`, () => {
+    const text = getCurrencyFormat(currency, localeTag, 2).format(0)
+    return text.match(SEPARATOR_PATTERN)?.[0].slice(-1)
+  })
+
+/** Swaps Intl's decimal separator with the device's, which may be its grouping one. */
+const formatCurrency = (
+  amount: number,
+  currency: string,
+  { languageTag, decimalSeparator }: NumberLocale,
+  fractionDigits: number
+): string => {
+  const text = getCurrencyFormat(currency, languageTag, fractionDigits).format(
+    amount / HUNDREDTHS_PER_UNIT
+  )
+  const intlSeparator = getCurrencySeparator(currency, languageTag)
+  if (!intlSeparator || intlSeparator === decimalSeparator) return text
+  return text.replace(SEPARATOR_PATTERN, (match, digit, separator) => {
+    if (separator === intlSeparator) return digit + decimalSeparator
+    return separator === decimalSeparator ? digit + intlSeparator : match
+  })
+}
+
 /** Formats hundredths with the currency symbol: "$1,284.60". */
 export const formatMoney = (
   amount: number,
   currency: string,
-  localeTag: string
+  locale: NumberLocale
 ): string =>
-  getCurrencyFormat(
-    currency,
-    localeTag,
-    getFractionDigits(amount, currency)
-  ).format(amount / HUNDREDTHS_PER_UNIT)
+  formatCurrency(amount, currency, locale, getFractionDigits(amount, currency))
 
 /** Formats hundredths rounded to whole units: "$1,285". */
 export const formatRoundedMoney = (
   amount: number,
   currency: string,
-  localeTag: string
-): string =>
-  getCurrencyFormat(currency, localeTag, 0).format(amount / HUNDREDTHS_PER_UNIT)
+  locale: NumberLocale
+): string => formatCurrency(amount, currency, locale, 0)
 
 /** Formats hundredths with no symbol or grouping: "1284,60". */
 export const formatPlainAmount = (

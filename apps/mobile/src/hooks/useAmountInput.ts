@@ -28,9 +28,10 @@ const EXAMPLE_AMOUNT = 650
 export const useAmountInput = (storedAmount = 0): AmountInput => {
   const { t } = useTranslation()
   const currency = useAppSelector((state) => state.preferences.currency)
-  const { decimalSeparator, languageTag } = useDeviceLocale()
+  const locale = useDeviceLocale()
 
   return useMemo(() => {
+    const { decimalSeparator } = locale
     const limit = Math.max(getAmountLimit(currency), storedAmount)
     const formatInput = (amount: number): string =>
       formatPlainAmount(amount, currency, decimalSeparator)
@@ -41,8 +42,8 @@ export const useAmountInput = (storedAmount = 0): AmountInput => {
       describeError: (error) =>
         t(`common.amountErrors.${error}`, {
           example: formatInput(EXAMPLE_AMOUNT),
-          limit: formatMoney(limit, currency, languageTag),
+          limit: formatMoney(limit, currency, locale),
         }),
     }
-  }, [t, currency, decimalSeparator, languageTag, storedAmount])
+  }, [t, currency, locale, storedAmount])
 }

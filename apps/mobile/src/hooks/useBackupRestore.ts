@@ -82,11 +82,7 @@ export const useBackupRestore = (
       date: formatDay(day, 'dayMonthYear', i18n.language),
       meals: t('common.mealCount', { count: records.meals.length }),
       recipes: t('backup.recipeCount', { count: records.recipes.length }),
-      total: formatMoney(
-        total,
-        preferences.currency,
-        locale.getLocale().languageTag
-      ),
+      total: formatMoney(total, preferences.currency, locale.getLocale()),
     })
   }
 

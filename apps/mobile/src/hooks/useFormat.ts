@@ -22,25 +22,21 @@ export interface Formatters {
 export const useFormat = (): Formatters => {
   const { t, i18n } = useTranslation()
   const currency = useAppSelector((state) => state.preferences.currency)
-  const { languageTag, regionCode, uses24HourClock } = useDeviceLocale()
+  const locale = useDeviceLocale()
   const today = useToday()
 
   return useMemo(() => {
     // Month and weekday names follow the app's language, their order the region.
-    const dateTag = [i18n.language, regionCode].filter(Boolean).join('-')
+    const dateTag = [i18n.language, locale.regionCode].filter(Boolean).join('-')
     const formatDay: Formatters['formatDay'] = (day, style) =>
       intl.formatDay(day, style, dateTag)
 
     return {
-      formatMoney: (amount) => intl.formatMoney(amount, currency, languageTag),
+      formatMoney: (amount) => intl.formatMoney(amount, currency, locale),
       formatRoundedMoney: (amount) =>
-        intl.formatRoundedMoney(amount, currency, languageTag),
+        intl.formatRoundedMoney(amount, currency, locale),
       formatComputedMoney: (amount) =>
-        intl.formatMoney(
-          intl.roundAmount(amount, currency),
-          currency,
-          languageTag
-        ),
+        intl.formatMoney(intl.roundAmount(amount, currency), currency, locale),
       formatDay,
       formatRelativeDay: (day) => {
         const age = countDaysBetween(day, today)
@@ -52,15 +48,7 @@ export const useFormat = (): Formatters => {
         return formatDay(day, isThisYear ? 'dayMonth' : 'dayMonthYear')
       },
       formatTime: (instant) =>
-        intl.formatTime(instant, dateTag, uses24HourClock),
+        intl.formatTime(instant, dateTag, locale.uses24HourClock),
     }
-  }, [
-    t,
-    i18n.language,
-    currency,
-    languageTag,
-    regionCode,
-    uses24HourClock,
-    today,
-  ])
+  }, [t, i18n.language, currency, locale, today])
 }

@@ -93,16 +93,17 @@ test.each([
 test.each([
   ['en-US', 'USD', POINT_REGION],
   ['de-DE', 'EUR', COMMA_REGION],
+  ['en-DE', 'EUR', COMMA_REGION],
   ['fr-FR', 'EUR', COMMA_REGION],
   ['de-CH', 'CHF', POINT_REGION],
   ['ja-JP', 'JPY', POINT_REGION],
   ['en-IN', 'INR', POINT_REGION],
 ])(
   'an amount formatted in %s parses to itself',
-  (localeTag, currency, rules) => {
+  (languageTag, currency, rules) => {
     fc.assert(
       fc.property(fc.nat(rules.limit), (amount) => {
-        const text = formatMoney(amount, currency, localeTag)
+        const text = formatMoney(amount, currency, { ...rules, languageTag })
         expect(parseAmount(text, rules)).toEqual({ amount })
       }),
       { seed: 1 }

@@ -17,7 +17,7 @@ const MoneyGroup = () => {
   const dispatch = useAppDispatch()
   const confirm = useConfirm()
   const { currency } = usePreferences()
-  const { languageTag } = useDeviceLocale()
+  const locale = useDeviceLocale()
   const total = useGetSavingsTotalQuery().data?.savings ?? 0
   const [isChoosingCurrency, setIsChoosingCurrency] = useState(false)
 
@@ -27,8 +27,8 @@ const MoneyGroup = () => {
     const isConfirmed = await confirm({
       title: t('settings.changeCurrencyTitle', { currency: newCurrency }),
       message: t('settings.changeCurrencyMessage', {
-        before: formatMoney(total, currency, languageTag),
-        after: formatMoney(total, newCurrency, languageTag),
+        before: formatMoney(total, currency, locale),
+        after: formatMoney(total, newCurrency, locale),
       }),
       confirmLabel: t('settings.changeCurrency'),
     })
