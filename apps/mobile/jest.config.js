@@ -23,7 +23,11 @@ const createPlatformProject = (platform) => ({
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
-  setupFilesAfterEnv: ['<rootDir>/test/setup/screenTests.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/setup/nativeViews.tsx',
+    '<rootDir>/test/setup/screenTests.ts',
+    '<rootDir>/test/setup/consoleOutput.ts',
+  ],
   transformIgnorePatterns,
 })
 

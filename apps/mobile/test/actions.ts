@@ -1,10 +1,27 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native'
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native'
 
 const CONTROL_ROLE = /^(button|radio|checkbox|tab|link)$/
 
+/** Returns the result of `getElement` once it is visible, as in an open sheet. */
+export const findVisibleElement = (getElement) =>
+  waitFor(() => {
+    const element = getElement()
+    expect(element).toBeVisible()
+    return element
+  })
+
 /** Finds the last matching control, which is the topmost one on screen. */
-export const findControl = async (name) =>
-  (await screen.findAllByRole(CONTROL_ROLE, { name })).at(-1)
+export const findControl = (name) =>
+  findVisibleElement(() => screen.getAllByRole(CONTROL_ROLE, { name }).at(-1))
+
+export const findField = (label) =>
+  findVisibleElement(() => screen.getAllByLabelText(label).at(-1))
 
 export const press = async (name) => {
   const control = await findControl(name)
@@ -43,7 +60,7 @@ export const pressInAlert = async (name) => {
 
 /** Replaces the text of the field with `label`, then leaves the field. */
 export const fillField = async (label, text) => {
-  const field = (await screen.findAllByLabelText(label)).at(-1)
+  const field = await findField(label)
   const event = { nativeEvent: {} }
   await act(async () => field.props.onFocus?.(event))
   await act(async () => fireEvent.changeText(field, text))

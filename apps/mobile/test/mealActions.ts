@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native'
-import { fillField, findControl, press } from './actions'
+import { fillField, press } from './actions'
+import { expectControl, expectText } from './assertions'
 
 /** Opens Log Meal from Home and types a name and both prices. */
 export const typeMeal = async ({
@@ -17,12 +17,6 @@ export const logMeal = async (fields = {}) => {
   await typeMeal(fields)
   await press('Save meal')
 }
-
-export const expectText = async (text) =>
-  expect(await screen.findByText(text)).toBeOnTheScreen()
-
-export const expectControl = async (name) =>
-  expect(await findControl(name)).toBeOnTheScreen()
 
 /** Checks the figures on Home. `week` defaults to `total`. */
 export const expectHome = async ({ total, week = total, stamps }) => {

@@ -1,8 +1,9 @@
 import BottomSheet from '@gorhom/bottom-sheet'
 import { PortalProvider } from '@gorhom/portal'
 import { NavigationContainer } from '@react-navigation/native'
-import { render, screen } from '@testing-library/react-native'
-import { fillField, press, touchControl } from '../../test/actions'
+import { render, screen, waitFor } from '@testing-library/react-native'
+import { fillField, findField, press, touchControl } from '../../test/actions'
+import { expectDisplayValue } from '../../test/assertions'
 import { renderApp } from '../../test/renderApp'
 import Sheet from './Sheet'
 
@@ -18,7 +19,7 @@ const buildSheet = (title, onClose = () => {}) => (
   </Sheet>
 )
 
-const getBottomSheet = () => screen.UNSAFE_getByType(BottomSheet.type)
+const getBottomSheet = () => screen.UNSAFE_getByType(BottomSheet)
 
 test('a closing animation ends in the latest onClose', () => {
   const onClose = jest.fn()
@@ -67,7 +68,7 @@ describe('while another screen covers its own', () => {
 
   test('a sheet keeps its input', async () => {
     await app.goBack()
-    expect(await screen.findByDisplayValue('Gelato')).toBeOnTheScreen()
+    await expectDisplayValue('Gelato')
   })
 })
 
@@ -77,4 +78,14 @@ test('an open sheet hides the screens from TalkBack', async () => {
   expect(
     screen.getByTestId('screens', { includeHiddenElements: true })
   ).toHaveProp('importantForAccessibility', 'no-hide-descendants')
+})
+
+test('a tap on the backdrop closes a sheet', async () => {
+  await renderApp({ isOnboarded: false })
+  await press('Currency, USD')
+  await findField('Search currencies')
+  await press('Close')
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Search currencies')).toBeNull()
+  )
 })

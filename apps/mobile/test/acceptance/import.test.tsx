@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { fillField, press } from '../actions'
+import { expectDisplayValue, expectText } from '../assertions'
 import {
   IMPORTED_RECIPE,
   mockServerResponse,
@@ -21,9 +22,9 @@ const importPage = async (status, body) => {
 test('AC06 a page with recipe data becomes a draft that saves as imported', async () => {
   const { services } = await importPage(200, IMPORTED_RECIPE)
 
-  expect(await screen.findByDisplayValue('Red lentil dal')).toBeOnTheScreen()
-  expect(screen.getByText(/red lentils/)).toBeOnTheScreen()
-  expect(screen.getByText('Simmer the lentils until soft.')).toBeOnTheScreen()
+  await expectDisplayValue('Red lentil dal')
+  expect(screen.getByText(/red lentils/)).toBeVisible()
+  expect(screen.getByText('Simmer the lentils until soft.')).toBeVisible()
 
   await press('Save recipe')
 
@@ -40,9 +41,7 @@ test('AC06 a page with recipe data becomes a draft that saves as imported', asyn
 test('AC07 a page without recipe data offers the manual editor with its URL', async () => {
   await importPage(422, { error: 'no_recipe' })
 
-  expect(
-    await screen.findByText("Couldn't read a recipe here")
-  ).toBeOnTheScreen()
+  await expectText("Couldn't read a recipe here")
 
   await press('Create manually')
 

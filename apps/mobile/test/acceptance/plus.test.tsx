@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { fillField, press } from '../actions'
+import { expectText } from '../assertions'
 import { createServicesWithPlan } from '../plans'
 import { renderApp } from '../renderApp'
 
@@ -14,7 +15,7 @@ test('AC08 on the free tier, AI recipe opens the paywall and sends nothing', asy
 
   await tapAiRecipe()
 
-  expect(await screen.findByText("You're on the free plan")).toBeOnTheScreen()
+  await expectText("You're on the free plan")
   expect(services.network.fetch).not.toHaveBeenCalled()
 })
 

@@ -1,5 +1,6 @@
 import { press } from '../actions'
-import { expectHome, expectText, logMeal, typeMeal } from '../mealActions'
+import { expectText } from '../assertions'
+import { expectHome, logMeal, typeMeal } from '../mealActions'
 import { listPastDays, seedMeals } from '../mealFixtures'
 import { renderApp } from '../renderApp'
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { press } from '../actions'
+import { expectText } from '../assertions'
 import { CURRY, openCookMode, sayCommand } from '../cooking'
 import { createServicesWithPlan, goOffline } from '../plans'
 
@@ -10,8 +11,8 @@ test('AC10 saying "next step" shows step 2 and reads it aloud', async () => {
 
   await sayCommand(services, 'next step')
 
-  expect(screen.getByText('Step 2 of 3')).toBeOnTheScreen()
-  expect(screen.getByText(CURRY.steps[1])).toBeOnTheScreen()
+  expect(screen.getByText('Step 2 of 3')).toBeVisible()
+  expect(screen.getByText(CURRY.steps[1])).toBeVisible()
   expect(services.speech.spokenTexts).toEqual(CURRY.steps.slice(0, 2))
 })
 
@@ -22,6 +23,6 @@ test('AC12 voice is available in airplane mode with a cached plan', async () => 
 
   await press('Cook by voice')
 
-  expect(await screen.findByText('Listening on this phone')).toBeOnTheScreen()
+  await expectText('Listening on this phone')
   expect(services.network.fetch).not.toHaveBeenCalled()
 })

@@ -1,7 +1,13 @@
-import { configure } from '@testing-library/react-native'
+import '@testing-library/react-native/dont-cleanup-after-each'
+import { cleanupAsync, configure } from '@testing-library/react-native'
 import { AppState } from 'react-native'
 
 configure({ asyncUtilTimeout: 10_000 })
+
+// The library's own cleanup yields to the app's timers before it unmounts, and
+// their updates would be outside act(). Its hooks are replaced by these.
+globalThis.IS_REACT_ACT_ENVIRONMENT = true
+afterEach(cleanupAsync)
 
 const timeoutIds = new Set()
 const setRealTimeout = globalThis.setTimeout
@@ -13,17 +19,7 @@ globalThis.setTimeout = Object.assign((...args) => {
   return timeoutId
 }, setRealTimeout)
 
-// The test renderer has no native views, so every sheet logs this warning.
-const logWarning = console.warn
-console.warn = (message, ...details) => {
-  const isExpected = String(message).includes('scrollable node handle')
-  if (!isExpected) logWarning(message, ...details)
-}
-
 beforeEach(() => {
-  // The app runs on real timers and SQL, so it also renders between actions.
-  // Tests wait for results with findBy; act() turns this on for its duration.
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false
   globalThis.appStateListeners = new Set()
   AppState.currentState = 'active'
   AppState.addEventListener.mockImplementation((_type, listener) => {

@@ -5,6 +5,7 @@ import {
   pressTwice,
   touchControl,
 } from '../../../test/actions'
+import { expectText, expectTextOutsideSheet } from '../../../test/assertions'
 import { logTestMeal } from '../../../test/mealFixtures'
 import {
   insertTestRecipe,
@@ -119,9 +120,7 @@ describe('a missed meal on Home', () => {
     const { services } = await renderApp({ seed })
     services.databaseFile.connection.failWriteAfter(0)
     await press('Skip Stew')
-    await screen.findByText("Couldn't save that", {
-      includeHiddenElements: true,
-    })
+    await expectTextOutsideSheet("Couldn't save that")
     expect(screen.getByText("Did you cook Tuesday's Stew?")).toBeVisible()
   })
 
@@ -155,7 +154,7 @@ describe('Add to plan', () => {
 
   test('it names what the slot already holds', async () => {
     await openSheet()
-    expect(await screen.findByText('Already planned: Stew')).toBeOnTheScreen()
+    await expectText('Already planned: Stew')
   })
 
   test('a double tap plans the recipe once', async () => {
@@ -173,9 +172,7 @@ describe('Add to plan', () => {
     const { services } = await openSheet()
     services.databaseFile.connection.failWriteAfter(0)
     await press('Add to Wednesday')
-    await screen.findByText("Couldn't save that", {
-      includeHiddenElements: true,
-    })
-    expect(await findControl('Add to Wednesday')).toBeOnTheScreen()
+    await expectTextOutsideSheet("Couldn't save that")
+    expect(await findControl('Add to Wednesday')).toBeVisible()
   })
 })

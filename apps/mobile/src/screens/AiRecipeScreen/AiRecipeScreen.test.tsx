@@ -12,10 +12,11 @@ import {
   holdRequests,
   respondWith,
 } from '../../../test/aiRecipes'
+import { expectDisplayValue, expectText } from '../../../test/assertions'
 import { createServicesWithPlan, goOffline } from '../../../test/plans'
 import { renderApp } from '../../../test/renderApp'
-import { recipesApi } from '../../store/recipes'
 import { DEFAULT_RECIPE_FILTER } from '../../domain/recipes/recipe'
+import { recipesApi } from '../../store/recipes'
 
 const CRAVING = 'What are you craving?'
 const INGREDIENTS = 'What do you have? (optional)'
@@ -38,14 +39,11 @@ const openResult = async () => {
   return app
 }
 
-const expectText = async (text) =>
-  expect(await screen.findByText(text)).toBeOnTheScreen()
-
 const expectInputKept = async () => {
   expect(await screen.findByLabelText(CRAVING)).toHaveDisplayValue(
     'Something smoky'
   )
-  expect(await findControl('Remove chickpeas')).toBeOnTheScreen()
+  expect(await findControl('Remove chickpeas')).toBeVisible()
   expect(screen.getByLabelText(INGREDIENTS)).toHaveDisplayValue('spinach')
 }
 
@@ -201,7 +199,7 @@ describe('the result', () => {
     const app = await openResult()
     await pressTwice('Save')
 
-    expect(await findControl('Cook')).toBeOnTheScreen()
+    expect(await findControl('Cook')).toBeVisible()
     expect(await listSavedRecipes(app)).toMatchObject([
       { title: GENERATED_RECIPE.title, source: 'ai', cost: { total: 740 } },
     ])
@@ -219,9 +217,7 @@ describe('the result', () => {
   test('Edit opens the recipe in the editor', async () => {
     await openResult()
     await press('Edit')
-    expect(
-      await screen.findByDisplayValue(GENERATED_RECIPE.title)
-    ).toBeOnTheScreen()
+    await expectDisplayValue(GENERATED_RECIPE.title)
   })
 
   test('Regenerate replaces the recipe', async () => {

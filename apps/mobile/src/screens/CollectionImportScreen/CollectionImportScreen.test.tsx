@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { strToU8 } from 'fflate'
 import { press } from '../../../test/actions'
+import { expectText } from '../../../test/assertions'
 import { encodePaprikaCollection } from '../../../test/fixtures/recipeCollections'
 import { renderApp } from '../../../test/renderApp'
 import { createPickedFile } from '../../../test/testServices'
@@ -21,22 +22,20 @@ test('lists the imported recipes', async () => {
   await chooseFile(encodePaprikaCollection(['Dal', 'Pho']))
   await screen.findByText('2 recipes imported')
   await press('See recipes')
-  expect(await screen.findByText('Pho')).toBeOnTheScreen()
+  await expectText('Pho')
 })
 
 test('names an entry that failed', async () => {
   await chooseFile(
     encodePaprikaCollection(['Dal'], { 'Pho.paprikarecipe': strToU8('{') })
   )
-  expect(await screen.findByText('Pho')).toBeOnTheScreen()
-  expect(screen.getByText('Damaged in the file')).toBeOnTheScreen()
+  await expectText('Pho')
+  expect(screen.getByText('Damaged in the file')).toBeVisible()
 })
 
 test('says why a file of another kind is refused', async () => {
   await chooseFile('%PDF-1.7')
-  expect(
-    await screen.findByText(/isn't a Paprika or Mela export/)
-  ).toBeOnTheScreen()
+  await expectText(/isn't a Paprika or Mela export/)
 })
 
 test('deletes its copy of the file', async () => {
@@ -51,10 +50,10 @@ test('reports the import when its copy of the file cannot be deleted', async () 
       throw new Error('File not found')
     },
   })
-  expect(await screen.findByText('1 recipe imported')).toBeOnTheScreen()
+  await expectText('1 recipe imported')
 })
 
 test('stays on the introduction when the picker is cancelled', async () => {
   await chooseFile(null)
-  expect(screen.getByText('Bring your recipes along')).toBeOnTheScreen()
+  expect(screen.getByText('Bring your recipes along')).toBeVisible()
 })

@@ -7,6 +7,7 @@ import {
 } from 'react-native-gesture-handler/jest-utils'
 import { createDraft } from '../../../dev/sampleData/sampleRecipes'
 import { findControl, press, pressTwice } from '../../../test/actions'
+import { expectText } from '../../../test/assertions'
 import {
   advanceClock,
   CURRY,
@@ -28,9 +29,6 @@ jest.mock('../LogMealScreen', () => ({
 
 const mockRenderLogMeal = jest.fn(() => null)
 
-const expectStep = async (label) =>
-  expect(await screen.findByText(label)).toBeOnTheScreen()
-
 const swipePage = (translationX) =>
   act(async () =>
     fireGestureHandler(getByGestureTestId('step-swipe'), [
@@ -51,25 +49,25 @@ describe('steps', () => {
     await press('Next')
     await press('Next')
     await press('Back')
-    expect(screen.getByText(CURRY.steps[1])).toBeOnTheScreen()
+    expect(screen.getByText(CURRY.steps[1])).toBeVisible()
   })
 
   test('two presses within a frame move one step', async () => {
     await openCookMode()
     await pressTwice('Next')
-    await expectStep('Step 2 of 3')
+    await expectText('Step 2 of 3')
   })
 
   test('a swipe to the left moves on', async () => {
     await openCookMode()
     await swipePage(-120)
-    await expectStep('Step 2 of 3')
+    await expectText('Step 2 of 3')
   })
 
   test('a swipe before the first step changes nothing', async () => {
     await openCookMode()
     await swipePage(120)
-    await expectStep('Step 1 of 3')
+    await expectText('Step 1 of 3')
   })
 
   test('the screen is kept awake', async () => {
@@ -81,7 +79,7 @@ describe('steps', () => {
   test('a step shows its ingredients, scaled', async () => {
     await openCookMode({ params: { servings: 3 } })
     await press('Next')
-    expect(screen.getByText('600 ml coconut milk')).toBeOnTheScreen()
+    expect(screen.getByText('600 ml coconut milk')).toBeVisible()
   })
 
   test('the text size is a saved preference', async () => {
@@ -104,7 +102,7 @@ describe('steps', () => {
 
   test('a recipe without steps can still be logged', async () => {
     await openCookMode({ recipe: { steps: [] } })
-    expect(await findControl('Log this meal')).toBeOnTheScreen()
+    expect(await findControl('Log this meal')).toBeVisible()
   })
 })
 
@@ -113,8 +111,8 @@ describe('resuming', () => {
     const app = await openCookMode({ params: { servings: 4 } })
     await press('Next')
     await app.restart()
-    await expectStep('Step 2 of 3')
-    expect(screen.getByText('800 ml coconut milk')).toBeOnTheScreen()
+    await expectText('Step 2 of 3')
+    expect(screen.getByText('800 ml coconut milk')).toBeVisible()
   })
 
   test('checked ingredients survive a restart', async () => {
@@ -130,7 +128,7 @@ describe('resuming', () => {
     const app = await openCookMode()
     await press('Close')
     await app.restart()
-    expect(await findControl('Settings')).toBeOnTheScreen()
+    expect(await findControl('Settings')).toBeVisible()
     expect(screen.queryByText('Step 1 of 3')).toBeNull()
   })
 
@@ -138,7 +136,7 @@ describe('resuming', () => {
     const app = await openCookMode()
     advanceClock(app.services, 20 * 3600)
     await app.restart()
-    expect(await findControl('Settings')).toBeOnTheScreen()
+    expect(await findControl('Settings')).toBeVisible()
     expect(screen.queryByText('Step 1 of 3')).toBeNull()
   })
 
@@ -148,7 +146,7 @@ describe('resuming', () => {
     await press('Close')
     await app.navigate('CookMode', { recipeId: CURRY_ID })
     await press('Start over')
-    await expectStep('Step 1 of 3')
+    await expectText('Step 1 of 3')
   })
 
   test('a recipe that was left midway keeps its servings', async () => {
@@ -156,7 +154,7 @@ describe('resuming', () => {
     await press('Next')
     await press('Close')
     await app.navigate('CookMode', { recipeId: CURRY_ID, servings: 2 })
-    expect(await screen.findByText('800 ml coconut milk')).toBeOnTheScreen()
+    await expectText('800 ml coconut milk')
   })
 
   test('starting over takes the servings that were asked for', async () => {
@@ -165,7 +163,7 @@ describe('resuming', () => {
     await press('Close')
     await app.navigate('CookMode', { recipeId: CURRY_ID, servings: 4 })
     await press('Start over')
-    expect(await screen.findByText('2 onions')).toBeOnTheScreen()
+    await expectText('2 onions')
   })
 
   test('starting over clears the checked ingredients', async () => {
@@ -184,7 +182,7 @@ describe('resuming', () => {
     await press('Finish')
     await press('Log this meal')
     await app.navigate('CookMode', { recipeId: CURRY_ID })
-    await expectStep('Step 1 of 1')
+    await expectText('Step 1 of 1')
   })
 
   test('the step is followed through an edit of the recipe', async () => {
@@ -192,13 +190,13 @@ describe('resuming', () => {
     await press('Next')
     const draft = createDraft({ ...CURRY, steps: ['Wash.', ...CURRY.steps] })
     await runMutation(app, 'saveRecipe', { id: CURRY_ID, draft })
-    await expectStep('Step 3 of 4')
+    await expectText('Step 3 of 4')
   })
 
   test('a deleted recipe says so', async () => {
     const app = await openCookMode()
     await runMutation(app, 'deleteRecipe', CURRY_ID)
-    expect(await screen.findByText('This recipe was deleted')).toBeOnTheScreen()
+    await expectText('This recipe was deleted')
   })
 
   test('a corrupt stored session starts from the first step', async () => {
@@ -208,7 +206,7 @@ describe('resuming', () => {
       sessions: { [CURRY_ID]: { stepIndex: 'two' } },
     })
     await openCookMode({ services })
-    await expectStep('Step 1 of 3')
+    await expectText('Step 1 of 3')
   })
 
   test('restoring a backup clears the sessions', async () => {

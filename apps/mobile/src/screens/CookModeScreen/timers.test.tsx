@@ -5,6 +5,7 @@ import {
   pressTwice,
   touchControl,
 } from '../../../test/actions'
+import { expectText } from '../../../test/assertions'
 import { advanceClock, openCookMode } from '../../../test/cooking'
 import { setAppState } from '../../../test/renderApp'
 import { createTestServices } from '../../../test/testServices'
@@ -25,9 +26,6 @@ const startStepTimer = async ({ permission = 'granted' } = {}) => {
   await pressTwice('Start 10 min timer')
   return { ...app, timerAlerts: services.timerAlerts }
 }
-
-const expectText = async (text) =>
-  expect(await screen.findByText(text)).toBeOnTheScreen()
 
 describe('counting down', () => {
   test('time in the background counts', async () => {
@@ -63,7 +61,7 @@ describe('counting down', () => {
       await press('Next')
       await touchControl('Start 10 min timer')
       await touchControl(label, { delayMs: 200 })
-      expect(await findControl(/^Pause 10 min timer/)).toBeOnTheScreen()
+      expect(await findControl(/^Pause 10 min timer/)).toBeVisible()
     }
   )
 
@@ -81,13 +79,13 @@ describe('counting down', () => {
     await press('Next')
     await press('Start 12–15 min timer')
     await expectText('12:00')
-    expect(await findControl('Timer, Curry · Step 2, 10:00')).toBeOnTheScreen()
+    expect(await findControl('Timer, Curry · Step 2, 10:00')).toBeVisible()
   })
 
   test("the step's timer is pinned when the page overflows", async () => {
     await startStepTimer()
     fireEvent(screen.getByTestId('step-scroll'), 'contentSizeChange', 320, 2000)
-    expect(await findControl('Timer, Curry · Step 2, 10:00')).toBeOnTheScreen()
+    expect(await findControl('Timer, Curry · Step 2, 10:00')).toBeVisible()
   })
 
   test('undoing a cancellation keeps the original end', async () => {
@@ -180,7 +178,7 @@ describe('ringing', () => {
     const { timerAlerts } = await finishTimer()
     await press('Dismiss')
     expect(timerAlerts.isAlarmRinging()).toBe(false)
-    expect(await findControl('Start 10 min timer')).toBeOnTheScreen()
+    expect(await findControl('Start 10 min timer')).toBeVisible()
   })
 
   test('it can run for one more minute', async () => {

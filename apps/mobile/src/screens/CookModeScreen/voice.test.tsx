@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native'
 import { findControl, press, pressTwice } from '../../../test/actions'
+import { expectText } from '../../../test/assertions'
 import {
   advanceClock,
   CURRY,
@@ -17,9 +18,6 @@ const startVoice = async ({ configureSpeech = undefined, ...options } = {}) => {
 }
 
 const getLastSpokenText = ({ speech }) => speech.spokenTexts.at(-1)
-
-const expectText = async (text) =>
-  expect(await screen.findByText(text)).toBeOnTheScreen()
 
 describe('commands', () => {
   test('"previous step" goes back and reads the step', async () => {
@@ -89,7 +87,7 @@ describe('commands', () => {
   test('"next step" on the last step offers to log the meal', async () => {
     const services = await startVoice({ recipe: { steps: ['Serve.'] } })
     await sayCommand(services, 'next step')
-    expect(await findControl('Log this meal')).toBeOnTheScreen()
+    expect(await findControl('Log this meal')).toBeVisible()
     expect(getLastSpokenText(services)).toMatch('That was the last step')
   })
 })
@@ -123,11 +121,11 @@ describe('session', () => {
 
   test('a free user gets the paywall and no session', async () => {
     const { services } = await openCookMode()
-    expect(screen.getByTestId('lock-badge')).toBeOnTheScreen()
+    expect(screen.getByTestId('lock-badge')).toBeVisible()
     await press('Cook by voice, needs Pennypot Plus')
     expect(
       await screen.findByRole('heading', { name: 'Pennypot Plus' })
-    ).toBeOnTheScreen()
+    ).toBeVisible()
     expect(services.speech.isSessionActive()).toBe(false)
   })
 })
@@ -187,6 +185,6 @@ describe('fallback to touch', () => {
     const { speech } = await startVoice()
     await act(async () => speech.emitFailure('permissionDenied'))
     await expectText('The microphone is off')
-    expect(await findControl('Cook by voice')).toBeOnTheScreen()
+    expect(await findControl('Cook by voice')).toBeVisible()
   })
 })

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { fillField, findControl, press } from '../../../test/actions'
-import { expectControl, expectText } from '../../../test/mealActions'
+import { expectControl, expectText } from '../../../test/assertions'
 import { listPastDays, seedMeals } from '../../../test/mealFixtures'
 import { renderApp } from '../../../test/renderApp'
 
@@ -34,7 +34,7 @@ test('the chart states its months in text', async () => {
   await openHistory()
   expect(
     await screen.findByLabelText(/Nov: \$0.00; Dec: \$5.00; Jan: \$38.00$/)
-  ).toBeOnTheScreen()
+  ).toBeVisible()
 })
 
 test('the chart switches to weeks', async () => {
@@ -42,7 +42,7 @@ test('the chart switches to weeks', async () => {
   await press('Weeks')
   expect(
     await screen.findByLabelText(/Jan 4: \$10.00; Jan 11: \$28.00$/)
-  ).toBeOnTheScreen()
+  ).toBeVisible()
 })
 
 test('search narrows the meals and their total', async () => {

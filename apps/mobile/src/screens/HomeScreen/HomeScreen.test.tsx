@@ -1,5 +1,6 @@
 import { press } from '../../../test/actions'
-import { expectHome, expectText, logMeal } from '../../../test/mealActions'
+import { expectText } from '../../../test/assertions'
+import { expectHome, logMeal } from '../../../test/mealActions'
 import { seedMeals } from '../../../test/mealFixtures'
 import { renderApp, setAppState } from '../../../test/renderApp'
 import { createTestServices } from '../../../test/testServices'

@@ -6,6 +6,7 @@ import {
   press,
   pressTwice,
 } from '../../../test/actions'
+import { expectDisplayValue, expectText } from '../../../test/assertions'
 import {
   IMPORTED_RECIPE,
   mockServerResponse,
@@ -38,7 +39,7 @@ test('pastes only the link from copied text', async () => {
   await openImport('')
   jest.mocked(getStringAsync).mockResolvedValue(`So good! ${PAGE_URL} x`)
   await press('Paste')
-  expect(screen.getByDisplayValue(PAGE_URL)).toBeOnTheScreen()
+  expect(screen.getByDisplayValue(PAGE_URL)).toBeVisible()
 })
 
 test('sends one request, with a scheme, for a double tap', async () => {
@@ -57,7 +58,7 @@ test('refuses another scheme without a request', async () => {
   await press('Import recipe')
   expect(
     screen.getByText('Only http and https links can be imported')
-  ).toBeOnTheScreen()
+  ).toBeVisible()
   expect(services.network.fetch).not.toHaveBeenCalled()
 })
 
@@ -69,14 +70,14 @@ test.each([
   const { services } = await openImport()
   mockServerResponse(services, status, body)
   await press('Import recipe')
-  expect(await screen.findByText(cause)).toBeOnTheScreen()
+  await expectText(cause)
 })
 
 test('says so when the phone is offline', async () => {
   const { services } = await openImport()
   services.network.isOnline.mockReturnValue(false)
   await press('Import recipe')
-  expect(screen.getByText(/You're offline/)).toBeOnTheScreen()
+  expect(screen.getByText(/You're offline/)).toBeVisible()
 })
 
 test('imports on a retry after the server was unreachable', async () => {
@@ -85,7 +86,7 @@ test('imports on a retry after the server was unreachable', async () => {
   await screen.findByText(/couldn't reach our server/)
   mockServerResponse(services, 200, IMPORTED_RECIPE)
   await press('Try again')
-  expect(await screen.findByDisplayValue('Red lentil dal')).toBeOnTheScreen()
+  await expectDisplayValue('Red lentil dal')
 })
 
 test('gives up after ten seconds', async () => {
@@ -102,7 +103,7 @@ test('gives up after ten seconds', async () => {
   })
   await act(async () => fireEvent.press(button))
   await act(async () => jest.advanceTimersByTime(IMPORT_TIMEOUT_MS))
-  expect(screen.getByText('The page took too long to load.')).toBeOnTheScreen()
+  expect(screen.getByText('The page took too long to load.')).toBeVisible()
 })
 
 test('ignores an answer that arrives after Cancel', async () => {
@@ -111,9 +112,7 @@ test('ignores an answer that arrives after Cancel', async () => {
   await press('Import recipe')
   await press('Cancel')
   await sendResponse()
-  expect(
-    screen.getByRole('button', { name: 'Import recipe' })
-  ).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'Import recipe' })).toBeVisible()
 })
 
 test('keeps a share that arrives during an import on screen', async () => {
@@ -122,7 +121,7 @@ test('keeps a share that arrives during an import on screen', async () => {
   await press('Import recipe')
   await act(async () => services.incomingShares.receiveText('2 eggs'))
   await sendResponse()
-  expect(screen.getByDisplayValue('2 eggs')).toBeOnTheScreen()
+  expect(screen.getByDisplayValue('2 eggs')).toBeVisible()
 })
 
 test('opens filled in for a shared link, and sends nothing yet', async () => {
@@ -130,7 +129,7 @@ test('opens filled in for a shared link, and sends nothing yet', async () => {
   await act(async () =>
     services.incomingShares.receiveText(`Red lentil dal ${PAGE_URL}`)
   )
-  expect(await screen.findByDisplayValue(PAGE_URL)).toBeOnTheScreen()
+  await expectDisplayValue(PAGE_URL)
   expect(services.network.fetch).not.toHaveBeenCalled()
 })
 
@@ -139,5 +138,5 @@ test('opens a link that was shared before onboarding once that ends', async () =
   services.incomingShares.receiveText(PAGE_URL)
   await renderApp({ services, isOnboarded: false })
   await press('Start saving')
-  expect(await screen.findByDisplayValue(PAGE_URL)).toBeOnTheScreen()
+  await expectDisplayValue(PAGE_URL)
 })

@@ -6,6 +6,7 @@ import {
   press,
   pressTwice,
 } from '../../../test/actions'
+import { expectText, expectTextOutsideSheet } from '../../../test/assertions'
 import { renderApp } from '../../../test/renderApp'
 
 const openPrices = async (
@@ -44,7 +45,7 @@ test('a weight from a receipt keeps its three decimals', async () => {
   await press(/^rice/)
   await fillField('Amount bought', '1,250')
   await press('Save price')
-  expect(await findControl('rice, 1.25 kg, $2.40')).toBeOnTheScreen()
+  expect(await findControl('rice, 1.25 kg, $2.40')).toBeVisible()
 })
 
 test('a search ignores case and accents', async () => {
@@ -69,7 +70,7 @@ test('a blank price is refused', async () => {
   await press(/^rice/)
   await fillField('Price paid', '')
   await press('Save price')
-  expect(await screen.findByText(/^Enter a price/)).toBeOnTheScreen()
+  await expectText(/^Enter a price/)
 })
 
 test('an amount of 0 is refused', async () => {
@@ -77,7 +78,7 @@ test('an amount of 0 is refused', async () => {
   await press(/^rice/)
   await fillField('Amount bought', '0')
   await press('Save price')
-  expect(await screen.findByText(/^Enter an amount/)).toBeOnTheScreen()
+  await expectText(/^Enter an amount/)
 })
 
 test('a deleted price can be restored', async () => {
@@ -86,7 +87,7 @@ test('a deleted price can be restored', async () => {
   await press('Delete price')
   await screen.findByText('No prices yet')
   await press('Undo')
-  expect(await findControl('rice, 1 kg, $2.40')).toBeOnTheScreen()
+  expect(await findControl('rice, 1 kg, $2.40')).toBeVisible()
 })
 
 test('a failed save keeps the input', async () => {
@@ -95,6 +96,6 @@ test('a failed save keeps the input', async () => {
   await fillField('Price paid', '3')
   services.databaseFile.connection.failWriteAfter(2)
   await press('Save price')
-  await screen.findByText("Couldn't save that", { includeHiddenElements: true })
+  await expectTextOutsideSheet("Couldn't save that")
   expect(screen.getByLabelText('Price paid')).toHaveDisplayValue('$3.00')
 })

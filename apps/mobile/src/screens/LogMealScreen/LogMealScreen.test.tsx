@@ -7,18 +7,17 @@ import {
 } from '../../../test/actions'
 import {
   expectControl,
-  expectHome,
+  expectDisplayValue,
   expectText,
-  logMeal,
-  typeMeal,
-} from '../../../test/mealActions'
+} from '../../../test/assertions'
+import { expectHome, logMeal, typeMeal } from '../../../test/mealActions'
 import { listPastDays, seedMeals } from '../../../test/mealFixtures'
+import { renderApp, setAppState } from '../../../test/renderApp'
 import {
   createTestServices,
   GERMAN_LOCALE,
   US_LOCALE,
 } from '../../../test/testServices'
-import { renderApp, setAppState } from '../../../test/renderApp'
 import { setTimeZone } from '../../../test/timeZone'
 import Button from '../../components/Button'
 
@@ -65,7 +64,7 @@ describe('input', () => {
 
   test.each([
     ['de-DE', GERMAN_LOCALE, '4,55 €'],
-    ['en-DE', { ...GERMAN_LOCALE, languageTag: 'en-DE' }, /4[.,]55/],
+    ['en-DE', { ...GERMAN_LOCALE, languageTag: 'en-DE' }, '€4,55'],
     ['en-US', US_LOCALE, '$4.55'],
   ])('%s accepts both decimal separators', async (_name, locale, savings) => {
     await renderApp({ locale })
@@ -79,7 +78,7 @@ describe('input', () => {
     await expectHome({ total: '¥630', stamps: '1/10' })
     await press('History')
     await press('Pad thai, Today · vs restaurant, saved ¥630')
-    expect(await screen.findByDisplayValue('¥320')).toBeOnTheScreen()
+    await expectDisplayValue('¥320')
     await expectText('¥630')
   })
 
@@ -95,7 +94,7 @@ describe('input', () => {
     await typeMeal()
     await press('Close')
     await pressInAlert('Keep editing')
-    expect(screen.getByDisplayValue('Pad thai')).toBeOnTheScreen()
+    expect(screen.getByDisplayValue('Pad thai')).toBeVisible()
   })
 })
 

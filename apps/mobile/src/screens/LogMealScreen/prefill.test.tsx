@@ -6,10 +6,10 @@ import {
 import { fillField, press } from '../../../test/actions'
 import {
   expectControl,
-  expectHome,
+  expectDisplayValue,
   expectText,
-  typeMeal,
-} from '../../../test/mealActions'
+} from '../../../test/assertions'
+import { expectHome, typeMeal } from '../../../test/mealActions'
 import { logTestMeal } from '../../../test/mealFixtures'
 import { renderApp } from '../../../test/renderApp'
 import { addPlanEntry } from '../../database/planner/planEntries'
@@ -50,7 +50,7 @@ const launchApp = async (seedMore = async (_transaction, _now) => {}) => {
 
 const expectFieldValues = async (...values) => {
   for (const value of values) {
-    expect(await screen.findByDisplayValue(value)).toBeOnTheScreen()
+    await expectDisplayValue(value)
   }
 }
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { fillField, findControl, press } from '../../../test/actions'
+import { expectText } from '../../../test/assertions'
 import { renderApp } from '../../../test/renderApp'
 import { GERMAN_LOCALE } from '../../../test/testServices'
 
@@ -27,7 +28,7 @@ test('a failed write shows an error', async () => {
   const { services } = await renderApp({ isOnboarded: false })
   services.databaseFile.connection.failWriteAfter(0)
   await press('Start saving')
-  expect(await screen.findByText("Couldn't save that")).toBeOnTheScreen()
+  await expectText("Couldn't save that")
 })
 
 test('the choices survive a restart', async () => {

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native'
 import { fillField, press } from '../../../test/actions'
+import { expectDisplayValue, expectText } from '../../../test/assertions'
 import { renderApp } from '../../../test/renderApp'
 import { MAX_PASTED_TEXT_LENGTH } from '../../domain/imports/pastedRecipe'
 
@@ -15,16 +16,14 @@ const pasteText = async (text, params = undefined) => {
 test('opens the text as a draft without a request', async () => {
   const { services } = await pasteText(NOTE)
   await press('Review recipe')
-  expect(await screen.findByDisplayValue('Pancakes')).toBeOnTheScreen()
+  await expectDisplayValue('Pancakes')
   expect(services.network.fetch).not.toHaveBeenCalled()
 })
 
 test('keeps the link of a failed import', async () => {
   await pasteText(NOTE, { sourceUrl: 'https://example.com/pancakes' })
   await press('Review recipe')
-  expect(
-    await screen.findByDisplayValue('https://example.com/pancakes')
-  ).toBeOnTheScreen()
+  await expectDisplayValue('https://example.com/pancakes')
 })
 
 test.each([
@@ -37,7 +36,7 @@ test.each([
 ])('refuses %s text', async (_kind, text, message) => {
   await pasteText(text)
   await press('Review recipe')
-  expect(screen.getByText(message)).toBeOnTheScreen()
+  expect(screen.getByText(message)).toBeVisible()
 })
 
 test('hands a pasted link over to Import', async () => {
@@ -51,7 +50,7 @@ test('hands a pasted link over to Import', async () => {
 test('asks before discarding the text', async () => {
   await pasteText(NOTE)
   await press('Back')
-  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen()
+  await expectText('Discard your changes?')
 })
 
 test('opens for a recipe shared as text, even with a link in it', async () => {
@@ -59,5 +58,5 @@ test('opens for a recipe shared as text, even with a link in it', async () => {
   await act(async () =>
     services.incomingShares.receiveText(`${NOTE}\nhttps://example.com/pancakes`)
   )
-  expect(await screen.findByText('2 ingredients · 1 step')).toBeOnTheScreen()
+  await expectText('2 ingredients · 1 step')
 })

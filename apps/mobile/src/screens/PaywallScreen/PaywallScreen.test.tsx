@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 import { createEntitlement } from '../../../dev/fakeEntitlements'
 import { findControl, press, pressTwice } from '../../../test/actions'
+import { expectText } from '../../../test/assertions'
 import { createServicesWithPlan, goOffline } from '../../../test/plans'
 import { renderApp } from '../../../test/renderApp'
 
@@ -17,9 +18,6 @@ const openPaywall = async (
   await app.navigate('Paywall')
   return { ...app, entitlements: services.entitlements }
 }
-
-const expectText = async (text) =>
-  expect(await screen.findByText(text)).toBeOnTheScreen()
 
 describe('buying', () => {
   test('the chosen plan is bought and the paywall closes', async () => {

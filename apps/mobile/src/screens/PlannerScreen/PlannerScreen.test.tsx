@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { Dimensions } from 'react-native'
 import {
   fillField,
@@ -6,6 +6,11 @@ import {
   press,
   pressTwice,
 } from '../../../test/actions'
+import {
+  expectNoControl,
+  expectText,
+  expectTextOutsideSheet,
+} from '../../../test/assertions'
 import { logTestMeal } from '../../../test/mealFixtures'
 import {
   insertTestRecipe,
@@ -32,9 +37,6 @@ const seedCurry = (transaction) =>
 
 const seedLastWeek = (transaction) =>
   planTestMeal(transaction, { date: '2027-01-06' })
-
-const expectNoControl = (name) =>
-  waitFor(() => expect(screen.queryByRole('button', { name })).toBeNull())
 
 const swipeToPage = (index, layoutChanges = {}) =>
   act(async () => {
@@ -88,10 +90,8 @@ describe('weeks', () => {
     await press(CURRY_TODAY)
     services.clock.setNow('2027-01-18T00:10:00')
     await setAppState('active')
-    await screen.findByText('This week · Jan 18–24', {
-      includeHiddenElements: true,
-    })
-    expect(await findControl('Remove from plan')).toBeOnTheScreen()
+    await expectTextOutsideSheet('This week · Jan 18–24')
+    expect(await findControl('Remove from plan')).toBeVisible()
   })
 
   test('a button returns to this week', async () => {
@@ -176,7 +176,7 @@ describe('entries', () => {
     await openPlanner()
     await press(ADD_TODAY)
     await fillField(SEARCH, 'a'.repeat(81))
-    expect(screen.getByText('Use 80 characters or fewer')).toBeOnTheScreen()
+    await expectText('Use 80 characters or fewer')
   })
 
   test('a slot takes a second dish', async () => {
@@ -201,7 +201,7 @@ describe('entries', () => {
     await openPlanner({ seed: seedCurry })
     await press(CURRY_TODAY)
     await press('Increase Servings')
-    expect(await screen.findByText('About $12.00 to cook')).toBeOnTheScreen()
+    await expectText('About $12.00 to cook')
   })
 
   test('an entry moves to another day and slot', async () => {
@@ -280,9 +280,7 @@ describe('copying last week', () => {
   test('an empty previous week is explained', async () => {
     await openPlanner()
     await press('Copy last week')
-    expect(
-      await screen.findByText('The week before has no meals planned.')
-    ).toBeOnTheScreen()
+    await expectText('The week before has no meals planned.')
   })
 })
 
@@ -299,9 +297,7 @@ describe('faults', () => {
     for (const name of path) await press(name)
     services.databaseFile.connection.failWriteAfter(0)
     await press(action)
-    await screen.findByText("Couldn't save that", {
-      includeHiddenElements: true,
-    })
+    await expectTextOutsideSheet("Couldn't save that")
     expect(await findControl(action)).toBeEnabled()
   })
 

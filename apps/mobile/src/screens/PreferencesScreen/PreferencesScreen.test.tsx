@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { fillField, findControl, press } from '../../../test/actions'
+import { expectText } from '../../../test/assertions'
 import { renderApp } from '../../../test/renderApp'
 
 const OTHER_NEEDS = 'Other diets, allergies or dislikes'
@@ -58,7 +59,7 @@ test('consent is recorded only after agreeing on the sheet', async () => {
   await press('Agree')
 
   expect(getPreferences().aiConsent).toBe(true)
-  expect(await screen.findByText('Agreed on Jan 13, 2027')).toBeOnTheScreen()
+  await expectText('Agreed on Jan 13, 2027')
 })
 
 test('consent can be revoked without a plan', async () => {

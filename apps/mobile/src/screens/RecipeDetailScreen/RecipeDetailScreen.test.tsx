@@ -8,6 +8,7 @@ import {
   pressTwice,
   touchControl,
 } from '../../../test/actions'
+import { expectText } from '../../../test/assertions'
 import { logTestMeal } from '../../../test/mealFixtures'
 import { saveTestRecipe } from '../../../test/recipeFixtures'
 import { renderApp } from '../../../test/renderApp'
@@ -43,31 +44,31 @@ const chooseAction = async (name) => {
 
 test('it shows the times cooked and the savings so far', async () => {
   await openDetail()
-  expect(await screen.findByText('Cooked once')).toBeOnTheScreen()
-  expect(screen.getAllByText('$28.00').at(-1)).toBeOnTheScreen()
+  await expectText('Cooked once')
+  expect(screen.getAllByText('$28.00').at(-1)).toBeVisible()
 })
 
 test('the stepper scales quantities into fractions', async () => {
   await openDetail()
   await press('Increase Servings')
-  expect(screen.getByText('1½ tbsp oil')).toBeOnTheScreen()
+  expect(screen.getByText('1½ tbsp oil')).toBeVisible()
 })
 
 test('the stepper scales the cost but not the cost a serving', async () => {
   await openDetail({ costEstimate: 500 })
   await press('Increase Servings')
-  expect(screen.getByText('$7.50')).toBeOnTheScreen()
-  expect(screen.getByText(/^\$2\.50 a serving/)).toBeOnTheScreen()
+  expect(screen.getByText('$7.50')).toBeVisible()
+  expect(screen.getByText(/^\$2\.50 a serving/)).toBeVisible()
 })
 
 test('an AI total is labelled as an estimate', async () => {
   await openDetail({ source: 'ai', costEstimate: 500 })
-  expect(screen.getByText('Estimated cost')).toBeOnTheScreen()
+  expect(screen.getByText('Estimated cost')).toBeVisible()
 })
 
 test('a partial sum is a hint, not a cost', async () => {
   await openDetail()
-  expect(screen.getByText('At least $0.60, 1 of 3 priced')).toBeOnTheScreen()
+  expect(screen.getByText('At least $0.60, 1 of 3 priced')).toBeVisible()
   expect(screen.queryByText(/a serving/)).toBeNull()
 })
 
@@ -81,7 +82,7 @@ test('pricing the rest completes the cost', async () => {
   await press('ml')
   await fillField('Price paid', '6,76')
   await press('Save price')
-  expect(await screen.findByText(/^\$0\.80 a serving/)).toBeOnTheScreen()
+  await expectText(/^\$0\.80 a serving/)
 })
 
 test('the amount bought of a measured line is not prefilled', async () => {
@@ -98,7 +99,7 @@ test('a double tap on Skip skips one price', async () => {
   await touchControl('Skip')
   await screen.findByText('Price of oil')
   await touchControl('Skip', { delayMs: 150 })
-  expect(screen.getByText('Price of oil')).toBeOnTheScreen()
+  await expectText('Price of oil')
 })
 
 test('a price by weight is refused for a line by volume', async () => {
@@ -108,20 +109,20 @@ test('a price by weight is refused for a line by volume', async () => {
   await fillField('Unit', 'kg')
   await fillField('Price paid', '5')
   await press('Save price')
-  expect(await screen.findByText(/^Use a volume/)).toBeOnTheScreen()
+  await expectText(/^Use a volume/)
 })
 
 test('a double tap on the heart makes it a favourite', async () => {
   await openDetail()
   await pressTwice('Add to favourites')
-  expect(await findControl('Remove from favourites')).toBeOnTheScreen()
+  expect(await findControl('Remove from favourites')).toBeVisible()
 })
 
 test('a failed favourite shows an error', async () => {
   const { services } = await openDetail()
   services.databaseFile.connection.failWriteAfter(0)
   await press('Add to favourites')
-  expect(await screen.findByText("Couldn't save that")).toBeOnTheScreen()
+  await expectText("Couldn't save that")
 })
 
 test('the shared text pastes back as the scaled recipe', async () => {
@@ -149,9 +150,7 @@ test('the shared text pastes back as the scaled recipe', async () => {
 test('a delete names its effects first', async () => {
   await openDetail()
   await chooseAction('Delete recipe')
-  expect(
-    await screen.findByText(/The meal you logged from it keeps/)
-  ).toBeOnTheScreen()
+  await expectText(/The meal you logged from it keeps/)
   await pressInAlert('Cancel')
 })
 
@@ -160,7 +159,7 @@ test('a deleted recipe leaves the list', async () => {
   await chooseAction('Delete recipe')
   await pressInAlert('Delete')
   await press('Recipes')
-  expect(await screen.findByText('No recipes yet')).toBeOnTheScreen()
+  await expectText('No recipes yet')
 })
 
 test('a failed delete keeps the recipe on screen', async () => {
@@ -168,12 +167,12 @@ test('a failed delete keeps the recipe on screen', async () => {
   services.databaseFile.connection.failWriteAfter(1)
   await chooseAction('Delete recipe')
   await pressInAlert('Delete')
-  expect(await screen.findByText("Couldn't save that")).toBeOnTheScreen()
-  expect(await findControl('Cook')).toBeOnTheScreen()
+  await expectText("Couldn't save that")
+  expect(await findControl('Cook')).toBeVisible()
 })
 
 test('a recipe that no longer exists says so', async () => {
   const app = await renderApp()
   await app.navigate('RecipeDetail', { recipeId: 'deleted' })
-  expect(await screen.findByText('This recipe was deleted')).toBeOnTheScreen()
+  await expectText('This recipe was deleted')
 })

@@ -7,6 +7,7 @@ import {
   pressInAlert,
   pressTwice,
 } from '../../../test/actions'
+import { expectText } from '../../../test/assertions'
 import { saveTestRecipe } from '../../../test/recipeFixtures'
 import { renderApp } from '../../../test/renderApp'
 import { dragSheetAway } from '../../../test/sheetActions'
@@ -79,7 +80,7 @@ test.each([
   await openEditor({})
   await fillField(label, text)
   await press('Save recipe')
-  expect(await screen.findByText(message)).toBeOnTheScreen()
+  await expectText(message)
 })
 
 test('an imported draft is saved whole, however long', async () => {
@@ -99,9 +100,7 @@ test('an imported draft is saved whole, however long', async () => {
 
 test('a missing yield is flagged', async () => {
   await openEditor({ servings: null })
-  expect(
-    await screen.findByText(/didn't say how many this serves/)
-  ).toBeOnTheScreen()
+  await expectText(/didn't say how many this serves/)
 })
 
 test('a double tap on Add adds the lines once', async () => {
@@ -151,7 +150,7 @@ test('dragging a sheet away keeps what was typed', async () => {
   await press('Edit step 1, Boil.')
   await fillField('What to do', 'Simmer.')
   await dragSheetAway()
-  expect(await findControl('Edit step 1, Simmer.')).toBeOnTheScreen()
+  expect(await findControl('Edit step 1, Simmer.')).toBeVisible()
 })
 
 test('dragging away an invalid ingredient applies its valid fields and names the error', async () => {
@@ -160,8 +159,8 @@ test('dragging away an invalid ingredient applies its valid fields and names the
   await fillField('Quantity', 'lots')
   await fillField('Name', 'lime')
   await dragSheetAway()
-  expect(await findControl('Edit 1 lime')).toBeOnTheScreen()
-  expect(await screen.findByText(/^Use a number/)).toBeOnTheScreen()
+  expect(await findControl('Edit 1 lime')).toBeVisible()
+  await expectText(/^Use a number/)
 })
 
 test('an ingredient can be removed', async () => {
@@ -247,7 +246,7 @@ test('leaving an untouched draft asks first', async () => {
   await openEditor({ source: 'import' })
   await press('Close')
   await pressInAlert('Keep editing')
-  expect(await findControl('Save recipe')).toBeOnTheScreen()
+  expect(await findControl('Save recipe')).toBeVisible()
 })
 
 test('leaving an empty form does not ask', async () => {
@@ -286,7 +285,5 @@ test('an edit shows in the detail', async () => {
   await press('Edit recipe')
   await fillField('Title', 'Broth')
   await press('Save recipe')
-  expect(
-    await screen.findByRole('heading', { name: 'Broth' })
-  ).toBeOnTheScreen()
+  expect(await screen.findByRole('heading', { name: 'Broth' })).toBeVisible()
 })

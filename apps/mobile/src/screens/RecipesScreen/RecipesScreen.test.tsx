@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { getStringAsync } from 'expo-clipboard'
 import { insertSampleRecipes } from '../../../dev/sampleData/sampleRecipes'
 import { findControl, press } from '../../../test/actions'
+import { expectText } from '../../../test/assertions'
 import { renderApp } from '../../../test/renderApp'
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }))
@@ -27,14 +28,14 @@ const getCardTitles = () =>
 
 test('an empty library says so', async () => {
   await openRecipes({})
-  expect(await screen.findByText('No recipes yet')).toBeOnTheScreen()
+  await expectText('No recipes yet')
 })
 
 test('a card shows its source and its cost a serving', async () => {
   await openRecipes()
   expect(
     await findControl(/^Chickpea curry.*Imported, \$1\.85 a serving$/)
-  ).toBeOnTheScreen()
+  ).toBeVisible()
 })
 
 test('a search finds recipes by an ingredient', async () => {
@@ -47,7 +48,7 @@ test('a search without matches offers all recipes', async () => {
   await openRecipes()
   await searchFor('durian')
   await press('Show all recipes')
-  expect(await findControl(/^Pad thai/)).toBeOnTheScreen()
+  expect(await findControl(/^Pad thai/)).toBeVisible()
 })
 
 test('filters combine', async () => {
@@ -64,7 +65,7 @@ test('a failed read can be retried', async () => {
   await screen.findByText("Couldn't load this")
   services.databaseFile.connection.setReadsFailing(false)
   await press('Try again')
-  expect(await findControl(/^Pad thai/)).toBeOnTheScreen()
+  expect(await findControl(/^Pad thai/)).toBeVisible()
 })
 
 test('Paste in the add sheet opens Import with the link', async () => {
@@ -82,5 +83,5 @@ test('AI has a lock badge on the free plan', async () => {
   await press('Add recipe')
   expect(
     await screen.findByTestId('lock-badge', { includeHiddenElements: true })
-  ).toBeOnTheScreen()
+  ).toBeVisible()
 })

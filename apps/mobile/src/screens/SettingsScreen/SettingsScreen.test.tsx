@@ -7,6 +7,11 @@ import {
   pressInAlert,
   pressTwice,
 } from '../../../test/actions'
+import {
+  expectDisplayValue,
+  expectText,
+  expectTextOutsideSheet,
+} from '../../../test/assertions'
 import { logTestMeal } from '../../../test/mealFixtures'
 import { renderApp } from '../../../test/renderApp'
 import { GERMAN_LOCALE } from '../../../test/testServices'
@@ -58,9 +63,8 @@ test('a treat name that fails to save stays in its field', async () => {
   await fillField('Treat', 'Gelato')
   services.databaseFile.connection.failWriteAfter(0)
   await press('Save')
-  // The open sheet is modal, which hides the toast from accessibility queries.
-  await screen.findByText("Couldn't save that", { includeHiddenElements: true })
-  expect(screen.getByDisplayValue('Gelato')).toBeOnTheScreen()
+  await expectTextOutsideSheet("Couldn't save that")
+  await expectDisplayValue('Gelato')
 })
 
 test('a new book size leaves the current book as it is', async () => {
@@ -93,7 +97,7 @@ test('a link that no app can open shows a message', async () => {
   await openSettings()
   jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('no browser'))
   await press('Privacy policy')
-  expect(await screen.findByText("Couldn't open that page")).toBeOnTheScreen()
+  await expectText("Couldn't open that page")
 })
 
 describe('CSV export', () => {
@@ -117,7 +121,7 @@ describe('CSV export', () => {
     const { services } = await openSettings()
     services.sharing.shareFile.mockRejectedValue(new Error('ENOSPC'))
     await press('Export meals as CSV')
-    expect(await screen.findByText("Couldn't share that")).toBeOnTheScreen()
+    await expectText("Couldn't share that")
   })
 })
 

@@ -1,11 +1,17 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { insertPrices } from '../../../dev/sampleData/sampleRecipes'
 import {
   fillField,
   findControl,
+  findField,
   press,
   pressTwice,
 } from '../../../test/actions'
+import {
+  expectNoText,
+  expectText,
+  expectTextOutsideSheet,
+} from '../../../test/assertions'
 import { addTestItem, planTestRecipe } from '../../../test/planFixtures'
 import { renderApp } from '../../../test/renderApp'
 import { dragSheetAway } from '../../../test/sheetActions'
@@ -29,9 +35,6 @@ const openShopping = async (seed = seedList) => {
 }
 
 const openEmptyList = () => openShopping(async () => {})
-
-const expectNoText = (text) =>
-  waitFor(() => expect(screen.queryByText(text)).toBeNull())
 
 test('an empty list leads to the same week in the Planner', async () => {
   await openEmptyList()
@@ -73,9 +76,7 @@ describe('checking', () => {
     const { connection } = await openShopping()
     connection.failWriteAfter(1)
     await press(RICE)
-    await screen.findByText("Couldn't save that", {
-      includeHiddenElements: true,
-    })
+    await expectTextOutsideSheet("Couldn't save that")
     expect(await findControl(RICE)).not.toBeChecked()
   })
 
@@ -114,9 +115,7 @@ describe('manual items', () => {
     await fillField('Add an item', 'soap')
     connection.failWriteAfter(0)
     await press('Add to list')
-    await screen.findByText("Couldn't save that", {
-      includeHiddenElements: true,
-    })
+    await expectTextOutsideSheet("Couldn't save that")
     expect(screen.getByLabelText('Add an item')).toHaveDisplayValue('soap')
   })
 
@@ -157,7 +156,7 @@ describe('manual items', () => {
     await press(MILK_OPTIONS)
     await fillField('Item', ' ')
     await press('Save')
-    expect(await screen.findByText('Type what to buy')).toBeOnTheScreen()
+    await expectText('Type what to buy')
   })
 
   test('a deletion can be undone', async () => {
@@ -196,9 +195,7 @@ describe('aisles and staples', () => {
     await press('Always have, 1 item')
     const toggle = await screen.findByLabelText('rice')
     await act(async () => fireEvent(toggle, 'valueChange', false))
-    expect(
-      await screen.findByText('rice 200 g', { includeHiddenElements: true })
-    ).toBeOnTheScreen()
+    await expectTextOutsideSheet('rice 200 g')
   })
 })
 
@@ -232,7 +229,7 @@ describe('prices', () => {
     await openShopping(seedPrices({ '1 kg rice': 300, '1 l milk': 100 }))
     await press(/^At least/)
     await press('onion 1')
-    expect(await screen.findByLabelText('Price paid')).toBeOnTheScreen()
+    expect(await findField('Price paid')).toBeVisible()
   })
 
   test('a fully priced list shows its total', async () => {
@@ -260,7 +257,7 @@ describe('sharing', () => {
     await findControl(RICE)
     services.sharing.shareText.mockRejectedValue(new Error('no activity'))
     await press('Share list')
-    expect(await screen.findByText("Couldn't share that")).toBeOnTheScreen()
+    await expectText("Couldn't share that")
   })
 })
 
@@ -273,6 +270,6 @@ test.each([
   for (const name of path) await press(name)
   connection.failWriteAfter(0)
   await press(action)
-  await screen.findByText("Couldn't save that", { includeHiddenElements: true })
+  await expectTextOutsideSheet("Couldn't save that")
   expect(await findControl(action)).toBeEnabled()
 })

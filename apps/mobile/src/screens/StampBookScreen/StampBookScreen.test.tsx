@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native'
 import { press, pressTwice, touchControl } from '../../../test/actions'
-import { expectText } from '../../../test/mealActions'
+import { expectText } from '../../../test/assertions'
 import { listPastDays, seedMeals } from '../../../test/mealFixtures'
 import { renderApp } from '../../../test/renderApp'
 import { preferencesChanged } from '../../store/preferences'
