@@ -41,8 +41,8 @@ export const replaceAllRecords = async (
 ): Promise<void> => {
   // Checks references at the commit, so the order of the inserts is free.
   await transaction.run(sql`PRAGMA defer_foreign_keys = ON`)
-  // Overwrites the freed pages, so that the file keeps no deleted text.
-  await transaction.run(sql`PRAGMA secure_delete = ON`)
+  // Clears the pages that are reused. `auto_vacuum` removes the others.
+  await transaction.run(sql`PRAGMA secure_delete = FAST`)
 
   const tableDefinitions = await readDefinitions(transaction, 'table')
   const indexDefinitions = await readDefinitions(transaction, 'index')
