@@ -139,6 +139,12 @@ describe('aisles and staples', () => {
     expect(await getLines()).toEqual(['onion 1'])
   })
 
+  test('a staple does not hide its canned form', async () => {
+    await planLines(['2 tomatoes', '400 g tin tomatoes'])
+    await runOperation(addStaple, { nameKey: 'tomato', name: 'tomatoes' })
+    expect(await getItems()).toMatchObject([{ packageSize: '400 g' }])
+  })
+
   test('a staple that is added by hand is listed', async () => {
     await runOperation(addStaple, { nameKey: 'salt', name: 'salt' })
     await runOperation(addTestItem, 'salt')

@@ -59,7 +59,7 @@ export const parseManualItem = (record: ManualItemRecord): ManualItem => {
     source: 'manual',
     id: record.id,
     name,
-    nameKey: getIngredientKey({ name }),
+    nameKey: getIngredientKey({ name, unit }),
     quantity,
     quantityMax,
     unit,

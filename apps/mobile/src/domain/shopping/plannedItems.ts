@@ -53,7 +53,7 @@ const createItem = (line: PlannedLine): PlannedItem => {
     source: 'plan',
     id: getItemId({ ingredientKey, unit }),
     name,
-    nameKey: packageSize ? getIngredientKey({ name }) : ingredientKey,
+    nameKey: getIngredientKey({ name, unit }),
     ingredientKey,
     quantity: null,
     quantityMax: null,
