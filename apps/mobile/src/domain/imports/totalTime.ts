@@ -10,7 +10,7 @@ const MAX_TIME_LENGTH = 100
 
 const MINUTES_PER_DAY = 24 * 60
 const COMPACT_TIME_PATTERN =
-  /^(?:PT)?(?:(\d{1,3}) ?[h:] ?)?(?:(\d{1,4}) ?m?)?(?::00)?$/i
+  /^(?:PT)?(?:(\d{1,4}) ?[h:] ?)?(?:(\d{1,4}) ?(?:m|min)?)?(?::00)?$/i
 const DAYS_PATTERN =
   /(?<![\d.,/])(\d{1,2}) ?(?:d|days?|tage?|jours?|días?|dias?|giorn[oi])\b/i
 
