@@ -66,6 +66,15 @@ module.exports = defineConfig([
         { name: '__DEV__', message: 'Development code belongs in dev/.' },
         { name: 'Intl', message: 'Intl calls belong in domain/intl.ts.' },
       ],
+      'no-restricted-properties': [
+        'error',
+        ...[
+          { property: 'toSorted' },
+          { object: 'Object', property: 'groupBy' },
+          { object: 'Map', property: 'groupBy' },
+          { object: 'Array', property: 'fromAsync' },
+        ].map((member) => ({ ...member, message: 'Hermes lacks it.' })),
+      ],
     },
   },
   {

@@ -69,6 +69,8 @@ const checkIosProject = (projectDirectory: string): void => {
     assert.match(text, /^Pennypot /, `${key} has a library's default text`)
   }
   assert.match(infoPlist, /RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/)
+  // Without it, an app built with Xcode 27 stops at launch.
+  assert.match(infoPlist, /UIApplicationSceneManifest/)
   assert.doesNotMatch(infoPlist, /UIBackgroundModes/)
   assert.doesNotMatch(readAppFile('Pennypot.entitlements'), /aps-environment/)
 }
