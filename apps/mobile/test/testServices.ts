@@ -63,6 +63,11 @@ export const createTestServices = async ({
     archive: jest.fn(async () => {
       databaseFile.connection = await openConnection()
     }),
+    replace: jest.fn(async (write) => {
+      const connection = await openConnection()
+      await write(connection)
+      databaseFile.connection = connection
+    }),
     deleteArchives: jest.fn(async () => {}),
   }
 

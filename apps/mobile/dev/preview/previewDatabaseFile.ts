@@ -8,6 +8,8 @@ const FILE_NAME_KEY = 'databaseFileName'
 const getFileName = (): string =>
   localStorage.getItem(FILE_NAME_KEY) ?? 'pennypot.db'
 
+const createFileName = (): string => `pennypot-${Date.now()}.db`
+
 /** A browser cannot rename or share the file, so archiving picks a new name. */
 export const previewDatabaseFile: DatabaseFileService = {
   open: async () => {
@@ -18,7 +20,12 @@ export const previewDatabaseFile: DatabaseFileService = {
     return connection
   },
   share: () => Promise.reject(new Error('The preview has no database file')),
-  archive: async () =>
-    localStorage.setItem(FILE_NAME_KEY, `pennypot-${Date.now()}.db`),
+  archive: async () => localStorage.setItem(FILE_NAME_KEY, createFileName()),
+  replace: async (write) => {
+    const fileName = createFileName()
+    const connection = await openSqliteConnection(fileName)
+    await write(connection).finally(() => connection.close())
+    localStorage.setItem(FILE_NAME_KEY, fileName)
+  },
   deleteArchives: async () => undefined,
 }

@@ -10,6 +10,11 @@ export interface DatabaseFileService {
   share(): Promise<void>
   /** Renames the file and keeps it, so that `open` creates an empty one. */
   archive(): Promise<void>
+  /**
+   * Lets `write` fill a new file, then archives the current one and takes the
+   * new one in its place. If `write` rejects, the current file stays.
+   */
+  replace(write: (connection: SqlConnection) => Promise<void>): Promise<void>
   /** Deletes every file that `archive` kept. */
   deleteArchives(): Promise<void>
 }
@@ -27,6 +32,14 @@ const listFiles = (namePrefix: string): File[] =>
     .filter((entry): entry is File => entry instanceof File)
     .filter((file) => file.name.startsWith(namePrefix))
 
+const createArchivePrefix = (): string => `${ARCHIVE_PREFIX}${Date.now()}-`
+
+const archiveFile = async (): Promise<void> => {
+  const prefix = createArchivePrefix()
+  // The name prefix also matches the rollback journal, which must follow.
+  for (const file of listFiles(FILE_NAME)) file.rename(prefix + file.name)
+}
+
 export const databaseFile: DatabaseFileService = {
   open: () => openSqliteConnection(FILE_NAME),
 
@@ -36,10 +49,15 @@ export const databaseFile: DatabaseFileService = {
       UTI: 'public.database',
     }),
 
-  archive: async () => {
-    const prefix = `${ARCHIVE_PREFIX}${Date.now()}-`
-    // The name prefix also matches the rollback journal, which must follow.
-    for (const file of listFiles(FILE_NAME)) file.rename(prefix + file.name)
+  archive: archiveFile,
+
+  replace: async (write) => {
+    // With this prefix, `deleteArchives` also removes an unfinished file.
+    const fileName = `${createArchivePrefix()}replacement.db`
+    const connection = await openSqliteConnection(fileName)
+    await write(connection).finally(() => connection.close())
+    await archiveFile()
+    new File(getDirectory(), fileName).rename(FILE_NAME)
   },
 
   deleteArchives: async () => {

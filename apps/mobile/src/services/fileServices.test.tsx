@@ -4,12 +4,14 @@ import { shareAsync } from 'expo-sharing'
 import { databaseFile } from './databaseFile'
 import { filePicker } from './filePicker'
 import { sharing } from './sharing'
+import { openSqliteConnection } from './sqliteConnection'
 import { temporaryFiles } from './temporaryFiles'
 
 // jest-expo backs expo-file-system with an in-memory file system.
 jest.mock('expo-sqlite', () => ({
   defaultDatabaseDirectory: '/mock/document/SQLite',
 }))
+jest.mock('./sqliteConnection')
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }))
 jest.mock('expo-image', () => ({
@@ -45,6 +47,39 @@ test('archiving renames the database and its journal', async () => {
     expect.stringMatching(/^archived-\d+-pennypot\.db$/),
     expect.stringMatching(/^archived-\d+-pennypot\.db-journal$/),
   ])
+})
+
+describe('replacing the database', () => {
+  const readDatabase = () => new File(databaseDirectory, 'pennypot.db').text()
+
+  beforeEach(() => {
+    writeFile(databaseDirectory, 'pennypot.db', 'old')
+    openSqliteConnection.mockImplementation(async (fileName) => {
+      writeFile(databaseDirectory, fileName, 'new')
+      return { close: async () => {} }
+    })
+  })
+
+  test('the written file becomes the database', async () => {
+    await databaseFile.replace(async () => {})
+    expect(await readDatabase()).toBe('new')
+  })
+
+  test('the old file is archived', async () => {
+    await databaseFile.replace(async () => {})
+    expect(listNames(databaseDirectory)).toEqual([
+      expect.stringMatching(/^archived-\d+-pennypot\.db$/),
+      'pennypot.db',
+    ])
+  })
+
+  test('a failed write leaves the old file as the database', async () => {
+    const error = new Error('database or disk is full')
+    await expect(
+      databaseFile.replace(() => Promise.reject(error))
+    ).rejects.toBe(error)
+    expect(await readDatabase()).toBe('old')
+  })
 })
 
 test('deleting the archives keeps the current database', async () => {

@@ -58,20 +58,15 @@ export const restoreBackup =
     dispatch(databaseApi.util.resetApiState())
   }
 
-/** Archives a database that cannot be opened and restores into a new one. */
-export const restoreIntoNewDatabase = async (
+/** Replaces a database that cannot be opened. If the write fails, it stays. */
+export const restoreIntoNewDatabase = (
   { databaseFile }: Services,
   backup: Backup,
   onProgress: ProgressListener
-): Promise<void> => {
-  await databaseFile.archive()
-  const connection = await databaseFile.open()
-  try {
+): Promise<void> =>
+  databaseFile.replace(async (connection) => {
     const database = await openDatabase(connection)
     await database.runTransaction((transaction) =>
       writeBackup(transaction, backup, onProgress)
     )
-  } finally {
-    await connection.close()
-  }
-}
+  })
