@@ -1,4 +1,4 @@
-"""Replacements for `extract_recipe`, in a module that a parser process can import."""
+"""Replacements for `extract_page_recipe`, in a module that a parser process can import."""
 
 import os
 import time

@@ -8,7 +8,9 @@ from pennypot_api.errors import GenerationErrorCode
 from pennypot_api.schemas import ApiModel
 
 ShortText = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=200)]
-StepText = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=500)]
+GeneratedStep = Annotated[
+    str, StringConstraints(strip_whitespace=True, min_length=1, max_length=500)
+]
 
 
 class GenerationRequest(ApiModel):
@@ -44,7 +46,7 @@ class GeneratedRecipe(ApiModel):
         max_length=40,
         description="One ingredient a line: quantity, unit, name, then any preparation.",
     )
-    steps: list[StepText] = Field(min_length=1, max_length=30)
+    steps: list[GeneratedStep] = Field(min_length=1, max_length=30)
     cost_estimate: float = Field(
         ge=0,
         le=100_000_000,

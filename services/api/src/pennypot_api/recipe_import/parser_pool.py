@@ -6,7 +6,7 @@ not be stopped at the deadline. A child process is killed when its caller is can
 
 import anyio.to_process
 
-from pennypot_api.recipe_import.extraction import ExtractedRecipe, extract_recipe
+from pennypot_api.recipe_import.extraction import ExtractedRecipe, extract_page_recipe
 from pennypot_api.recipe_import.fetcher import Page
 
 EMPTY_PAGE = Page(url="https://example.com/", body=b"<html></html>", charset=None)
@@ -22,7 +22,7 @@ class ParserPool:
 
     async def parse_page(self, page: Page) -> ExtractedRecipe | None:
         return await anyio.to_process.run_sync(
-            extract_recipe,
+            extract_page_recipe,
             page.body,
             page.url,
             page.charset,

@@ -2,7 +2,7 @@
 
 import json
 
-from pennypot_api.recipe_import.extraction import extract_recipe
+from pennypot_api.recipe_import.extraction import extract_page_recipe
 
 PAGE_URL = "https://kitchen.example/recipes/leek-soup"
 INGREDIENTS = ["2 leeks", "300 g potatoes", "1 l stock", "Salt"]
@@ -43,7 +43,7 @@ def build_paragraphs(texts):
 
 
 def extract_html(html, url=PAGE_URL):
-    return extract_recipe(html.encode(), url, "utf-8")
+    return extract_page_recipe(html.encode(), url, "utf-8")
 
 
 def extract_body(body):

@@ -2,7 +2,7 @@ import json
 
 import pytest
 
-from pennypot_api.recipe_import.extraction import extract_recipe
+from pennypot_api.recipe_import.extraction import extract_page_recipe
 
 from .pages import INGREDIENT_SECTION, PAGE_URL, STEP_SECTION, build_node, build_page, build_script
 
@@ -21,7 +21,7 @@ LEGACY_CASES = [
 def extract_title(title, encoding, charset=None, head=""):
     script = build_script(json.dumps(build_node(name=title), ensure_ascii=False))
     body = build_page(head=head + script).encode(encoding)
-    return extract_recipe(body, PAGE_URL, charset).title
+    return extract_page_recipe(body, PAGE_URL, charset).title
 
 
 @pytest.mark.parametrize("title", [title for title, _encoding in LEGACY_CASES])
@@ -59,4 +59,4 @@ def test_displayed_text_is_decoded_once():
         f"<h1>{GERMAN_TITLE}</h1>{INGREDIENT_SECTION}{STEP_SECTION}", '<meta charset="iso-8859-1">'
     )
     body = f'<?xml version="1.0" encoding="iso-8859-1"?>{html}'.encode("iso-8859-1")
-    assert extract_recipe(body, PAGE_URL, None).title == GERMAN_TITLE
+    assert extract_page_recipe(body, PAGE_URL, None).title == GERMAN_TITLE

@@ -1,6 +1,6 @@
 import pytest
 
-from pennypot_api.recipe_import.extraction import extract_recipe
+from pennypot_api.recipe_import.extraction import extract_page_recipe
 
 from .pages import (
     INGREDIENT_SECTION,
@@ -91,4 +91,4 @@ def test_login_wall_has_no_recipe(name):
 
 @pytest.mark.parametrize("body", [b"", b" \n", b"<!-- -->", b"\x89PNG\r\n\x1a\n\0\0", b'{"a": 1}'])
 def test_body_without_html_has_no_recipe(body):
-    assert extract_recipe(body, PAGE_URL, None) is None
+    assert extract_page_recipe(body, PAGE_URL, None) is None

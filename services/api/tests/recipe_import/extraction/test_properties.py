@@ -3,7 +3,7 @@
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from pennypot_api.recipe_import.extraction import extract_recipe
+from pennypot_api.recipe_import.extraction import extract_page_recipe
 
 from .pages import (
     INGREDIENT_SECTION,
@@ -86,7 +86,7 @@ def test_arbitrary_markup(fragments):
 @given(st.binary(), st.none() | st.text() | st.sampled_from(["utf-16", "hex", "unicode_escape"]))
 def test_arbitrary_bytes_and_charset(suffix, charset):
     body = build_script(build_node()).encode() + suffix
-    assert_valid_result(extract_recipe(body, PAGE_URL, charset))
+    assert_valid_result(extract_page_recipe(body, PAGE_URL, charset))
 
 
 def test_json_nested_past_recursion_limit_has_no_recipe():

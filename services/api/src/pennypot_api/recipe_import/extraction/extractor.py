@@ -23,7 +23,7 @@ from .text import get_words
 MIN_TRUSTED_COUNT = 3
 
 
-def extract_recipe(body: bytes, url: str, charset: str | None) -> ExtractedRecipe | None:
+def extract_page_recipe(body: bytes, url: str, charset: str | None) -> ExtractedRecipe | None:
     """Return the recipe in the page `body` from `url`, or None if the page has none.
 
     `charset` is the parameter of the Content-Type header. The call is CPU-bound.
@@ -42,7 +42,7 @@ def extract_recipe(body: bytes, url: str, charset: str | None) -> ExtractedRecip
 
 
 def extract_generic_recipe(body: bytes, url: str, charset: str | None) -> ExtractedRecipe | None:
-    """Like `extract_recipe`, but treat every site as one that recipe-scrapers does not support."""
+    """Like `extract_page_recipe`, but treat every site as one that recipe-scrapers does not support."""
     document = Document(body, charset)
     return _build_recipe(_read_page(document), document, url)
 
@@ -55,7 +55,7 @@ def _read_page(document: Document) -> RecipeFields:
     has_declared_ingredients = bool(fields.ingredients)
     confirmed = confirm_ingredients(fields.ingredients, document.html)
     fields.ingredients = confirmed or fields.ingredients
-    if not (confirmed and _is_complete(fields)):
+    if not (confirmed and _has_trusted_fields(fields)):
         _merge_displayed_recipe(fields, document, is_confirmed=bool(confirmed))
     if not has_declared_ingredients:
         fields.fill_from(_read_embedded_recipe(document))
@@ -110,7 +110,7 @@ def _select_candidate(candidates: list[RecipeFields], document: Document) -> Rec
     return best
 
 
-def _is_complete(fields: RecipeFields) -> bool:
+def _has_trusted_fields(fields: RecipeFields) -> bool:
     return (
         len(fields.steps) >= MIN_TRUSTED_COUNT
         and _count_quantities(fields.ingredients) >= MIN_TRUSTED_COUNT

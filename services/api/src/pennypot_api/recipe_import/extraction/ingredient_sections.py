@@ -31,7 +31,7 @@ MIN_PROSE_WORD_COUNT = 10
 
 BARE_AMOUNT_PATTERN = re.compile(rf"{AMOUNT}(?:{UNIT}\.?)?|{UNIT}\.?", re.IGNORECASE)
 MEASUREMENT_PATTERN = re.compile(rf"[\d¼-¾⅐-⅞] ?{UNIT}|[大小]さじ", re.IGNORECASE)
-LEADING_QUANTITY_PATTERN = re.compile(r"[^\w(]{0,3}[\d¼-¾⅐-⅞](?!\d?[.)-] \D)")
+QUANTITY_PREFIX_PATTERN = re.compile(r"[^\w(]{0,3}[\d¼-¾⅐-⅞](?!\d?[.)-] \D)")
 CONTROL_PATTERN = re.compile(
     rf"\W*(?:(?:\w+ )?{AMOUNT}(?:{SERVING_WORDS}|min\w*|kcal)\W*|(?:{YIELD_WORDS})\b.*"
     rf"|(?:{SERVING_WORDS})[\W\d]*|(?:[\d./½]+ ?x ?)+|metric|imperial|us(?: customary)?|units?"
@@ -98,7 +98,7 @@ def is_certain_ingredient(text: str) -> bool:
 
 def _is_quantified(text: str) -> bool:
     return len(text) <= MAX_INGREDIENT_LENGTH and bool(
-        LEADING_QUANTITY_PATTERN.match(text)
+        QUANTITY_PREFIX_PATTERN.match(text)
         or (len(text) <= MAX_SHORT_LINE_LENGTH and MEASUREMENT_PATTERN.search(text))
         or (len(text) <= MAX_NAME_LENGTH and has_quantity(text.rpartition(" ")[2]))
     )
@@ -112,7 +112,7 @@ def _is_prose(line: Line) -> bool:
     if len(line.text) > MAX_INGREDIENT_LENGTH or "。" in line.text:
         return True
     is_sentence = line.text.endswith((".", "!")) and line.text.count(" ") >= MIN_PROSE_WORD_COUNT
-    return is_sentence and not LEADING_QUANTITY_PATTERN.match(line.text)
+    return is_sentence and not QUANTITY_PREFIX_PATTERN.match(line.text)
 
 
 def _starts_run(window: list[Line]) -> bool:
@@ -186,7 +186,7 @@ def _ends_section(line: Line, last_ingredient: Line) -> bool:
     if is_step_label(line.text) or is_other_label(line.text):
         return True
     if line.list_tag == "ol":
-        return last_ingredient.list_tag != "ol" and not LEADING_QUANTITY_PATTERN.match(line.text)
+        return last_ingredient.list_tag != "ol" and not QUANTITY_PREFIX_PATTERN.match(line.text)
     return line.list_tag is None and _is_prose(line) and not line.text.startswith("*")
 
 
@@ -225,7 +225,7 @@ def _is_cell(line: Line, row: Line, row_depth: float) -> bool:
         return line.shared_depth >= row.shared_depth
     is_next_ingredient = (
         has_quantity(row.text)
-        and LEADING_QUANTITY_PATTERN.match(line.text)
+        and QUANTITY_PREFIX_PATTERN.match(line.text)
         and not BARE_AMOUNT_PATTERN.fullmatch(line.text)
     )
     is_heading = row.heading_level not in (None, EMPHASIS_LEVEL) or is_group_heading(Line(row.text))
