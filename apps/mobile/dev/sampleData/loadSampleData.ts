@@ -14,6 +14,9 @@ const TREAT_NAMES: Record<SampleSet, string> = {
   long: 'A long weekend by the sea with friends',
 }
 
+/** Units per US dollar, rounded so that no amount has a fraction of a yen. */
+const EXCHANGE_RATES: Record<string, number> = { JPY: 100 }
+
 /** Replaces every record with a sample set. */
 export const loadSampleData =
   (sampleSet: SampleSet): AppThunk<Promise<void>> =>
@@ -22,7 +25,14 @@ export const loadSampleData =
     dispatch(preferencesChanged({ treatName }))
     const { preferences, device } = getState()
     const now = services.clock.getNow()
-    const context = { sampleSet, preferences, now, today: device.today }
+    const exchangeRate = EXCHANGE_RATES[preferences.currency] ?? 1
+    const context = {
+      sampleSet,
+      preferences,
+      now,
+      exchangeRate,
+      today: device.today,
+    }
 
     await database.runTransaction(async (transaction) => {
       await deleteAllRecords(transaction)

@@ -6,5 +6,7 @@ export type SampleSet = 'typical' | 'long'
 
 export interface SampleContext extends TaskContext {
   sampleSet: SampleSet
+  /** Converts the samples' US cents to hundredths of the chosen currency. */
+  exchangeRate: number
   today: CalendarDay
 }

@@ -93,6 +93,12 @@ const enlargeDish = (dish: Dish, index: number): Dish => ({
   note: 'Cooked for the whole street. Start the day before, borrow a second oven, and make twice the flatbreads.',
 })
 
+const convertPrices = (dish: Dish, exchangeRate: number): Dish => ({
+  ...dish,
+  homeCost: dish.homeCost * exchangeRate,
+  outsidePrice: dish.outsidePrice * exchangeRate,
+})
+
 const logDish = async (
   transaction: Transaction,
   dish: Dish,
@@ -122,7 +128,7 @@ const logDish = async (
 /** Logs six months of meals through the app's own rules, redeeming on the way. */
 export const insertSampleMeals = async (
   transaction: Transaction,
-  { sampleSet, today, preferences }: SampleContext
+  { sampleSet, today, preferences, exchangeRate }: SampleContext
 ): Promise<void> => {
   const isLong = sampleSet === 'long'
   const pastTreats = isLong
@@ -136,7 +142,7 @@ export const insertSampleMeals = async (
     const isEnlarged = isLong && index < EARLIER_MEAL_COUNT
     const now = await logDish(
       transaction,
-      isEnlarged ? enlargeDish(dish, index) : dish,
+      convertPrices(isEnlarged ? enlargeDish(dish, index) : dish, exchangeRate),
       addDays(today, -age)
     )
     const book = await getCurrentBook(transaction)
@@ -151,7 +157,7 @@ export const insertSampleMeals = async (
   for (let index = 0; isLong && index < FEAST_COUNT; index += 1) {
     await logDish(
       transaction,
-      enlargeDish(SOUP, index),
+      convertPrices(enlargeDish(SOUP, index), exchangeRate),
       addDays(today, index < 3 ? -2 : -1),
       `20:0${index}`
     )

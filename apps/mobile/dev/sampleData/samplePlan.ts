@@ -48,7 +48,7 @@ const TYPICAL_LINES = ['kitchen roll', '2 l milk']
 const LONG_LINE =
   'birthday candles in the shape of dinosaurs, the gold ones if they have any left'
 
-const STAPLE_NAMES = ['Salt', 'Black pepper', 'olive oil']
+const STAPLE_NAMES = ['Salt', 'Black pepper', 'Olive oil']
 
 const insertEntries = async (
   transaction: Transaction,

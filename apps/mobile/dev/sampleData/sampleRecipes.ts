@@ -51,13 +51,25 @@ export const insertPrices = (
 
 export const insertSampleRecipes = async (
   transaction: Transaction,
-  { sampleSet, now }: Pick<SampleContext, 'sampleSet' | 'now'>
+  {
+    sampleSet,
+    now,
+    exchangeRate = 1,
+  }: Pick<SampleContext, 'sampleSet' | 'now'> & Partial<SampleContext>
 ): Promise<void> => {
-  await insertPrices(transaction, SAMPLE_PRICES, now)
+  const prices = Object.entries(SAMPLE_PRICES).map(([line, cost]) => [
+    line,
+    cost * exchangeRate,
+  ])
+  await insertPrices(transaction, Object.fromEntries(prices), now)
   const texts =
     sampleSet === 'long' ? [LONG_RECIPE, ...TYPICAL_RECIPES] : TYPICAL_RECIPES
   for (const [index, text] of texts.entries()) {
     const createdAt = new Date(now.getTime() - (index + 1) * WEEK_MS)
-    await insertRecipes(transaction, [createDraft(text)], createdAt)
+    const costEstimate = text.costEstimate
+      ? text.costEstimate * exchangeRate
+      : null
+    const draft = createDraft({ ...text, costEstimate })
+    await insertRecipes(transaction, [draft], createdAt)
   }
 }
