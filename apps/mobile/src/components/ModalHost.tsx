@@ -23,8 +23,9 @@ export const useModalRegistration = (isOpen: boolean): void => {
 }
 
 /**
- * Hosts portals above `children`, and hides `children` from TalkBack while a
- * modal is open. `aria-modal` does that only on iOS.
+ * Hosts portals above `children`, and hides `children` from screen readers while
+ * a modal is open. `aria-modal` would do that only on iOS, and would also hide
+ * toasts and finished timers.
  */
 const ModalHost = ({ children }: { children: ReactNode }) => {
   const [modalCount, changeModalCount] = useReducer(
@@ -37,6 +38,7 @@ const ModalHost = ({ children }: { children: ReactNode }) => {
         <View
           testID="screens"
           collapsable={false}
+          accessibilityElementsHidden={modalCount > 0}
           importantForAccessibility={
             modalCount > 0 ? 'no-hide-descendants' : 'auto'
           }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { SPACING } from '../theme/metrics'
 import Card from './Card'
+import { useModalRegistration } from './ModalHost'
 import Portal from './Portal'
 import ProgressBar from './ProgressBar'
 import Text from './Text'
@@ -12,8 +13,10 @@ interface Props {
 }
 
 /** Blocks the screen while bulk work that cannot be cancelled runs. */
-const ProgressOverlay = ({ title, progress }: Props) =>
-  progress !== null && (
+const ProgressOverlay = ({ title, progress }: Props) => {
+  useModalRegistration(progress !== null)
+  if (progress === null) return null
+  return (
     <Portal>
       <View
         role="dialog"
@@ -28,6 +31,7 @@ const ProgressOverlay = ({ title, progress }: Props) =>
       </View>
     </Portal>
   )
+}
 
 export default ProgressOverlay
 

@@ -1,20 +1,31 @@
 import BottomSheet, {
   BottomSheetBackdrop,
+  BottomSheetFooter,
   BottomSheetScrollView,
   useBottomSheet,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet'
 import { useIsFocused } from '@react-navigation/native'
 import {
   createContext,
   useCallback,
+  useContext,
   useEffect,
+  useMemo,
   useRef,
   type ReactNode,
 } from 'react'
 import { useTranslation } from 'react-i18next'
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native'
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native'
 import Animated, { FadeOut } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { RADII, SPACING } from '../theme/metrics'
@@ -30,12 +41,14 @@ interface Props {
   title: string
   /** Called after a drag, a backdrop tap or Android's back button closed it. */
   onClose: () => void
-  /** Keeps a full height while the content changes, as in a search. */
+  /** Keeps a full height, for `children` that end in a SheetList. */
   isTall?: boolean
+  /** Buttons that stay in view while `children` scroll. */
+  footer?: ReactNode
   children: ReactNode
 }
 
-const TALL_SNAP_POINTS = ['100%']
+const FooterContext = createContext<ReactNode>(null)
 
 // The library's own tap handler would close the sheet on the second tap of the
 // double tap that opened it.
@@ -68,18 +81,35 @@ const Background = ({ style }: BottomSheetBackgroundProps) => (
 
 const Handle = () => <View style={useStyles().handle} />
 
+const Footer = (props: BottomSheetFooterProps) => {
+  const styles = useStyles()
+  const { bottom } = useSafeAreaInsets()
+  return (
+    <BottomSheetFooter {...props}>
+      <View style={[styles.footer, { paddingBottom: bottom + SPACING.md }]}>
+        {useContext(FooterContext)}
+      </View>
+    </BottomSheetFooter>
+  )
+}
+
 /**
  * A bottom sheet that is open while it is mounted. Its content renders in a
  * portal: the screen's context does not reach it, and props arrive one render
  * late, so a text input's state belongs in a component inside the sheet.
  * It is hidden, with its state, while another screen covers its own.
  */
-const Sheet = ({ title, onClose, isTall, children }: Props) => {
+const Sheet = ({ title, onClose, isTall, footer, children }: Props) => {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const sheetRef = useRef<BottomSheet>(null)
   const isFocused = useIsFocused()
   useModalRegistration(isFocused)
+
+  // The library ignores a move to position 0 after the window is resized, so
+  // `maxHeight` keeps the sheet below the top of its container.
+  const maxHeight = useWindowDimensions().height - insets.top - SPACING.lg
+  const tallSnapPoints = useMemo(() => [maxHeight], [maxHeight])
 
   // The closing animation calls the callback that it started with.
   const onCloseRef = useRef(onClose)
@@ -102,51 +132,63 @@ const Sheet = ({ title, onClose, isTall, children }: Props) => {
     return () => subscription.remove()
   }, [isFocused])
 
+  const content = (
+    <View style={[styles.content, isTall && styles.tallContent]}>
+      <Text role="heading" variant="section">
+        {title}
+      </Text>
+      <IsInSheetContext value>{children}</IsInSheetContext>
+    </View>
+  )
+
   // BottomSheetModal is not used: it stays tappable while it animates out, and
   // stays open for good when it unmounts before its first layout.
   return (
     <Portal>
       <Animated.View
         role="dialog"
-        aria-modal={isFocused}
         aria-hidden={!isFocused}
         aria-label={title}
         onAccessibilityEscape={() => sheetRef.current?.close()}
         exiting={FadeOut.duration(150)}
         style={[StyleSheet.absoluteFill, !isFocused && styles.hidden]}
       >
-        <BottomSheet
-          ref={sheetRef}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          enablePanDownToClose
-          enableBlurKeyboardOnGesture
-          enableDynamicSizing={!isTall}
-          snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
-          topInset={insets.top + SPACING.lg}
-          keyboardBehavior={isTall ? 'extend' : 'interactive'}
-          keyboardBlurBehavior="restore"
-          backdropComponent={Backdrop}
-          backgroundComponent={Background}
-          handleComponent={Handle}
-          onClose={handleClose}
-        >
-          <BottomSheetScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{
-              paddingBottom: insets.bottom + SPACING.lg,
-            }}
+        <FooterContext value={footer}>
+          <BottomSheet
+            ref={sheetRef}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            enablePanDownToClose
+            enableBlurKeyboardOnGesture
+            enableDynamicSizing={!isTall}
+            snapPoints={isTall ? tallSnapPoints : undefined}
+            maxDynamicContentSize={maxHeight}
+            topInset={insets.top}
+            keyboardBehavior={isTall ? 'extend' : 'interactive'}
+            keyboardBlurBehavior="restore"
+            backdropComponent={Backdrop}
+            backgroundComponent={Background}
+            handleComponent={Handle}
+            footerComponent={footer ? Footer : undefined}
+            onClose={handleClose}
           >
-            <View style={styles.content}>
-              <Text role="heading" variant="section">
-                {title}
-              </Text>
-              <IsInSheetContext value>{children}</IsInSheetContext>
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+            {isTall ? (
+              content
+            ) : (
+              <BottomSheetScrollView
+                enableFooterMarginAdjustment={!!footer}
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={{
+                  paddingBottom: SPACING.lg + (footer ? 0 : insets.bottom),
+                }}
+              >
+                {content}
+              </BottomSheetScrollView>
+            )}
+          </BottomSheet>
+        </FooterContext>
       </Animated.View>
     </Portal>
   )
@@ -174,4 +216,13 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.outline,
   },
   content: { paddingHorizontal: SPACING.lg, gap: SPACING.md },
+  tallContent: { flex: 1 },
+  footer: {
+    paddingTop: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    gap: SPACING.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.separator,
+    backgroundColor: colors.background,
+  },
 }))

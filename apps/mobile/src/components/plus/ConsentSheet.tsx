@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 import type { AiInput } from '../../domain/plus/aiRecipe'
 import { useStoreLabel } from '../../hooks/useStoreLabel'
 import { useServices } from '../../services/ServicesContext'
 import { setAiConsent } from '../../store/aiRecipe'
 import { useAppDispatch } from '../../store/hooks'
 import { usePreferences } from '../../store/preferences'
-import { SPACING } from '../../theme/metrics'
 import Button from '../Button'
 import IconBadge from '../IconBadge'
 import Row from '../Row'
@@ -42,8 +40,20 @@ const ConsentSheet = ({ input, onAgree, onDecline }: Props) => {
     return onAgree()
   }
 
+  // Decline is last, where a double tap on Generate would land.
+  const buttons = (
+    <>
+      <Button label={t('plus.consent.agree')} onPress={recordConsent} />
+      <Button
+        variant="secondary"
+        label={t('plus.consent.decline')}
+        onPress={onDecline}
+      />
+    </>
+  )
+
   return (
-    <Sheet title={t('plus.consent.title')} onClose={onDecline}>
+    <Sheet title={t('plus.consent.title')} footer={buttons} onClose={onDecline}>
       <Text color="textMuted">{t('plus.consent.intro', { provider })}</Text>
       <RowGroup>
         <Row
@@ -71,19 +81,8 @@ const ConsentSheet = ({ input, onAgree, onDecline }: Props) => {
       <Text variant="caption" color="textMuted">
         {t('plus.consent.footer', { store })}
       </Text>
-      {/* Decline is last, where a double tap on Generate would land. */}
-      <View style={styles.buttons}>
-        <Button label={t('plus.consent.agree')} onPress={recordConsent} />
-        <Button
-          variant="secondary"
-          label={t('plus.consent.decline')}
-          onPress={onDecline}
-        />
-      </View>
     </Sheet>
   )
 }
 
 export default ConsentSheet
-
-const styles = StyleSheet.create({ buttons: { gap: SPACING.sm } })

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react'
+import { memo, useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import {
   DEFAULT_RECIPE_FILTER,
@@ -6,60 +6,62 @@ import {
 } from '../../domain/recipes/recipe'
 import { useRecipeFormat } from '../../hooks/useRecipeFormat'
 import { useListRecipesInfiniteQuery } from '../../store/recipes'
-import Button from '../Button'
 import DishTile from '../DishTile'
+import EmptyState from '../EmptyState'
 import Icon from '../Icon'
 import QueryFallback from '../QueryFallback'
 import Row from '../Row'
-import RowGroup from '../RowGroup'
 import SearchField from '../SearchField'
-import Text from '../Text'
+import SheetList from '../SheetList'
 
-interface Props {
+interface RowProps {
+  recipe: RecipeSummary
+  isSelected: boolean
   onSelect: (recipe: RecipeSummary) => unknown
-  selectedId?: string | null
-  /** The text of the caller's own field, in place of the picker's. */
-  searchText?: string
 }
 
-interface RowsProps extends Omit<Props, 'searchText'> {
-  pages: RecipeSummary[][]
-}
-
-const RecipeRows = memo(function RecipeRows({
-  pages,
-  selectedId,
+const RecipeRow = memo(function RecipeRow({
+  recipe,
+  isSelected,
   onSelect,
-}: RowsProps) {
+}: RowProps) {
   const { formatDuration, formatServingCost } = useRecipeFormat()
   return (
-    <RowGroup>
-      {pages.flat().map((recipe) => (
-        <Row
-          key={recipe.id}
-          title={recipe.title}
-          subtitle={[
-            recipe.totalMinutes && formatDuration(recipe.totalMinutes),
-            formatServingCost(recipe),
-          ]
-            .filter(Boolean)
-            .join(' · ')}
-          accessibilityLabel={recipe.title}
-          leading={<DishTile title={recipe.title} imageUrl={recipe.imageUrl} />}
-          trailing={
-            recipe.id === selectedId ? (
-              <Icon name="checkmark-circle" size={24} color="accent" />
-            ) : null
-          }
-          onPress={() => onSelect(recipe)}
-        />
-      ))}
-    </RowGroup>
+    <Row
+      title={recipe.title}
+      subtitle={[
+        recipe.totalMinutes && formatDuration(recipe.totalMinutes),
+        formatServingCost(recipe),
+      ]
+        .filter(Boolean)
+        .join(' · ')}
+      accessibilityLabel={recipe.title}
+      leading={<DishTile title={recipe.title} imageUrl={recipe.imageUrl} />}
+      trailing={
+        isSelected ? (
+          <Icon name="checkmark-circle" size={24} color="accent" />
+        ) : null
+      }
+      onPress={() => onSelect(recipe)}
+    />
   )
 })
 
+interface Props extends Pick<RowProps, 'onSelect'> {
+  selectedId?: string | null
+  /** The text of the caller's own field, in place of the selector's. */
+  searchText?: string
+  /** Scrolls with the recipes, above them. */
+  header?: ReactElement | null
+}
+
 /** A searchable list of recipes, most cooked first, for a tall Sheet. */
-const RecipeSelector = ({ searchText: callerText, ...rowProps }: Props) => {
+const RecipeSelector = ({
+  searchText: callerText,
+  selectedId,
+  header,
+  onSelect,
+}: Props) => {
   const { t } = useTranslation()
   const [typedText, setTypedText] = useState('')
   const searchText = (callerText ?? typedText).trim()
@@ -69,6 +71,18 @@ const RecipeSelector = ({ searchText: callerText, ...rowProps }: Props) => {
     searchText,
   })
   const pages = query.isError ? undefined : query.data?.pages
+  const recipes = useMemo(() => pages?.flat() ?? [], [pages])
+
+  const emptyState =
+    searchText === '' ? (
+      <EmptyState
+        icon="book-outline"
+        title={t('recipes.empty.title')}
+        message={t('recipes.empty.picker')}
+      />
+    ) : (
+      <EmptyState icon="search-outline" title={t('recipes.noMatches.title')} />
+    )
 
   return (
     <>
@@ -79,24 +93,23 @@ const RecipeSelector = ({ searchText: callerText, ...rowProps }: Props) => {
           onChangeText={setTypedText}
         />
       )}
-      {pages === undefined ? (
-        <QueryFallback query={query} />
-      ) : pages[0]?.length ? (
-        <RecipeRows pages={pages} {...rowProps} />
-      ) : (
-        <Text color="textMuted" align="center">
-          {searchText === ''
-            ? `${t('recipes.empty.title')}. ${t('recipes.empty.picker')}`
-            : t('recipes.noMatches.title')}
-        </Text>
-      )}
-      {query.hasNextPage && (
-        <Button
-          variant="plain"
-          label={t('recipes.showMore')}
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
+      <SheetList
+        items={recipes}
+        searchText={searchText}
+        keyExtractor={({ id }) => id}
+        renderRow={(recipe) => (
+          <RecipeRow
+            recipe={recipe}
+            isSelected={recipe.id === selectedId}
+            onSelect={onSelect}
+          />
+        )}
+        onEndReached={() => query.hasNextPage && void query.fetchNextPage()}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          pages ? emptyState : <QueryFallback query={query} />
+        }
+      />
     </>
   )
 }

@@ -2,10 +2,10 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { foldText } from '../../domain/text'
 import ChoiceRow from '../ChoiceRow'
-import RowGroup from '../RowGroup'
+import EmptyState from '../EmptyState'
 import SearchField from '../SearchField'
 import Sheet from '../Sheet'
-import Text from '../Text'
+import SheetList from '../SheetList'
 
 interface Props {
   currency: string
@@ -13,11 +13,9 @@ interface Props {
   onClose: () => void
 }
 
-/** Listed before anything is typed. */
+/** Listed before the other currencies. */
 const COMMON_CURRENCIES =
   'USD EUR GBP CAD AUD NZD JPY CHF SEK NOK DKK PLN INR BRL MXN'.split(' ')
-
-const MAX_MATCH_COUNT = 30
 
 const CurrencyList = ({ currency, onSelect }: Omit<Props, 'onClose'>) => {
   const { t } = useTranslation()
@@ -25,14 +23,9 @@ const CurrencyList = ({ currency, onSelect }: Omit<Props, 'onClose'>) => {
   const names: Record<string, string> = t('currencies', { returnObjects: true })
 
   const foldedQuery = foldText(query)
-  const codes =
-    foldedQuery === ''
-      ? [...new Set([currency, ...COMMON_CURRENCIES])]
-      : Object.keys(names)
-          .filter((code) =>
-            foldText(`${code} ${names[code]}`).includes(foldedQuery)
-          )
-          .slice(0, MAX_MATCH_COUNT)
+  const codes = [
+    ...new Set([currency, ...COMMON_CURRENCIES, ...Object.keys(names)]),
+  ].filter((code) => foldText(`${code} ${names[code]}`).includes(foldedQuery))
 
   return (
     <>
@@ -41,24 +34,26 @@ const CurrencyList = ({ currency, onSelect }: Omit<Props, 'onClose'>) => {
         value={query}
         onChangeText={setQuery}
       />
-      <RowGroup>
-        {codes.map((code) => (
+      <SheetList
+        items={codes}
+        searchText={foldedQuery}
+        keyExtractor={(code) => code}
+        renderRow={(code) => (
           <ChoiceRow
-            key={code}
             title={names[code] ?? code}
             value={code}
             isSelected={code === currency}
             onPress={() => onSelect(code)}
           />
-        ))}
-      </RowGroup>
-      <Text variant="caption" color="textMuted" align="center">
-        {t(
-          codes.length === 0
-            ? 'settings.noCurrencies'
-            : 'settings.moreCurrencies'
         )}
-      </Text>
+        ListEmptyComponent={
+          <EmptyState
+            icon="search-outline"
+            title={t('settings.noCurrencies.title')}
+            message={t('settings.noCurrencies.message')}
+          />
+        }
+      />
     </>
   )
 }

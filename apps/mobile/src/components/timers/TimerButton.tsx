@@ -10,9 +10,8 @@ interface Props {
   icon: IconName
   caption?: string
   value: string
-  /** Fills the button with the accent colour. */
+  /** Fills the button with the accent colour and enlarges `value`. */
   isActive?: boolean
-  isValueSmall?: boolean
   accessibilityLabel: string
   onPress: () => unknown
   style?: StyleProp<ViewStyle>
@@ -23,7 +22,6 @@ const TimerButton = ({
   caption,
   value,
   isActive,
-  isValueSmall,
   accessibilityLabel,
   onPress,
   style,
@@ -38,14 +36,14 @@ const TimerButton = ({
       style={[styles.button, { backgroundColor }, style]}
     >
       <Icon name={icon} size={24} color={color} />
-      <Text variant="bodyStrong" color={color} style={styles.caption}>
+      <Text variant="callout" color={color} style={styles.caption}>
         {caption}
       </Text>
       <Text
-        variant={isValueSmall ? 'section' : 'title'}
+        variant={isActive ? 'title' : 'section'}
         color={color}
         align="right"
-        isTabular={!isValueSmall}
+        isTabular={isActive}
         style={styles.value}
       >
         {value}
@@ -59,7 +57,7 @@ export default TimerButton
 const styles = StyleSheet.create({
   button: {
     minHeight: 62,
-    paddingHorizontal: 20,
+    paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.card,
     flexDirection: 'row',

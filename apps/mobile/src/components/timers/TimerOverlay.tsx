@@ -1,5 +1,6 @@
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { AccessibilityInfo, View } from 'react-native'
 import Animated, { FadeInUp } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useAppDispatch } from '../../store/hooks'
@@ -13,7 +14,7 @@ import { createStyleHook } from '../../theme/theme'
 import Button from '../Button'
 import IconBadge from '../IconBadge'
 import Text from '../Text'
-import { formatTimerLength, formatTimerSource } from './timerText'
+import { formatTimerSummary } from './timerText'
 import { useTimerAlerts } from './useTimerAlerts'
 
 /** Covers the top of any screen while a finished timer awaits dismissal. */
@@ -27,12 +28,20 @@ const TimerOverlay = () => {
   )
   useTimerAlerts()
 
+  // `aria-live` is not announced on iOS.
+  const summaries = finishedTimers.map(formatTimerSummary).join('. ')
+  useEffect(() => {
+    if (summaries === '') return
+    AccessibilityInfo.announceForAccessibility(
+      `${t('cook.timers.finished')}. ${summaries}`
+    )
+  }, [t, summaries])
+
   if (finishedTimers.length === 0) return null
   return (
     <Animated.View
       entering={FadeInUp.duration(200)}
       role="alert"
-      aria-live="assertive"
       style={[styles.card, { top: top + SPACING.xs }]}
     >
       <View style={styles.row}>
@@ -46,10 +55,7 @@ const TimerOverlay = () => {
               color="textMuted"
               numberOfLines={2}
             >
-              {t('cook.timers.summary', {
-                source: formatTimerSource(timer),
-                duration: formatTimerLength(timer.durationSeconds),
-              })}
+              {formatTimerSummary(timer)}
             </Text>
           ))}
         </View>

@@ -1,6 +1,10 @@
 import { SECONDS_PER_HOUR } from '../../domain/cooking/durationVocabulary'
 import type { Duration } from '../../domain/cooking/findDurations'
-import { splitSeconds, type TimerSource } from '../../domain/cooking/timer'
+import {
+  splitSeconds,
+  type Timer,
+  type TimerSource,
+} from '../../domain/cooking/timer'
 import { i18n } from '../../locales/i18n'
 
 const UNITS = ['hours', 'minutes', 'seconds'] as const
@@ -35,4 +39,10 @@ export const formatTimerSource = (source: TimerSource): string =>
   i18n.t('cook.timers.source', {
     title: source.recipeTitle,
     step: source.stepIndex + 1,
+  })
+
+export const formatTimerSummary = (timer: Timer): string =>
+  i18n.t('cook.timers.summary', {
+    source: formatTimerSource(timer),
+    duration: formatTimerLength(timer.durationSeconds),
   })

@@ -10,7 +10,7 @@ import {
   refreshTimerPermission,
   useCookTimers,
 } from '../../store/timers'
-import { formatTimerLength, formatTimerSource } from './timerText'
+import { formatTimerSummary } from './timerText'
 import { subscribeToTicks } from './useCountdown'
 
 /** Returns when the app last came to the foreground; null in the background. */
@@ -69,10 +69,7 @@ export const useTimerAlerts = (): void => {
       .map((timer) => ({
         id: timer.id,
         title: t('cook.timers.finished'),
-        body: t('cook.timers.summary', {
-          source: formatTimerSource(timer),
-          duration: formatTimerLength(timer.durationSeconds),
-        }),
+        body: formatTimerSummary(timer),
         deliverAt: timer.endsAt,
       }))
     timerAlerts

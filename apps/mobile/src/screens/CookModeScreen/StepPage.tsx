@@ -12,8 +12,8 @@ import { startTimer, useCookTimers } from '../../store/timers'
 import type { StepDetails } from './describeStep'
 import { styles } from './styles'
 
+/** A longer step is aligned left: many centred lines are hard to follow. */
 const SHORT_STEP_LENGTH = 110
-/** Centred text of more lines than this fills is hard to follow. */
 const MEDIUM_STEP_LENGTH = 200
 const NARROW_SCREEN_WIDTH = 360
 const LINE_HEIGHT_RATIO = 1.3
@@ -37,7 +37,7 @@ const StepPage = ({ step, stepCount }: Props) => {
   const { cookTextScale } = usePreferences()
 
   const fontSize = getBaseFontSize(step.text.length, width) * cookTextScale
-  const align = step.text.length <= MEDIUM_STEP_LENGTH ? 'center' : undefined
+  const align = step.text.length <= SHORT_STEP_LENGTH ? 'center' : undefined
   const ingredientLines = step.ingredients.map((ingredient) =>
     formatIngredientLine({ ...ingredient, preparation: null })
   )
@@ -72,7 +72,6 @@ const StepPage = ({ step, stepCount }: Props) => {
             return (
               <TimerButton
                 key={timerId}
-                isValueSmall
                 icon="play"
                 caption={t('cook.timers.start')}
                 value={length}

@@ -27,19 +27,21 @@ const RecipeRow = ({ form, linkRecipe, unlinkRecipe }: Props) => {
           title={t('savings.form.chooseRecipe')}
           onClose={() => setIsPicking(false)}
         >
-          {recipe && (
-            <Button
-              isCompact
-              variant="neutral"
-              label={t('savings.form.unlinkRecipe')}
-              onPress={() => {
-                setIsPicking(false)
-                unlinkRecipe()
-              }}
-            />
-          )}
           <RecipeSelector
             selectedId={recipe?.id}
+            header={
+              recipe && (
+                <Button
+                  isCompact
+                  variant="neutral"
+                  label={t('savings.form.unlinkRecipe')}
+                  onPress={() => {
+                    setIsPicking(false)
+                    unlinkRecipe()
+                  }}
+                />
+              )
+            }
             onSelect={({ id }) => {
               setIsPicking(false)
               void linkRecipe(id)

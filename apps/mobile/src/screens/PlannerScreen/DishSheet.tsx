@@ -1,4 +1,9 @@
-import { useCallback, useDeferredValue, useState } from 'react'
+import {
+  useCallback,
+  useDeferredValue,
+  useState,
+  type ReactElement,
+} from 'react'
 import { useTranslation } from 'react-i18next'
 import Chip from '../../components/Chip'
 import ChipRow from '../../components/ChipRow'
@@ -36,7 +41,6 @@ const DishPicker = ({ onSelect }: DishPickerProps) => {
   const [text, setText] = useState('')
   const searchText = useDeferredValue(text)
   const typedName = collapseWhitespace(text)
-  const isTooLong = typedName.length > MAX_MEAL_NAME_LENGTH
 
   const selectFreeText = (freeText: string): Promise<void> =>
     onSelect({ recipeId: null, freeText, servings: DEFAULT_FREE_TEXT_SERVINGS })
@@ -48,14 +52,9 @@ const DishPicker = ({ onSelect }: DishPickerProps) => {
     [onSelect]
   )
 
-  return (
-    <>
-      <SearchField
-        label={t('planner.addSheet.search')}
-        value={text}
-        onChangeText={setText}
-      />
-      {typedName === '' && (
+  const renderFreeTextOptions = (): ReactElement => {
+    if (typedName === '') {
+      return (
         <ChipRow isWrapping>
           {t('planner.addSheet.ideas', { returnObjects: true }).map((idea) => (
             <Chip
@@ -65,28 +64,44 @@ const DishPicker = ({ onSelect }: DishPickerProps) => {
             />
           ))}
         </ChipRow>
-      )}
-      {isTooLong && (
+      )
+    }
+    if (typedName.length > MAX_MEAL_NAME_LENGTH) {
+      return (
         <Notice
           tone="danger"
           message={t('planner.addSheet.tooLong', {
             count: MAX_MEAL_NAME_LENGTH,
           })}
         />
-      )}
-      {typedName !== '' && !isTooLong && (
-        <RowGroup>
-          <Row
-            isTitleStrong
-            title={t('planner.addSheet.freeText', { text: typedName })}
-            subtitle={t('planner.addSheet.freeTextHint')}
-            leading={<IconBadge name="add" size={40} />}
-            trailing={null}
-            onPress={() => selectFreeText(typedName)}
-          />
-        </RowGroup>
-      )}
-      <RecipeSelector searchText={searchText} onSelect={selectRecipe} />
+      )
+    }
+    return (
+      <RowGroup>
+        <Row
+          isTitleStrong
+          title={t('planner.addSheet.freeText', { text: typedName })}
+          subtitle={t('planner.addSheet.freeTextHint')}
+          leading={<IconBadge name="add" size={40} />}
+          trailing={null}
+          onPress={() => selectFreeText(typedName)}
+        />
+      </RowGroup>
+    )
+  }
+
+  return (
+    <>
+      <SearchField
+        label={t('planner.addSheet.search')}
+        value={text}
+        onChangeText={setText}
+      />
+      <RecipeSelector
+        searchText={searchText}
+        header={renderFreeTextOptions()}
+        onSelect={selectRecipe}
+      />
     </>
   )
 }
