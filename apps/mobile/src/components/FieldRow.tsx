@@ -1,17 +1,14 @@
-import { Children, isValidElement, type ReactNode } from 'react'
+import { Children, cloneElement, isValidElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { SPACING } from '../theme/metrics'
+import type { TextFieldProps } from './TextField'
 
-/** Short fields side by side, at equal widths. */
+/** Short fields side by side, at equal widths and heights. */
 const FieldRow = ({ children }: { children: ReactNode }) => (
   <View style={styles.row}>
     {Children.toArray(children)
-      .filter(isValidElement)
-      .map((field) => (
-        <View key={field.key} style={styles.cell}>
-          {field}
-        </View>
-      ))}
+      .filter(isValidElement<TextFieldProps>)
+      .map((field) => cloneElement(field, { containerStyle: styles.field }))}
   </View>
 )
 
@@ -19,5 +16,5 @@ export default FieldRow
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md },
-  cell: { flex: 1 },
+  field: { flex: 1 },
 })

@@ -68,5 +68,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: SPACING.sm,
   },
-  content: { flex: 1, gap: 2, alignItems: 'flex-start' },
+  content: {
+    flex: 1,
+    gap: 2,
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+  },
 })

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
 import { useContext, useState, type ReactNode } from 'react'
-import { View, type StyleProp, type ViewStyle } from 'react-native'
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -14,6 +14,8 @@ interface Props {
   header?: ReactNode
   /** Pinned to the bottom, and above the keyboard while that is open. */
   footer?: ReactNode
+  /** Defaults to true while the content is taller than the screen. */
+  hasFooterDivider?: boolean
   /** Drawn over the content: a FloatingButton. */
   overlay?: ReactNode
   /** False when `children` scroll by themselves; they then get no padding. */
@@ -35,6 +37,7 @@ export const useBottomInset = (): number => {
 const Screen = ({
   header,
   footer,
+  hasFooterDivider,
   overlay,
   isScrollable = true,
   contentStyle,
@@ -44,6 +47,9 @@ const Screen = ({
   const { top } = useSafeAreaInsets()
   const bottom = useBottomInset()
   const [footerHeight, setFooterHeight] = useState(0)
+  const [viewportHeight, setViewportHeight] = useState(0)
+  const [contentHeight, setContentHeight] = useState(0)
+  const isOverflowing = contentHeight - viewportHeight > SPACING.lg
 
   return (
     <View style={[styles.screen, { paddingTop: top }]}>
@@ -54,6 +60,10 @@ const Screen = ({
           bottomOffset={(footer ? footerHeight - bottom : 0) + FIELD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
+          onLayout={(event) =>
+            setViewportHeight(event.nativeEvent.layout.height)
+          }
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
           contentContainerStyle={[
             styles.content,
             { paddingBottom: SPACING.lg + (footer ? 0 : bottom) },
@@ -68,7 +78,11 @@ const Screen = ({
       {footer && (
         <KeyboardStickyView offset={{ opened: bottom }}>
           <View
-            style={[styles.footer, { paddingBottom: bottom + SPACING.md }]}
+            style={[
+              styles.footer,
+              (hasFooterDivider ?? isOverflowing) && styles.footerDivider,
+              { paddingBottom: bottom + SPACING.md },
+            ]}
             onLayout={(event) =>
               setFooterHeight(event.nativeEvent.layout.height)
             }
@@ -94,9 +108,12 @@ const useStyles = createStyleHook((colors) => ({
   },
   fixedContent: { flex: 1 },
   footer: {
-    paddingTop: SPACING.sm,
+    paddingTop: SPACING.md,
     paddingHorizontal: SPACING.lg,
     gap: SPACING.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.background,
     backgroundColor: colors.background,
   },
+  footerDivider: { borderTopColor: colors.separator },
 }))

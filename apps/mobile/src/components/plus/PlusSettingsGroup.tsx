@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { usePlanStatus } from '../../store/entitlement'
+import IconBadge from '../IconBadge'
 import Row from '../Row'
 import RowGroup from '../RowGroup'
 
@@ -13,6 +14,7 @@ const PlusSettingsGroup = () => {
   return (
     <RowGroup title={t('plus.name')}>
       <Row
+        leading={<IconBadge name="sparkles-outline" />}
         title={t('plus.settings.plan')}
         value={
           status.state === 'active'
@@ -22,6 +24,7 @@ const PlusSettingsGroup = () => {
         onPress={() => navigation.navigate('Paywall')}
       />
       <Row
+        leading={<IconBadge name="options-outline" />}
         title={t('plus.preferences.title')}
         subtitle={t('plus.settings.preferencesHint')}
         onPress={() => navigation.navigate('Preferences')}

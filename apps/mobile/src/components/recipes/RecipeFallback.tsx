@@ -26,7 +26,6 @@ const RecipeFallback = ({ query }: Props) => {
           message={t('recipes.missing.message')}
         >
           <Button
-            variant="secondary"
             label={t('recipes.missing.back')}
             onPress={() => navigation.isFocused() && navigation.goBack()}
           />

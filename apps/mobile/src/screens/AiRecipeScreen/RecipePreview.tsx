@@ -4,7 +4,7 @@ import DishTile from '../../components/DishTile'
 import Notice from '../../components/Notice'
 import IngredientList from '../../components/recipes/IngredientList'
 import StepList from '../../components/recipes/StepList'
-import SectionHeader from '../../components/SectionHeader'
+import Section from '../../components/Section'
 import StatTiles, { type Stat } from '../../components/StatTiles'
 import Tag from '../../components/Tag'
 import Text from '../../components/Text'
@@ -50,10 +50,12 @@ const RecipePreview = ({ draft }: { draft: RecipeDraft }) => {
       </View>
       <StatTiles stats={stats} />
       <Notice message={t('plus.ai.result.caution')} />
-      <SectionHeader title={t('recipes.ingredients')} />
-      <IngredientList ingredients={draft.ingredients} />
-      <SectionHeader title={t('recipes.steps')} />
-      <StepList steps={draft.steps} />
+      <Section title={t('recipes.ingredients')}>
+        <IngredientList ingredients={draft.ingredients} />
+      </Section>
+      <Section title={t('recipes.steps')}>
+        <StepList steps={draft.steps} />
+      </Section>
     </>
   )
 }

@@ -36,7 +36,12 @@ const ResultView = ({
         <ScreenHeader
           title={t('plus.ai.title')}
           actions={
-            <Button variant="plain" label={t('common.edit')} onPress={onEdit} />
+            <Button
+              variant="plain"
+              label={t('common.edit')}
+              onPress={onEdit}
+              style={styles.editButton}
+            />
           }
         />
       }

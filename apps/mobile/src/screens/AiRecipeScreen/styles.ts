@@ -5,6 +5,7 @@ export const styles = StyleSheet.create({
   intro: { marginBottom: SPACING.xs, gap: SPACING.xs },
   cravingInput: { minHeight: 48 },
   cancelButton: { alignSelf: 'center', marginTop: SPACING.lg },
+  editButton: { paddingHorizontal: SPACING.md },
   previewHeading: {
     paddingVertical: SPACING.xs,
     alignItems: 'center',

@@ -12,6 +12,7 @@ import {
   type IngredientDraft,
 } from '../../domain/recipes/recipe'
 import { styles } from './styles'
+import IngredientText from '../../components/recipes/IngredientText'
 
 interface Props {
   /** Already scaled to `servings`. */
@@ -39,7 +40,7 @@ const IngredientSheet = ({
     return {
       key,
       group: ingredient.group,
-      line: formatIngredientLine(ingredient),
+      ingredient,
       isChecked: checkedKeys.includes(key),
     }
   })
@@ -78,12 +79,12 @@ const IngredientSheet = ({
         <RowGroup key={group ?? ''} title={group ?? undefined}>
           {items
             .filter((item) => item.group === group)
-            .map(({ key, line, isChecked }) => (
+            .map(({ key, ingredient, isChecked }) => (
               <Touchable
                 key={key}
                 role="checkbox"
                 aria-checked={isChecked}
-                aria-label={line}
+                aria-label={formatIngredientLine(ingredient)}
                 onPress={() => toggleKey(key)}
                 style={styles.ingredientRow}
               >
@@ -92,12 +93,10 @@ const IngredientSheet = ({
                   size={26}
                   color={isChecked ? 'savings' : 'outline'}
                 />
-                <Text
-                  color={isChecked ? 'textMuted' : 'text'}
-                  style={[styles.rowText, isChecked && styles.checkedText]}
-                >
-                  {line}
-                </Text>
+                <IngredientText
+                  ingredient={ingredient}
+                  isStruckThrough={isChecked}
+                />
               </Touchable>
             ))}
         </RowGroup>

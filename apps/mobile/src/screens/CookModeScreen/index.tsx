@@ -56,10 +56,10 @@ const CookModeScreen = ({
       {recipe === null && (
         <EmptyState
           icon="book-outline"
-          title={t('cook.deleted.title')}
-          message={t('cook.deleted.message')}
+          title={t('recipes.missing.title')}
+          message={t('recipes.missing.message')}
         >
-          <Button label={t('cook.deleted.action')} onPress={closeScreen} />
+          <Button label={t('recipes.missing.back')} onPress={closeScreen} />
         </EmptyState>
       )}
       {recipe && (

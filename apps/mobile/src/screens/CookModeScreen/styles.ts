@@ -55,5 +55,4 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
   },
-  checkedText: { textDecorationLine: 'line-through' },
 })

@@ -14,10 +14,10 @@ const EmptyHistory = ({ search, onClearSearch }: Props) => {
   const { t } = useTranslation()
   const navigation = useNavigation()
   return (
-    <View style={styles.empty}>
+    <View style={search === null ? styles.empty : styles.emptySearch}>
       {search ? (
         <EmptyState
-          icon="search"
+          icon="search-outline"
           title={t('history.noMatchTitle')}
           message={t('history.noMatchMessage', { search })}
         >

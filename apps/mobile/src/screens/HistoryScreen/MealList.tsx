@@ -1,5 +1,6 @@
 import type { ListRenderItem } from '@shopify/flash-list'
 import { memo, useMemo } from 'react'
+import ListFallback from '../../components/ListFallback'
 import QueryFallback from '../../components/QueryFallback'
 import RowGroupItem from '../../components/RowGroupItem'
 import { useMealWrites } from '../../components/savings/useMealWrites'
@@ -27,7 +28,20 @@ const MealList = ({ search, onClearSearch }: Props) => {
   const { data, isError, hasNextPage, fetchNextPage } = historyQuery
   const items = useMemo(() => buildHistoryItems(data?.pages ?? []), [data])
 
-  if (!data || isError) return <QueryFallback query={historyQuery} />
+  if (!data || isError) {
+    return (
+      <ListFallback>
+        <QueryFallback query={historyQuery} />
+      </ListFallback>
+    )
+  }
+  if (items.length === 0) {
+    return (
+      <ListFallback>
+        <EmptyHistory search={search} onClearSearch={onClearSearch} />
+      </ListFallback>
+    )
+  }
 
   const renderItem: ListRenderItem<HistoryItem> = ({ item }) =>
     item.type === 'month' ? (
@@ -44,12 +58,7 @@ const MealList = ({ search, onClearSearch }: Props) => {
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      ListHeaderComponent={
-        search === null && items.length > 0 ? ChartCard : null
-      }
-      ListEmptyComponent={
-        <EmptyHistory search={search} onClearSearch={onClearSearch} />
-      }
+      ListHeaderComponent={search === null ? ChartCard : null}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

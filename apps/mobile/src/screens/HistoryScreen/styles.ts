@@ -11,7 +11,8 @@ export const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   chart: { minHeight: SAVINGS_CHART_HEIGHT },
+  empty: { flexGrow: 1 },
   // Near the top, so that the keyboard does not cover the button.
-  empty: { paddingTop: SPACING.xxl },
+  emptySearch: { paddingTop: SPACING.xxl },
   monthHeader: { paddingTop: SPACING.sm },
 })

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator } from 'react-native'
+import { ActivityIndicator, StyleSheet } from 'react-native'
 import Button from '../../components/Button'
 import EmptyState from '../../components/EmptyState'
 import { getSourceHost } from '../../domain/recipes/sourceUrl'
@@ -23,11 +23,20 @@ const ImportProgress = ({ url, onCancel }: Props) => {
       <ActivityIndicator
         aria-label={t('common.loading')}
         color={colors.accent}
-        style={{ marginBottom: SPACING.lg }}
+        size="large"
       />
-      <Button label={t('common.cancel')} variant="neutral" onPress={onCancel} />
+      <Button
+        label={t('common.cancel')}
+        variant="neutral"
+        onPress={onCancel}
+        style={styles.cancelButton}
+      />
     </EmptyState>
   )
 }
 
 export default ImportProgress
+
+const styles = StyleSheet.create({
+  cancelButton: { alignSelf: 'center', marginTop: SPACING.lg },
+})

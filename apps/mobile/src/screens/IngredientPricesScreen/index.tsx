@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import Button from '../../components/Button'
 import EmptyState from '../../components/EmptyState'
 import IconButton from '../../components/IconButton'
+import ListFallback from '../../components/ListFallback'
 import QueryFallback from '../../components/QueryFallback'
 import RowGroupItem from '../../components/RowGroupItem'
 import Screen, { useBottomInset } from '../../components/Screen'
@@ -56,7 +57,25 @@ const IngredientPricesScreen = () => {
         </View>
       )}
       {query.isError || !prices ? (
-        <QueryFallback query={query} />
+        <ListFallback>
+          <QueryFallback query={query} />
+        </ListFallback>
+      ) : prices.length === 0 ? (
+        <ListFallback>
+          <View style={isEmpty ? styles.empty : styles.emptySearch}>
+            <EmptyState
+              icon={isEmpty ? 'pricetags-outline' : 'search-outline'}
+              title={t(`prices.${emptyKind}.title`)}
+              message={t(`prices.${emptyKind}.message`)}
+            >
+              <Button
+                icon="add"
+                label={t('prices.add')}
+                onPress={() => setEditedPrice('new')}
+              />
+            </EmptyState>
+          </View>
+        </ListFallback>
       ) : (
         <VirtualList
           data={prices}
@@ -69,27 +88,10 @@ const IngredientPricesScreen = () => {
               <PriceRow price={item} onPress={setEditedPrice} />
             </RowGroupItem>
           )}
-          ListEmptyComponent={
-            <View style={styles.empty}>
-              <EmptyState
-                icon={isEmpty ? 'pricetags-outline' : 'search-outline'}
-                title={t(`prices.${emptyKind}.title`)}
-                message={t(`prices.${emptyKind}.message`)}
-              >
-                <Button
-                  icon="add"
-                  label={t('prices.add')}
-                  onPress={() => setEditedPrice('new')}
-                />
-              </EmptyState>
-            </View>
-          }
           ListFooterComponent={
-            prices.length > 0 ? (
-              <Text variant="caption" color="textMuted" style={styles.footer}>
-                {t('prices.footer')}
-              </Text>
-            ) : null
+            <Text variant="caption" color="textMuted" style={styles.footer}>
+              {t('prices.footer')}
+            </Text>
           }
           onEndReached={() => query.hasNextPage && void query.fetchNextPage()}
           maintainVisibleContentPosition={{ disabled: true }}

@@ -7,6 +7,8 @@ export const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.md,
   },
-  empty: { paddingTop: 2 * SPACING.xxl },
+  empty: { flexGrow: 1 },
+  // Near the top, so that the keyboard does not cover the button.
+  emptySearch: { paddingTop: SPACING.xl },
   footer: { marginTop: SPACING.sm, marginHorizontal: SPACING.lg },
 })

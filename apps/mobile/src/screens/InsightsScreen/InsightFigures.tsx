@@ -4,7 +4,7 @@ import SavingsChart from '../../components/charts/SavingsChart'
 import DishTile from '../../components/DishTile'
 import RowGroup from '../../components/RowGroup'
 import SavingsRow from '../../components/savings/SavingsRow'
-import SectionHeader from '../../components/SectionHeader'
+import Section from '../../components/Section'
 import StatTiles from '../../components/StatTiles'
 import Text from '../../components/Text'
 import type { Insights } from '../../domain/savings/insights'
@@ -42,58 +42,61 @@ const InsightFigures = ({ insights }: { insights: Insights }) => {
         ]}
       />
 
-      <SectionHeader title={t('insights.costsTitle')} />
-      <AmountBars
-        bars={[
-          {
-            label: t('insights.homeCost'),
-            amount: insights.homeCost,
-            color: 'savings',
-          },
-          {
-            label: t('insights.outsidePrice'),
-            amount: insights.outsidePrice,
-            color: 'accent',
-          },
-        ]}
-        note={
-          insights.overspend > 0
-            ? t('insights.overspend', {
-                amount: formatMoney(insights.overspend),
-              })
-            : undefined
-        }
-      />
-
-      <SectionHeader title={t('insights.comparisonTitle')} />
-      <AmountBars
-        bars={COMPARISONS.map((comparison) => {
-          const total = insights.byComparison[comparison]
-          return {
-            label: `${t(`insights.comparisons.${comparison}`)} · ${formatMealCount(total)}`,
-            amount: total.savings,
-            color: 'savings',
+      <Section title={t('insights.costsTitle')}>
+        <AmountBars
+          bars={[
+            {
+              label: t('insights.homeCost'),
+              amount: insights.homeCost,
+              color: 'savings',
+            },
+            {
+              label: t('insights.outsidePrice'),
+              amount: insights.outsidePrice,
+              color: 'accent',
+            },
+          ]}
+          note={
+            insights.overspend > 0
+              ? t('insights.overspend', {
+                  amount: formatMoney(insights.overspend),
+                })
+              : undefined
           }
-        })}
-      />
+        />
+      </Section>
+
+      <Section title={t('insights.comparisonTitle')}>
+        <AmountBars
+          bars={COMPARISONS.map((comparison) => {
+            const total = insights.byComparison[comparison]
+            return {
+              label: `${t(`insights.comparisons.${comparison}`)} · ${formatMealCount(total)}`,
+              amount: total.savings,
+              color: 'savings',
+            }
+          })}
+        />
+      </Section>
 
       {insights.topDishes.length > 0 && (
-        <SectionHeader title={t('insights.topDishesTitle')} />
+        <Section title={t('insights.topDishesTitle')}>
+          <RowGroup>
+            {insights.topDishes.map((dish) => (
+              <SavingsRow
+                key={dish.name}
+                leading={<DishTile title={dish.name} />}
+                title={dish.name}
+                subtitle={t('insights.dishDetail', {
+                  meals: formatMealCount(dish),
+                  average: formatAverage(dish),
+                })}
+                amount={formatMoney(dish.savings)}
+              />
+            ))}
+          </RowGroup>
+        </Section>
       )}
-      <RowGroup>
-        {insights.topDishes.map((dish) => (
-          <SavingsRow
-            key={dish.name}
-            leading={<DishTile title={dish.name} />}
-            title={dish.name}
-            subtitle={t('insights.dishDetail', {
-              meals: formatMealCount(dish),
-              average: formatAverage(dish),
-            })}
-            amount={formatMoney(dish.savings)}
-          />
-        ))}
-      </RowGroup>
     </>
   )
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import Logo from '../../components/Logo'
 import Tag from '../../components/Tag'
 import Text from '../../components/Text'
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight'
 import { useServices } from '../../services/ServicesContext'
 import { useEntitlement, usePlanStatus } from '../../store/entitlement'
 import { useStyles } from './styles'
@@ -16,11 +17,12 @@ const PlanHero = () => {
   const status = usePlanStatus()
   const renewal = useEntitlement()?.renewal
   const date = useExpiryDate()
+  const isCompactHeight = useIsCompactHeight()
   const showsDate = status.state === 'active' && date !== null
 
   return (
     <View style={styles.hero}>
-      <Logo size={64} />
+      {!isCompactHeight && <Logo size={64} />}
       <Text role="heading" variant="title" align="center">
         {t('plus.name')}
       </Text>

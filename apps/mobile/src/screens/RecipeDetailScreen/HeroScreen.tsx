@@ -8,6 +8,7 @@ import Screen from '../../components/Screen'
 import ScreenHeader from '../../components/ScreenHeader'
 import { awaitWrite } from '../../components/toast/showToast'
 import type { Recipe } from '../../domain/recipes/recipe'
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight'
 import { useServices } from '../../services/ServicesContext'
 import { useSetRecipeFavoriteMutation } from '../../store/recipes'
 import { SPACING } from '../../theme/metrics'
@@ -21,6 +22,7 @@ interface Props {
 }
 
 const GLYPH_HERO_HEIGHT = 200
+const COMPACT_GLYPH_HERO_HEIGHT = 136
 const PHOTO_HEIGHT_RATIO = 0.66
 const HEADER_HEIGHT = 52
 
@@ -33,12 +35,16 @@ const HeroScreen = ({ recipe, onShowActions, footer, children }: Props) => {
   const styles = useStyles()
   const { top } = useSafeAreaInsets()
   const { width } = useWindowDimensions()
+  const isCompactHeight = useIsCompactHeight()
   const { haptics } = useServices()
   const [setFavorite] = useSetRecipeFavoriteMutation()
   const [isScrolled, setIsScrolled] = useState(false)
 
   const { id, title, imageUrl, isFavorite } = recipe
-  const heroHeight = imageUrl ? width * PHOTO_HEIGHT_RATIO : GLYPH_HERO_HEIGHT
+  const glyphHeroHeight = isCompactHeight
+    ? COMPACT_GLYPH_HERO_HEIGHT
+    : GLYPH_HERO_HEIGHT
+  const heroHeight = imageUrl ? width * PHOTO_HEIGHT_RATIO : glyphHeroHeight
   const coveredHeight = imageUrl ? 0 : HEADER_HEIGHT
   const titleOffset = heroHeight - coveredHeight
 
@@ -51,6 +57,7 @@ const HeroScreen = ({ recipe, onShowActions, footer, children }: Props) => {
     <Screen
       isScrollable={false}
       footer={footer}
+      hasFooterDivider
       contentStyle={{ marginTop: -top }}
       overlay={
         <View
@@ -94,7 +101,7 @@ const HeroScreen = ({ recipe, onShowActions, footer, children }: Props) => {
         <DishTile
           title={title}
           imageUrl={imageUrl}
-          size={GLYPH_HERO_HEIGHT}
+          size={glyphHeroHeight}
           style={[
             styles.hero,
             imageUrl

@@ -7,6 +7,7 @@ import Card from '../../components/Card'
 import AddToPlanSheet from '../../components/plan/AddToPlanSheet'
 import IngredientList from '../../components/recipes/IngredientList'
 import StepList from '../../components/recipes/StepList'
+import Section from '../../components/Section'
 import SectionHeader from '../../components/SectionHeader'
 import Stepper from '../../components/Stepper'
 import Text from '../../components/Text'
@@ -106,22 +107,22 @@ const RecipeDetail = ({ recipe }: { recipe: Recipe }) => {
         </Card>
       )}
 
-      <SectionHeader title={t('recipes.steps')} />
-      {steps.length > 0 ? (
-        <StepList steps={steps} />
-      ) : (
-        <Card>
-          <Text color="textMuted">{t('recipes.detail.noSteps')}</Text>
-        </Card>
-      )}
+      <Section title={t('recipes.steps')}>
+        {steps.length > 0 ? (
+          <StepList steps={steps} />
+        ) : (
+          <Card>
+            <Text color="textMuted">{t('recipes.detail.noSteps')}</Text>
+          </Card>
+        )}
+      </Section>
 
       {recipe.notes !== '' && (
-        <>
-          <SectionHeader title={t('recipes.notes')} />
+        <Section title={t('recipes.notes')}>
           <Card>
             <Text selectable>{recipe.notes}</Text>
           </Card>
-        </>
+        </Section>
       )}
 
       {openSheet === 'plan' && (

@@ -1,4 +1,5 @@
 import {
+  startTransition,
   useState,
   type Dispatch,
   type ReactNode,
@@ -59,17 +60,22 @@ const EditableList = <Value,>({
     return index < selectedIndex ? 'moveAbove' : 'moveBelow'
   }
 
+  // Selecting and toggling change the action of every row. As transitions, they
+  // render in slices that do not block a frame.
   const selectOrMoveRow = (pressedKey: string): void => {
     haptics.play('selection')
-    if (selectedKey === null) return setSelectedKey(pressedKey)
+    if (selectedKey === null) {
+      return startTransition(() => setSelectedKey(pressedKey))
+    }
     setRows((current) => moveRow(current, selectedKey, pressedKey))
     setSelectedKey(null)
   }
 
-  const toggleReordering = (): void => {
-    setIsReordering(!isReordering)
-    setSelectedKey(null)
-  }
+  const toggleReordering = (): void =>
+    startTransition(() => {
+      setIsReordering(!isReordering)
+      setSelectedKey(null)
+    })
 
   const closeSheet = (
     { key, value }: KeyedRow<Value>,
@@ -81,7 +87,7 @@ const EditableList = <Value,>({
   }
 
   return (
-    <View>
+    <View style={rows.length === 0 && styles.emptyList}>
       <SectionHeader
         title={title}
         trailing={

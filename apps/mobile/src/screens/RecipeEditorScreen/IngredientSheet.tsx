@@ -102,12 +102,14 @@ const IngredientSheet = ({ value: entry, rememberedCost, onClose }: Props) => {
           control={control}
           name="preparation"
           label={t('recipes.editor.preparation')}
+          placeholder={t('recipes.editor.preparationPlaceholder')}
           autoCapitalize="none"
         />
         <ControlledField
           control={control}
           name="packageSize"
           label={t('recipes.editor.packageSize')}
+          placeholder={t('recipes.editor.packageSizePlaceholder')}
           autoCapitalize="none"
           autoCorrect={false}
         />

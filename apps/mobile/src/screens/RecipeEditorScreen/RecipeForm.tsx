@@ -5,7 +5,7 @@ import FieldRow from '../../components/FieldRow'
 import Notice from '../../components/Notice'
 import Screen from '../../components/Screen'
 import ScreenHeader from '../../components/ScreenHeader'
-import SectionHeader from '../../components/SectionHeader'
+import Section from '../../components/Section'
 import type { RecipeDraft } from '../../domain/recipes/recipe'
 import IngredientSection from './IngredientSection'
 import StepSection from './StepSection'
@@ -78,15 +78,16 @@ const RecipeForm = ({ draft, recipeId }: Props) => {
       />
       <TagSection control={control} />
 
-      <SectionHeader title={t('recipes.editor.details')} />
-      <ControlledField
-        control={control}
-        name="notes"
-        label={t('recipes.notes')}
-        placeholder={t('recipes.editor.notesPlaceholder')}
-        multiline
-        style={styles.textArea}
-      />
+      <Section title={t('recipes.editor.details')}>
+        <ControlledField
+          control={control}
+          name="notes"
+          label={t('recipes.notes')}
+          placeholder={t('recipes.editor.notesPlaceholder')}
+          multiline
+          style={styles.textArea}
+        />
+      </Section>
       <ControlledField
         control={control}
         name="sourceUrl"

@@ -1,10 +1,9 @@
 import { useState } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Chip from '../../components/Chip'
 import ChipRow from '../../components/ChipRow'
-import SectionHeader from '../../components/SectionHeader'
+import Section from '../../components/Section'
 import { DIETARY_TAGS, SKILL_LEVELS } from '../../domain/recipes/recipe'
 import { normalizeTags, parseTags, toggleTag } from '../../domain/recipes/tags'
 import { useRecipeFormat } from '../../hooks/useRecipeFormat'
@@ -24,8 +23,7 @@ const TagSection = ({ control }: { control: RecipeControl }) => {
 
   return (
     <>
-      <View>
-        <SectionHeader title={t('recipes.editor.tags')} />
+      <Section title={t('recipes.editor.tags')}>
         <ChipRow isWrapping>
           {shownTags.map((tag) => (
             <Chip
@@ -36,7 +34,7 @@ const TagSection = ({ control }: { control: RecipeControl }) => {
             />
           ))}
         </ChipRow>
-      </View>
+      </Section>
       <PendingField
         control={control}
         name="pendingTags"
@@ -47,8 +45,7 @@ const TagSection = ({ control }: { control: RecipeControl }) => {
           tags.onChange(normalizeTags([...tags.value, ...parseTags(text)]))
         }
       />
-      <View>
-        <SectionHeader title={t('recipes.editor.skill')} />
+      <Section title={t('recipes.editor.skill')}>
         <ChipRow isWrapping>
           {SKILL_LEVELS.map((level) => (
             <Chip
@@ -61,7 +58,7 @@ const TagSection = ({ control }: { control: RecipeControl }) => {
             />
           ))}
         </ChipRow>
-      </View>
+      </Section>
     </>
   )
 }

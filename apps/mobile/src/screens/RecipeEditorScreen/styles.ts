@@ -4,6 +4,8 @@ import { SPACING } from '../../theme/metrics'
 export const styles = StyleSheet.create({
   textArea: { minHeight: 66 },
   stepText: { minHeight: 132 },
+  // Cancels the screen's gap, so that the title sits on the field below it.
+  emptyList: { marginBottom: -SPACING.md },
   reorderHint: { marginBottom: SPACING.sm },
   groupName: { flex: 1 },
   sheetButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },

@@ -1,9 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list'
 import { memo, useEffect, useMemo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView } from 'react-native'
 import Button from '../../components/Button'
 import EmptyState from '../../components/EmptyState'
+import ListFallback from '../../components/ListFallback'
 import QueryFallback from '../../components/QueryFallback'
 import VirtualList from '../../components/VirtualList'
 import type { RecipeFilter, RecipeSummary } from '../../domain/recipes/recipe'
@@ -32,11 +32,7 @@ const RecipeList = ({ filter, onClearFilter }: Props) => {
 
   if (query.isError || !recipes?.length) {
     return (
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={[styles.list, styles.fallback]}
-      >
+      <ListFallback>
         {query.isError || !recipes ? (
           <QueryFallback query={query} />
         ) : (
@@ -52,7 +48,7 @@ const RecipeList = ({ filter, onClearFilter }: Props) => {
             />
           </EmptyState>
         )}
-      </ScrollView>
+      </ListFallback>
     )
   }
   return (

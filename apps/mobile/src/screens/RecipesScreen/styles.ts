@@ -13,5 +13,4 @@ export const styles = StyleSheet.create({
     paddingBottom: FLOATING_BUTTON_CLEARANCE,
   },
   sortButton: { maxWidth: '50%' },
-  fallback: { flexGrow: 1 },
 })

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import IconBadge from '../../components/IconBadge'
 import ProgressOverlay from '../../components/ProgressOverlay'
 import Row from '../../components/Row'
 import RowGroup from '../../components/RowGroup'
@@ -43,6 +44,7 @@ const DeleteAllGroup = () => {
     <>
       <RowGroup>
         <Row
+          leading={<IconBadge name="trash-outline" tone="danger" />}
           title={t('settings.deleteAll')}
           titleColor="danger"
           trailing={null}

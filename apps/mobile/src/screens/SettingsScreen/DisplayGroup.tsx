@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import IconBadge from '../../components/IconBadge'
 import Row from '../../components/Row'
 import RowGroup from '../../components/RowGroup'
 import { getWeekStart, type Weekday } from '../../domain/calendar'
@@ -29,11 +30,13 @@ const DisplayGroup = () => {
     <>
       <RowGroup title={t('settings.groups.display')}>
         <Row
+          leading={<IconBadge name="calendar-outline" />}
           title={t('settings.firstWeekday')}
           value={getWeekdayName(firstWeekday ?? regionWeekday)}
           onPress={() => setOpenSheet('weekday')}
         />
         <Row
+          leading={<IconBadge name="contrast-outline" />}
           title={t('settings.appearance')}
           value={t(`settings.appearances.${appearance}`)}
           onPress={() => setOpenSheet('appearance')}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import IconBadge from '../../components/IconBadge'
 import Row from '../../components/Row'
 import RowGroup from '../../components/RowGroup'
 import CurrencySheet from '../../components/settings/CurrencySheet'
@@ -39,11 +40,13 @@ const MoneyGroup = () => {
     <>
       <RowGroup title={t('settings.groups.money')}>
         <Row
+          leading={<IconBadge name="cash-outline" />}
           title={t('settings.currency')}
           value={currency}
           onPress={() => setIsChoosingCurrency(true)}
         />
         <Row
+          leading={<IconBadge name="pricetags-outline" />}
           title={t('settings.ingredientPrices')}
           onPress={() => navigation.navigate('IngredientPrices')}
         />

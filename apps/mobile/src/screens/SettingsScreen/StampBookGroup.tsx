@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import IconBadge from '../../components/IconBadge'
 import Row from '../../components/Row'
 import RowGroup from '../../components/RowGroup'
 import BookSizeRow from '../../components/settings/BookSizeRow'
@@ -22,11 +23,13 @@ const StampBookGroup = () => {
         footer={t('settings.bookSizeHint')}
       >
         <Row
+          leading={<IconBadge name="gift-outline" />}
           title={t('settings.treatName')}
           value={treatName}
           onPress={() => setIsEditingTreat(true)}
         />
         <BookSizeRow
+          leading={<IconBadge name="ribbon-outline" />}
           size={defaultBookSize}
           onChange={(size) =>
             dispatch(preferencesChanged({ defaultBookSize: size }))

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants'
 import { useTranslation } from 'react-i18next'
 import Icon from '../../components/Icon'
+import IconBadge from '../../components/IconBadge'
 import { openLink } from '../../components/openLink'
 import PlusSettingsGroup from '../../components/plus/PlusSettingsGroup'
 import Row from '../../components/Row'
@@ -28,11 +29,13 @@ const SettingsScreen = () => {
       <RowGroup title={t('settings.groups.about')}>
         <Row
           role="link"
+          leading={<IconBadge name="shield-checkmark-outline" />}
           title={t('settings.privacy')}
           trailing={<Icon name="open-outline" size={18} color="textMuted" />}
           onPress={() => openLink(config.privacyUrl)}
         />
         <Row
+          leading={<IconBadge name="information-circle-outline" />}
           title={t('settings.version')}
           value={Constants.expoConfig?.version}
         />

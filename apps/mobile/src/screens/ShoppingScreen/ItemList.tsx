@@ -12,6 +12,7 @@ import VirtualList from '../../components/VirtualList'
 import type { ShoppingList } from '../../database/shopping/shoppingList'
 import type { CalendarDay } from '../../domain/calendar'
 import { groupItems } from '../../domain/shopping/sections'
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight'
 import ItemRow from './ItemRow'
 import ListProgress from './ListProgress'
 import type { OpenSheet } from './ShoppingSheet'
@@ -29,23 +30,27 @@ const FIXED_SCROLL_OFFSET = { disabled: true }
 
 const EmptyList = ({ weekStart }: Pick<Props, 'weekStart'>) => {
   const { t } = useTranslation()
+  const styles = useStyles()
   const navigation = useNavigation()
+  const isCompactHeight = useIsCompactHeight()
   return (
-    <EmptyState
-      icon="cart-outline"
-      title={t('shopping.empty.title')}
-      message={t('shopping.empty.message')}
-    >
-      <Button
-        label={t('shopping.empty.action')}
-        onPress={() =>
-          navigation.navigate('Tabs', {
-            screen: 'Planner',
-            params: { weekStart },
-          })
-        }
-      />
-    </EmptyState>
+    <View style={!isCompactHeight && styles.empty}>
+      <EmptyState
+        icon="cart-outline"
+        title={t('shopping.empty.title')}
+        message={t('shopping.empty.message')}
+      >
+        <Button
+          label={t('shopping.empty.action')}
+          onPress={() =>
+            navigation.navigate('Tabs', {
+              screen: 'Planner',
+              params: { weekStart },
+            })
+          }
+        />
+      </EmptyState>
+    </View>
   )
 }
 

@@ -7,6 +7,7 @@ import Text from '../../components/Text'
 import { isUnpriced } from '../../domain/shopping/itemCost'
 import {
   formatItem,
+  formatItemAmount,
   type ShoppingItem,
 } from '../../domain/shopping/shoppingItem'
 
@@ -29,7 +30,9 @@ const UnpricedItemsSheet = ({ items, onSelect, onClose }: Props) => {
         {unpricedItems.map((item) => (
           <Row
             key={item.id}
-            title={formatItem(item)}
+            title={item.name}
+            value={formatItemAmount(item)}
+            accessibilityLabel={formatItem(item)}
             onPress={() => onSelect(item.id)}
           />
         ))}

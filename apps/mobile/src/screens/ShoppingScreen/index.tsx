@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import ListFallback from '../../components/ListFallback'
 import { useWeekSelection } from '../../components/plan/useWeekSelection'
 import WeekScreen from '../../components/plan/WeekScreen'
 import QueryFallback from '../../components/QueryFallback'
@@ -41,7 +42,9 @@ const ShoppingScreen = ({
           onOpenSheet={setSheet}
         />
       ) : (
-        <QueryFallback query={query} />
+        <ListFallback>
+          <QueryFallback query={query} />
+        </ListFallback>
       )}
       {sheet && (
         <ShoppingSheet

@@ -26,6 +26,7 @@ export const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingBottom: FLOATING_BUTTON_CLEARANCE,
   },
+  empty: { paddingTop: 3 * SPACING.xxl },
   progress: { marginTop: -SPACING.xs },
   progressLabels: {
     paddingVertical: SPACING.md,

@@ -18,7 +18,13 @@ const CelebrationSheet = ({ book, onClose }: Props) => {
   const { t } = useTranslation()
   const { formatMoney } = useFormat()
   return (
-    <Sheet title={t('savings.book.celebration.title')} onClose={onClose}>
+    <Sheet
+      title={t('savings.book.celebration.title')}
+      onClose={onClose}
+      footer={
+        <Button label={t('savings.book.celebration.close')} onPress={onClose} />
+      }
+    >
       <View aria-hidden style={styles.celebrationArt}>
         <Confetti />
         <IconBadge name="gift" size={104} />
@@ -32,11 +38,6 @@ const CelebrationSheet = ({ book, onClose }: Props) => {
           amount: formatMoney(book.savings),
         })}
       </Text>
-      <Button
-        label={t('savings.book.celebration.close')}
-        onPress={onClose}
-        style={styles.celebrationButton}
-      />
     </Sheet>
   )
 }

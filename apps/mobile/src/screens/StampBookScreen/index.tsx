@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import IconBadge from '../../components/IconBadge'
+import ListFallback from '../../components/ListFallback'
 import QueryFallback from '../../components/QueryFallback'
 import Row from '../../components/Row'
 import RowGroup from '../../components/RowGroup'
@@ -97,7 +98,9 @@ const StampBookScreen = () => {
           ]}
         />
       ) : (
-        <QueryFallback query={bookQuery} />
+        <ListFallback>
+          <QueryFallback query={bookQuery} />
+        </ListFallback>
       )}
       {celebratedBook && (
         <CelebrationSheet

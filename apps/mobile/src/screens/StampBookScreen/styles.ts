@@ -24,7 +24,6 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  celebrationButton: { marginTop: SPACING.sm },
   confettiPiece: {
     position: 'absolute',
     width: 7,
