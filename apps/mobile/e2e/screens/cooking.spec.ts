@@ -112,8 +112,20 @@ test('a long recipe', async ({ app, capture }) => {
   await app.tap('Start 3 h 30 min timer')
   await capture('cook-long-timers', VARIANTS)
 
+  await app.tap(/^Timer, /)
+  await app.tap(/^Pause 1 h timer/)
+  await app.tap(/^Pause 3 h 30 min timer/)
+  await capture('timers-sheet-long', VARIANTS)
+  await app.tap(/^Resume 1 h timer/)
+  await app.tap(/^Resume 3 h 30 min timer/)
+  await closeSheet(app)
+
   await app.tap('Ingredients')
   await capture('cook-long-ingredients', VARIANTS)
+
+  await advanceClock(app, 4 * 3600)
+  await expect(app.getText("Time's up")).toBeVisible()
+  await capture('timers-finished-over-sheet', VARIANTS)
 })
 
 test('a recipe that cannot be cooked', async ({ app, page, capture }) => {

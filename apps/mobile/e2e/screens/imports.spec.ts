@@ -37,6 +37,15 @@ test('import from URL', async ({ app, capture }) => {
   await capture('import-failed', { hasVariants: true })
 })
 
+test('import without the server', async ({ app, capture, page }) => {
+  await page.route('**/import', (route) => route.abort())
+  await app.navigate('ImportRecipe')
+  await app.fill('Recipe link', getSamplePageUrl('no-recipe'))
+  await app.tap('Import recipe')
+  await expect(app.getText(/^We couldn't reach our server/)).toBeVisible()
+  await capture('import-server-unreachable')
+})
+
 test('a link that was already imported', async ({ app, capture }) => {
   await app.navigate('CollectionImport')
   await app.pickFile('Choose a file', toUploadedFile(encodePaprikaRecipe()))

@@ -8,7 +8,7 @@ for (const [name, options] of Object.entries({
   'insights-jpy': { sampleSet: 'typical', locale: JAPANESE_LOCALE },
 })) {
   test(name, async ({ app, capture }) => {
-    const hasVariants = !options.locale
+    const hasVariants = options.locale !== GERMAN_LOCALE
     await app.launchOnboarded(options)
     await app.navigate('Insights')
     await expect(app.getText('Meals cooked')).toBeVisible()

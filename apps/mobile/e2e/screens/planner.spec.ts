@@ -32,7 +32,7 @@ test('planner with every slot', async ({ app, capture, page }) => {
   await app.tap('Planner options')
   await app.tap('Breakfast')
   await app.tap('Lunch')
-  await capture('planner-options')
+  await capture('planner-options', { hasVariants: true })
   await page.mouse.click(100, 100)
   await expect(page.getByRole('dialog')).toBeHidden()
   await capture('planner-long', { hasVariants: true })

@@ -74,7 +74,7 @@ test('the detail', async ({ app, capture }) => {
   await openDetail(app, /^Chickpea curry/)
   await capture('recipe-detail', { hasVariants: true })
   await scrollTo(app.getText('Notes'))
-  await capture('recipe-detail-steps')
+  await capture('recipe-detail-steps', { hasVariants: true })
   await app.tap('More actions')
   await capture('recipe-actions-sheet')
   await app.tap('Delete recipe')
@@ -115,12 +115,12 @@ test('the editor', async ({ app, page, capture }) => {
   await app.tap('Move 1 lime')
   await capture('recipe-editor-reorder', { hasVariants: true })
   await scrollTo(app.getControl(/^Edit step 1/))
-  await capture('recipe-editor-steps')
+  await capture('recipe-editor-steps', { hasVariants: true })
   await app.tap(/^Edit step 2/)
   await capture('recipe-editor-step-sheet')
   await app.tap('Done')
   await scrollTo(app.getField('Source link'))
-  await capture('recipe-editor-tags')
+  await capture('recipe-editor-tags', { hasVariants: true })
 })
 
 test('an imported draft with a photo', async ({ app, page, capture }) => {
@@ -134,7 +134,7 @@ test('an imported draft with a photo', async ({ app, page, capture }) => {
   await capture('recipe-editor-draft')
   await app.tap('Save recipe')
   await expect(app.getControl('Add prices')).toBeVisible()
-  await capture('recipe-detail-photo')
+  await capture('recipe-detail-photo', { hasVariants: true })
 })
 
 test('long content', async ({ app, capture }) => {
@@ -151,7 +151,7 @@ test('long content', async ({ app, capture }) => {
 test('yen', async ({ app, capture }) => {
   await openRecipes(app, { sampleSet: 'long', locale: JAPANESE_LOCALE })
   await openDetail(app, /^Chickpea curry/)
-  await capture('recipe-detail-jpy')
+  await capture('recipe-detail-jpy', { hasVariants: true })
 })
 
 test('ingredient prices', async ({ app, capture }) => {

@@ -1,6 +1,6 @@
 import { GERMAN_LOCALE, JAPANESE_LOCALE } from '../support/environment'
 import { expect, test } from '../support/fixtures'
-import { fillMeal, logMeal } from '../support/meals'
+import { fillMeal, logMeal, swipeLeft } from '../support/meals'
 
 const WITH_VARIANTS = { hasVariants: true }
 
@@ -52,8 +52,13 @@ test('Home and Log Meal with meals', async ({ app, capture }) => {
   await capture('log-meal', WITH_VARIANTS)
 
   await app.tap('Recipe, Pad thai')
-  await capture('log-meal-recipe-picker')
+  await capture('log-meal-recipe-picker', { hasVariants: true })
 
+  await app.fill('Search recipes or ingredients', 'durian')
+  await expect(app.getText('No recipes match')).toBeVisible()
+  await capture('log-meal-recipe-picker-no-match')
+
+  await app.fill('Search recipes or ingredients', 'greek')
   await app.tap(/^Greek salad/)
   await expect(app.getText('The recipe has no full cost yet')).toBeVisible()
   await capture('log-meal-partial-cost')
@@ -64,7 +69,7 @@ test('Home and Log Meal with meals', async ({ app, capture }) => {
   await app.tap('Use Miso salmon')
   await app.tap('Save meal')
   await expect(app.getText(/^You saved/)).toBeVisible()
-  await capture('home-saved-toast')
+  await capture('home-saved-toast', { hasVariants: true })
 })
 
 test('History and Stamp Book with meals', async ({ app, capture }) => {
@@ -82,13 +87,20 @@ test('History and Stamp Book with meals', async ({ app, capture }) => {
   await app.fill('Search meals', 'sushi')
   await capture('history-no-match')
   await app.fill('Search meals', 'pad')
-  await capture('history-search')
+  await capture('history-search', { hasVariants: true })
 
   await app.tap(/^Pad thai, Yesterday/)
-  await capture('log-meal-edit')
+  await capture('log-meal-edit', { hasVariants: true })
   await app.tap('Delete meal')
   await expect(app.getText('Deleted Pad thai')).toBeVisible()
   await capture('history-deleted-toast')
+})
+
+test('a swiped meal in History', async ({ app, capture, page }) => {
+  await app.launchOnboarded({ sampleSet: 'typical' })
+  await openHistory(app)
+  await swipeLeft(page, app.getControl(/^Pad thai, Yesterday/))
+  await capture('history-swiped')
 })
 
 test('savings with long content', async ({ app, capture }) => {

@@ -25,7 +25,7 @@ test('shopping list', async ({ app, capture, page }) => {
   await capture('shopping-basket', { hasVariants: true })
   await scrollToEnd(page)
   await app.tap(/^Always have/)
-  await capture('shopping-staples')
+  await capture('shopping-staples', { hasVariants: true })
 })
 
 test('shopping list with long content', async ({ app, capture }) => {
@@ -33,7 +33,7 @@ test('shopping list with long content', async ({ app, capture }) => {
   await app.tap('Shopping')
   await capture('shopping-long', { hasVariants: true })
   await app.tap(/^At least/)
-  await capture('shopping-unpriced')
+  await capture('shopping-unpriced', { hasVariants: true })
 })
 
 test('manual items', async ({ app, capture, page }) => {
@@ -52,8 +52,9 @@ test('manual items', async ({ app, capture, page }) => {
   await capture('shopping-complete')
 
   await app.tap('Options for oat milk 2 l')
-  await app.fill('Item', '3 l oat milk')
   await capture('shopping-manual-item')
+  await app.fill('Item', '3 l oat milk')
+  await capture('shopping-manual-item-edited')
   await app.tap(/^Add a price, /)
   await capture('shopping-price')
 })

@@ -8,12 +8,18 @@ const OUTPUT_DIRECTORY = '../../screenshots'
 const SETTLE_MS = 400
 
 const PHONE_INSETS = { top: 47, bottom: 34 }
+const SMALL_PHONE_INSETS = { top: 20, bottom: 0 }
 
-export const simulateSafeArea = async (page) => {
-  const session = await page.context().newCDPSession(page)
-  await session.send('Emulation.setSafeAreaInsetsOverride', {
-    insets: PHONE_INSETS,
-  })
+/** An override belongs to the CDP session that set it, so each page keeps one. */
+const sessionsByPage = new WeakMap()
+
+export const simulateSafeArea = async (page, insets = PHONE_INSETS) => {
+  if (!sessionsByPage.has(page)) {
+    sessionsByPage.set(page, await page.context().newCDPSession(page))
+  }
+  await sessionsByPage
+    .get(page)
+    .send('Emulation.setSafeAreaInsetsOverride', { insets })
 }
 
 export const expectAccessible = async (page, stateName) => {
@@ -26,7 +32,7 @@ export const expectAccessible = async (page, stateName) => {
 }
 
 /** Doubles text as a phone would, within the limits of theme/typography.ts. */
-const enlargeText = () => {
+export const enlargeText = () => {
   const elements = [
     ...document.querySelectorAll(
       '[dir="auto"], [dir="auto"] span, input, textarea'
@@ -68,7 +74,9 @@ export const writeScreenshots = async (page, stateName, hasVariants) => {
   await page.emulateMedia({ colorScheme: 'light' })
 
   await page.setViewportSize(SMALL_PHONE_VIEWPORT)
+  await simulateSafeArea(page, SMALL_PHONE_INSETS)
   await writeImage('small')
+  await simulateSafeArea(page)
   await page.setViewportSize(PHONE_VIEWPORT)
   await page.waitForTimeout(SETTLE_MS)
 
