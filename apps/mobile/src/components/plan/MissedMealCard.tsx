@@ -13,6 +13,7 @@ import Button from '../Button'
 import Card from '../Card'
 import DishTile from '../DishTile'
 import Text from '../Text'
+import { createUndoAction } from '../toast/createUndoAction'
 import { awaitWrite, showToast } from '../toast/showToast'
 import MoveEntrySheet from './MoveEntrySheet'
 import { useEntryNavigation } from './useEntryNavigation'
@@ -26,13 +27,13 @@ const MissedMealPrompt = ({ entry }: { entry: PlannedMeal }) => {
   const { id, title } = entry
 
   const writeIsSkipped = (isSkipped: boolean) =>
-    awaitWrite(updatePlanEntry({ id, isSkipped }))
+    updatePlanEntry({ id, isSkipped })
 
   const skipEntry = async (): Promise<void> => {
-    if (!(await writeIsSkipped(true))) return
+    if (!(await awaitWrite(writeIsSkipped(true)))) return
     showToast({
       title: t('planner.missed.skipped', { title }),
-      action: { label: t('common.undo'), onPress: () => writeIsSkipped(false) },
+      action: createUndoAction(() => writeIsSkipped(false)),
     })
   }
 

@@ -8,6 +8,7 @@ import {
   useRestoreMealMutation,
   useSaveMealMutation,
 } from '../../store/meals'
+import { createUndoAction } from '../toast/createUndoAction'
 import { awaitWrite, showToast } from '../toast/showToast'
 
 /** Each write reports its result to the cook and resolves to its success. */
@@ -23,26 +24,6 @@ export const useMealWrites = (): MealWrites => {
   const [saveMeal] = useSaveMealMutation()
   const [deleteMeal] = useDeleteMealMutation()
   const [restoreMeal] = useRestoreMealMutation()
-
-  /** A failed undo offers itself again, since nothing else can repeat it. */
-  const createUndoAction = (
-    startWrite: () => { unwrap(): Promise<unknown> },
-    successTitle: string
-  ) => {
-    const runUndo = async (): Promise<void> => {
-      try {
-        await startWrite().unwrap()
-        showToast({ title: successTitle })
-      } catch {
-        showToast({
-          tone: 'error',
-          title: t('savings.toast.undoFailed'),
-          action: { label: t('common.retry'), onPress: runUndo },
-        })
-      }
-    }
-    return { label: t('common.undo'), onPress: runUndo }
-  }
 
   return {
     saveMeal: async (input, isNew) => {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import Button from '../../components/Button'
 import PriceForm from '../../components/recipes/PriceForm'
 import Sheet from '../../components/Sheet'
+import { createUndoAction } from '../../components/toast/createUndoAction'
 import { awaitWrite, showToast } from '../../components/toast/showToast'
 import type { StoredPrice } from '../../database/prices/prices'
 import {
@@ -26,10 +27,7 @@ const PriceEditorSheet = ({ storedPrice, defaultName, onClose }: Props) => {
     onClose()
     showToast({
       title: t('prices.deleted'),
-      action: {
-        label: t('common.undo'),
-        onPress: () => awaitWrite(savePrice({ price })),
-      },
+      action: createUndoAction(() => savePrice({ price })),
     })
   }
 

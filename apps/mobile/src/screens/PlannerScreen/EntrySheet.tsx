@@ -9,6 +9,7 @@ import { useEntryNavigation } from '../../components/plan/useEntryNavigation'
 import { usePositionLabel } from '../../components/plan/usePositionLabel'
 import RowGroup from '../../components/RowGroup'
 import Sheet from '../../components/Sheet'
+import { createUndoAction } from '../../components/toast/createUndoAction'
 import { awaitWrite, showToast } from '../../components/toast/showToast'
 import { isOpenEntry, type PlannedMeal } from '../../domain/planner/planEntry'
 import {
@@ -57,10 +58,7 @@ const EntrySheet = ({
     onClose()
     showToast({
       title: t('planner.entry.removed', { title }),
-      action: {
-        label: t('common.undo'),
-        onPress: () => awaitWrite(restorePlanEntry(entry)),
-      },
+      action: createUndoAction(() => restorePlanEntry(entry)),
     })
   }
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { createUndoAction } from '../../components/toast/createUndoAction'
 import { awaitWrite, showToast } from '../../components/toast/showToast'
 import type { CalendarDay } from '../../domain/calendar'
 import {
@@ -29,10 +30,7 @@ export const useCopyLastWeek = (
     }
     showToast({
       title: t('planner.copy.copied', { count: copiedIds.length }),
-      action: {
-        label: t('common.undo'),
-        onPress: () => awaitWrite(deletePlanEntries(copiedIds)),
-      },
+      action: createUndoAction(() => deletePlanEntries(copiedIds)),
     })
   }
 }

@@ -7,6 +7,7 @@ import ActionRow from '../../components/ActionRow'
 import Row from '../../components/Row'
 import RowGroup from '../../components/RowGroup'
 import Sheet from '../../components/Sheet'
+import { createUndoAction } from '../../components/toast/createUndoAction'
 import { awaitWrite, showToast } from '../../components/toast/showToast'
 import { getPricedAmount } from '../../domain/shopping/itemCost'
 import {
@@ -51,22 +52,25 @@ const ItemSheet = ({ item, onChooseAisle, onSetPrice, onClose }: Props) => {
     leaveSheet()
   }
 
-  const closeWithUndo = (title: string, onUndo: () => unknown): void => {
+  const closeWithUndo = (
+    title: string,
+    startUndo: Parameters<typeof createUndoAction>[0]
+  ): void => {
     onClose()
-    showToast({ title, action: { label: t('common.undo'), onPress: onUndo } })
+    showToast({ title, action: createUndoAction(startUndo) })
   }
 
   const markAsStaple = async (): Promise<void> => {
     if (!(await awaitWrite(addStaple({ nameKey, name })))) return
     closeWithUndo(t('shopping.staples.added', { name }), () =>
-      awaitWrite(deleteStaple(nameKey))
+      deleteStaple(nameKey)
     )
   }
 
   const deleteItem = async (record: ManualItemRecord): Promise<void> => {
     if (!(await awaitWrite(deleteManualItem(record.id)))) return
     closeWithUndo(t('shopping.item.deleted', { name }), () =>
-      awaitWrite(saveManualItem(record))
+      saveManualItem(record)
     )
   }
 
