@@ -39,10 +39,13 @@ const launchApp = async (services) => {
     store: probe.store,
     navigate: (...args) => act(async () => probe.navigation.navigate(...args)),
     goBack: () => act(async () => probe.navigation.goBack()),
+    getRouteNames: () =>
+      probe.navigation.getRootState().routes.map(({ name }) => name),
     /** Kills the app and launches it again on the same storage. */
-    restart: async () => {
+    restart: async (changeStorage = async (_services) => {}) => {
       await act(() => new Promise((resolve) => setTimeout(resolve, 50)))
       screen.unmount()
+      await changeStorage(services)
       return launchApp(services)
     },
   }

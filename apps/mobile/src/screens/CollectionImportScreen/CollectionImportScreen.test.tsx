@@ -38,6 +38,17 @@ test('says why a file of another kind is refused', async () => {
   await expectText(/isn't a Paprika or Mela export/)
 })
 
+test('says how to continue after a failed write', async () => {
+  const { services, navigate } = await renderApp()
+  services.filePicker.pickFile.mockResolvedValue(
+    createPickedFile('Export.paprikarecipes', encodePaprikaCollection(['Dal']))
+  )
+  await navigate('CollectionImport')
+  services.databaseFile.connection.failWriteAfter(1)
+  await press('Choose a file')
+  await expectText(/^A recipe couldn't be saved/)
+})
+
 test('deletes its copy of the file', async () => {
   const file = await chooseFile(encodePaprikaCollection(['Dal']))
   await screen.findByText('1 recipe imported')

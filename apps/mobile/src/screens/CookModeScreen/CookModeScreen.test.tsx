@@ -58,7 +58,7 @@ describe('steps', () => {
     await expectText('Step 2 of 3')
   })
 
-  test('a swipe to the left moves on', async () => {
+  test('a swipe to the left shows the next step', async () => {
     await openCookMode()
     await swipePage(-120)
     await expectText('Step 2 of 3')
@@ -93,7 +93,7 @@ describe('steps', () => {
     const params = { servings: 5, planEntryId: 'entry' }
     await openCookMode({ recipe: { steps: ['Serve.'] }, params })
     await press('Finish')
-    await pressTwice('Log this meal')
+    await press('Log this meal')
     expect(mockRenderLogMeal).toHaveBeenLastCalledWith({
       recipeId: CURRY_ID,
       ...params,

@@ -1,10 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
-import {
-  findControl,
-  press,
-  pressTwice,
-  touchControl,
-} from '../../../test/actions'
+import { findControl, press, touchControl } from '../../../test/actions'
 import { expectText } from '../../../test/assertions'
 import { advanceClock, openCookMode } from '../../../test/cooking'
 import { setAppState } from '../../../test/renderApp'
@@ -23,7 +18,7 @@ const startStepTimer = async ({ permission = 'granted' } = {}) => {
   services.timerAlerts.setPermission(permission)
   const app = await openCookMode({ services })
   await press('Next')
-  await pressTwice('Start 10 min timer')
+  await press('Start 10 min timer')
   return { ...app, timerAlerts: services.timerAlerts }
 }
 
@@ -106,7 +101,7 @@ describe('counting down', () => {
 })
 
 describe('notifications', () => {
-  test('one is scheduled for the end of the timer', async () => {
+  test('a notification is scheduled for the end of the timer', async () => {
     const { services, timerAlerts } = await startStepTimer()
     expect(timerAlerts.getNotifications()).toEqual([
       expect.objectContaining({
@@ -127,7 +122,7 @@ describe('notifications', () => {
       'restoring a backup',
       (store) => act(async () => store.dispatch(backupRestored())),
     ],
-  ])('%s cancels it', async (_name, performAction) => {
+  ])('%s cancels the notification', async (_name, performAction) => {
     const { store, timerAlerts } = await startStepTimer()
     await performAction(store)
     await waitFor(() => expect(timerAlerts.getNotifications()).toEqual([]))
@@ -174,14 +169,14 @@ describe('ringing', () => {
     )
   })
 
-  test('Dismiss silences it', async () => {
+  test('Dismiss silences the alarm', async () => {
     const { timerAlerts } = await finishTimer()
     await press('Dismiss')
     expect(timerAlerts.isAlarmRinging()).toBe(false)
     expect(await findControl('Start 10 min timer')).toBeVisible()
   })
 
-  test('it can run for one more minute', async () => {
+  test('a finished timer can run for one more minute', async () => {
     await finishTimer()
     await press('1 more minute')
     await expectText('1:00')

@@ -13,7 +13,7 @@ const startVoice = async ({ configureSpeech = undefined, ...options } = {}) => {
   const services = await createServicesWithPlan({ tier: 'solo' })
   configureSpeech?.(services.speech)
   await openCookMode({ services, ...options })
-  await pressTwice('Cook by voice')
+  await press('Cook by voice')
   return services
 }
 
@@ -119,9 +119,21 @@ describe('session', () => {
     expect(screen.queryByTestId('lock-badge')).toBeNull()
   })
 
+  test('a double tap starts one session', async () => {
+    const services = await createServicesWithPlan({ tier: 'solo' })
+    await openCookMode({ services })
+    await pressTwice('Cook by voice')
+    expect(services.speech.isSessionActive()).toBe(true)
+    expect(services.speech.spokenTexts).toEqual([CURRY.steps[0]])
+  })
+
+  test('a free user sees a lock on the microphone', async () => {
+    await openCookMode()
+    expect(screen.getByTestId('lock-badge')).toBeVisible()
+  })
+
   test('a free user gets the paywall and no session', async () => {
     const { services } = await openCookMode()
-    expect(screen.getByTestId('lock-badge')).toBeVisible()
     await press('Cook by voice, needs Pennypot Plus')
     expect(
       await screen.findByRole('heading', { name: 'Pennypot Plus' })

@@ -42,12 +42,18 @@ test('pastes only the link from copied text', async () => {
   expect(screen.getByDisplayValue(PAGE_URL)).toBeVisible()
 })
 
-test('sends one request, with a scheme, for a double tap', async () => {
+test('sends one request for a double tap', async () => {
+  const { services } = await openImport()
+  holdResponse(services)
+  await pressTwice('Import recipe')
+  expect(services.network.fetch).toHaveBeenCalledTimes(1)
+})
+
+test('adds https to a link without a scheme', async () => {
   const { services } = await openImport('')
   holdResponse(services)
   await fillField('Recipe link', 'example.com/dal')
-  await pressTwice('Import recipe')
-  expect(services.network.fetch).toHaveBeenCalledTimes(1)
+  await press('Import recipe')
   expect(await services.network.fetch.mock.lastCall[0].json()).toEqual({
     url: 'https://example.com/dal',
   })
@@ -89,7 +95,7 @@ test('imports on a retry after the server was unreachable', async () => {
   await expectDisplayValue('Red lentil dal')
 })
 
-test('gives up after ten seconds', async () => {
+test('times out after ten seconds', async () => {
   const { services } = await openImport()
   holdResponse(services)
   const button = await findControl('Import recipe')

@@ -18,7 +18,7 @@ const openInsights = async (meals) => {
   await press(/Saved by cooking/i)
 }
 
-test('it opens on the total that Home shows', async () => {
+test('Insights opens on the total that Home shows', async () => {
   await openInsights(MEALS)
   await screen.findByText('Meals cooked')
   expect(screen.getByText('$60.00')).toBeVisible()

@@ -7,7 +7,7 @@ import {
   pressInAlert,
   pressTwice,
 } from '../../../test/actions'
-import { expectText } from '../../../test/assertions'
+import { expectControl, expectText } from '../../../test/assertions'
 import { saveTestRecipe } from '../../../test/recipeFixtures'
 import { renderApp } from '../../../test/renderApp'
 import { dragSheetAway } from '../../../test/sheetActions'
@@ -153,14 +153,18 @@ test('dragging a sheet away keeps what was typed', async () => {
   expect(await findControl('Edit step 1, Simmer.')).toBeVisible()
 })
 
-test('dragging away an invalid ingredient applies its valid fields and names the error', async () => {
-  await openEditor({ ingredients: ['1 leek'] })
-  await press('Edit 1 leek')
-  await fillField('Quantity', 'lots')
-  await fillField('Name', 'lime')
-  await dragSheetAway()
-  expect(await findControl('Edit 1 lime')).toBeVisible()
-  await expectText(/^Use a number/)
+describe('dragging away an invalid ingredient', () => {
+  beforeEach(async () => {
+    await openEditor({ ingredients: ['1 leek'] })
+    await press('Edit 1 leek')
+    await fillField('Quantity', 'lots')
+    await fillField('Name', 'lime')
+    await dragSheetAway()
+  })
+
+  test('applies its valid fields', () => expectControl('Edit 1 lime'))
+
+  test('names the error', () => expectText(/^Use a number/))
 })
 
 test('an ingredient can be removed', async () => {

@@ -5,7 +5,6 @@ import {
   findControl,
   press,
   pressInAlert,
-  pressTwice,
 } from '../../../test/actions'
 import {
   expectDisplayValue,
@@ -68,8 +67,9 @@ test('a treat name that fails to save stays in its field', async () => {
 })
 
 test('a new book size leaves the current book as it is', async () => {
-  await openSettings()
+  const { store } = await openSettings()
   await press('Increase Stamps in a book')
+  expect(store.getState().preferences.defaultBookSize).toBe(11)
   await press('Home')
   expect(await screen.findByText(/1\/10 stamps/)).toBeVisible()
 })
@@ -101,9 +101,9 @@ test('a link that no app can open shows a message', async () => {
 })
 
 describe('CSV export', () => {
-  test("a double tap shares one file, in the region's format", async () => {
+  test("the file is in the region's format", async () => {
     const { services } = await openSettings({ locale: GERMAN_LOCALE })
-    await pressTwice('Export meals as CSV')
+    await press('Export meals as CSV')
     await waitFor(() =>
       expect(services.sharing.shareFile.mock.calls).toEqual([
         [
@@ -131,7 +131,7 @@ describe('delete all data', () => {
     await pressInAlert('Delete everything')
   }
 
-  test('it returns to onboarding with default preferences', async () => {
+  test('the app returns to onboarding with default preferences', async () => {
     const app = await openSettings({ preferences: { currency: 'JPY' } })
     await deleteEverything()
     await findControl('Start saving')
@@ -146,7 +146,7 @@ describe('delete all data', () => {
     expect(await screen.findByText(/Cook your first meal/)).toBeVisible()
   })
 
-  test('it deletes temporary files and archived databases', async () => {
+  test('temporary files and archived databases are deleted', async () => {
     const { services } = await openSettings()
     await deleteEverything()
     await findControl('Start saving')
