@@ -42,7 +42,7 @@ def extract_page_recipe(body: bytes, url: str, charset: str | None) -> Extracted
 
 
 def extract_generic_recipe(body: bytes, url: str, charset: str | None) -> ExtractedRecipe | None:
-    """Like `extract_page_recipe`, but treat every site as one that recipe-scrapers does not support."""
+    """Like `extract_page_recipe`, but treat every site as unknown to recipe-scrapers."""
     document = Document(body, charset)
     return _build_recipe(_read_page(document), document, url)
 
