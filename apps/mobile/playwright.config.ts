@@ -14,7 +14,6 @@ const exportCommand = process.env.E2E_SKIP_EXPORT ? '' : 'npm run export && '
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
-  retries: process.env.CI ? 1 : 0,
   workers: 2,
   timeout: 180_000,
   expect: { timeout: 15_000 },
