@@ -5,6 +5,11 @@ test('settings', async ({ app, capture }) => {
   await app.tap('Settings')
   await capture('settings', { hasVariants: true })
 
+  await app
+    .getControl(/^Treat, /)
+    .evaluate((row) => row.scrollIntoView({ block: 'start' }))
+  await capture('settings-stamp-book', { hasVariants: true })
+
   await app.tap(/^Treat, /)
   await capture('settings-treat', { hasVariants: true })
   await app.tap('Save')

@@ -44,6 +44,20 @@ test('the consent buttons need no scrolling on a small phone with large text', a
   await expect(app.getControl('Decline')).toBeInViewport({ ratio: 1 })
 })
 
+test('the consent sheet shows all of its text above the buttons', async ({
+  app,
+}) => {
+  await app.launchOnboarded()
+  await app.navigate('Preferences')
+  await app.tap('AI consent')
+
+  await expect(async () => {
+    const text = await app.getText(/^Our server also checks/).boundingBox()
+    const button = await app.getControl('Agree').boundingBox()
+    expect(text.y + text.height).toBeLessThan(button.y)
+  }).toPass({ timeout: 15_000 })
+})
+
 test('the recipe selector pages through a virtualised list', async ({
   app,
   page,

@@ -15,6 +15,7 @@ import {
   useEffect,
   useMemo,
   useRef,
+  useState,
   type ReactNode,
 } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -81,17 +82,9 @@ const Background = ({ style }: BottomSheetBackgroundProps) => (
 
 const Handle = () => <View style={useStyles().handle} />
 
-const Footer = (props: BottomSheetFooterProps) => {
-  const styles = useStyles()
-  const { bottom } = useSafeAreaInsets()
-  return (
-    <BottomSheetFooter {...props}>
-      <View style={[styles.footer, { paddingBottom: bottom + SPACING.md }]}>
-        {useContext(FooterContext)}
-      </View>
-    </BottomSheetFooter>
-  )
-}
+const Footer = (props: BottomSheetFooterProps) => (
+  <BottomSheetFooter {...props}>{useContext(FooterContext)}</BottomSheetFooter>
+)
 
 /**
  * A bottom sheet that is open while it is mounted. Its content renders in a
@@ -103,6 +96,7 @@ const Sheet = ({ title, onClose, isTall, footer, children }: Props) => {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const sheetRef = useRef<BottomSheet>(null)
+  const [footerHeight, setFooterHeight] = useState(0)
   const isFocused = useIsFocused()
   useModalRegistration(isFocused)
 
@@ -132,12 +126,24 @@ const Sheet = ({ title, onClose, isTall, footer, children }: Props) => {
     return () => subscription.remove()
   }, [isFocused])
 
+  const paddingBottom = SPACING.lg + (footer ? footerHeight : insets.bottom)
   const content = (
-    <View style={[styles.content, isTall && styles.tallContent]}>
+    <View
+      style={[styles.content, isTall ? styles.tallContent : { paddingBottom }]}
+    >
       <Text role="heading" variant="section">
         {title}
       </Text>
       <IsInSheetContext value>{children}</IsInSheetContext>
+    </View>
+  )
+
+  const footerBar = (
+    <View
+      style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+    >
+      {footer}
     </View>
   )
 
@@ -153,7 +159,7 @@ const Sheet = ({ title, onClose, isTall, footer, children }: Props) => {
         exiting={FadeOut.duration(150)}
         style={[StyleSheet.absoluteFill, !isFocused && styles.hidden]}
       >
-        <FooterContext value={footer}>
+        <FooterContext value={footerBar}>
           <BottomSheet
             ref={sheetRef}
             accessible={false}
@@ -177,12 +183,8 @@ const Sheet = ({ title, onClose, isTall, footer, children }: Props) => {
               content
             ) : (
               <BottomSheetScrollView
-                enableFooterMarginAdjustment={!!footer}
                 tabIndex={0}
                 keyboardShouldPersistTaps="handled"
-                contentContainerStyle={{
-                  paddingBottom: SPACING.lg + (footer ? 0 : insets.bottom),
-                }}
               >
                 {content}
               </BottomSheetScrollView>

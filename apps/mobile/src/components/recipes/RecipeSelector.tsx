@@ -1,11 +1,13 @@
 import { memo, useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import {
   DEFAULT_RECIPE_FILTER,
   type RecipeSummary,
 } from '../../domain/recipes/recipe'
 import { useRecipeFormat } from '../../hooks/useRecipeFormat'
 import { useListRecipesInfiniteQuery } from '../../store/recipes'
+import { SPACING } from '../../theme/metrics'
 import DishTile from '../DishTile'
 import EmptyState from '../EmptyState'
 import Icon from '../Icon'
@@ -13,6 +15,7 @@ import QueryFallback from '../QueryFallback'
 import Row from '../Row'
 import SearchField from '../SearchField'
 import SheetList from '../SheetList'
+import Text from '../Text'
 
 interface RowProps {
   recipe: RecipeSummary
@@ -81,7 +84,9 @@ const RecipeSelector = ({
         message={t('recipes.empty.picker')}
       />
     ) : (
-      <EmptyState icon="search-outline" title={t('recipes.noMatches.title')} />
+      <Text color="textMuted" align="center" style={styles.noMatches}>
+        {t('recipes.noMatches.title')}
+      </Text>
     )
 
   return (
@@ -115,3 +120,5 @@ const RecipeSelector = ({
 }
 
 export default RecipeSelector
+
+const styles = StyleSheet.create({ noMatches: { padding: SPACING.xl } })

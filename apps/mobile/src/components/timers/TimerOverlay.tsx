@@ -14,7 +14,7 @@ import { createStyleHook } from '../../theme/theme'
 import Button from '../Button'
 import IconBadge from '../IconBadge'
 import Text from '../Text'
-import { formatTimerSummary } from './timerText'
+import { formatTimerLength, formatTimerSummary } from './timerText'
 import { useTimerAlerts } from './useTimerAlerts'
 
 /** Covers the top of any screen while a finished timer awaits dismissal. */
@@ -53,9 +53,13 @@ const TimerOverlay = () => {
               key={timer.id}
               variant="caption"
               color="textMuted"
-              numberOfLines={2}
+              numberOfLines={finishedTimers.length > 1 ? 1 : 2}
             >
-              {formatTimerSummary(timer)}
+              {t('cook.timers.stepFirstSummary', {
+                step: timer.stepIndex + 1,
+                duration: formatTimerLength(timer.durationSeconds),
+                title: timer.recipeTitle,
+              })}
             </Text>
           ))}
         </View>

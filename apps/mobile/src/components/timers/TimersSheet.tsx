@@ -7,7 +7,6 @@ import Button from '../Button'
 import Sheet from '../Sheet'
 import Text from '../Text'
 import TimerBar from './TimerBar'
-import { formatTimerSource } from './timerText'
 
 interface Props {
   /** The recipe on screen, which needs no link. */
@@ -30,8 +29,11 @@ const TimersSheet = ({ recipeId, onClose }: Props) => {
       {timers.map((timer) => (
         <View key={timer.id}>
           <View style={styles.heading}>
-            <Text variant="callout" numberOfLines={2} style={styles.source}>
-              {formatTimerSource(timer)}
+            <Text variant="callout" numberOfLines={1} style={styles.source}>
+              {t('cook.timers.stepFirstSource', {
+                step: timer.stepIndex + 1,
+                title: timer.recipeTitle,
+              })}
             </Text>
             {timer.recipeId !== recipeId && (
               <Button

@@ -57,6 +57,7 @@ const CollectionImportScreen = ({
     <Screen
       header={header}
       isScrollable={false}
+      hasFooterDivider={report.failures.length > 0}
       footer={
         <>
           {hasRecipes && (

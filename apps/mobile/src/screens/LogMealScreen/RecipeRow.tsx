@@ -33,7 +33,7 @@ const RecipeRow = ({ form, linkRecipe, unlinkRecipe }: Props) => {
               recipe && (
                 <Button
                   isCompact
-                  variant="neutral"
+                  variant="secondary"
                   label={t('savings.form.unlinkRecipe')}
                   onPress={() => {
                     setIsPicking(false)
