@@ -1,4 +1,5 @@
 import { preventAutoHideAsync } from 'expo-splash-screen'
+import { StatusBar } from 'expo-status-bar'
 import type { ReactNode } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { I18nextProvider } from 'react-i18next'
@@ -32,6 +33,7 @@ const App = ({ services, children }: Props) => {
           <I18nextProvider i18n={i18n}>
             <ServicesContext value={services}>
               <ThemeContext value={systemTheme}>
+                <StatusBar style="auto" />
                 <ErrorBoundary
                   FallbackComponent={CrashScreen}
                   onError={services.crashReports.reportRenderError}

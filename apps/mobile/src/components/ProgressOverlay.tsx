@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native'
+import { useAndroidBack } from '../hooks/useAndroidBack'
 import { SPACING } from '../theme/metrics'
 import Card from './Card'
 import { useModalRegistration } from './ModalHost'
@@ -15,6 +16,7 @@ interface Props {
 /** Blocks the screen while bulk work that cannot be cancelled runs. */
 const ProgressOverlay = ({ title, progress }: Props) => {
   useModalRegistration(progress !== null)
+  useAndroidBack(progress !== null)
   if (progress === null) return null
   return (
     <Portal>

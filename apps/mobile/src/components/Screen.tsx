@@ -44,7 +44,7 @@ const Screen = ({
   children,
 }: Props) => {
   const styles = useStyles()
-  const { top } = useSafeAreaInsets()
+  const { top, left, right } = useSafeAreaInsets()
   const bottom = useBottomInset()
   const [footerHeight, setFooterHeight] = useState(0)
   const [viewportHeight, setViewportHeight] = useState(0)
@@ -52,7 +52,12 @@ const Screen = ({
   const isOverflowing = contentHeight - viewportHeight > SPACING.lg
 
   return (
-    <View style={[styles.screen, { paddingTop: top }]}>
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: top, paddingLeft: left, paddingRight: right },
+      ]}
+    >
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView

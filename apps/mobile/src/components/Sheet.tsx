@@ -19,16 +19,10 @@ import {
   type ReactNode,
 } from 'react'
 import { useTranslation } from 'react-i18next'
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native'
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native'
 import Animated, { FadeOut } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useAndroidBack } from '../hooks/useAndroidBack'
 import { RADII, SPACING } from '../theme/metrics'
 import { createStyleHook } from '../theme/theme'
 import { useModalRegistration } from './ModalHost'
@@ -114,17 +108,7 @@ const Sheet = ({ title, onClose, isTall, footer, children }: Props) => {
 
   useEffect(() => Keyboard.dismiss(), [isFocused])
 
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !isFocused) return
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        sheetRef.current?.close()
-        return true
-      }
-    )
-    return () => subscription.remove()
-  }, [isFocused])
+  useAndroidBack(isFocused, () => sheetRef.current?.close())
 
   const paddingBottom = SPACING.lg + (footer ? footerHeight : insets.bottom)
   const content = (

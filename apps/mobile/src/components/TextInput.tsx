@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet'
 import { useContext, type Ref } from 'react'
 import {
+  Platform,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native'
@@ -29,7 +30,12 @@ const TextInput = ({ variant = 'body', style, ...props }: TextInputProps) => {
   return (
     <Input
       placeholderTextColor={colors.textMuted}
-      selectionColor={colors.accent}
+      cursorColor={colors.accent}
+      selectionHandleColor={colors.accent}
+      // iOS makes the highlight translucent; Android draws the colour as given.
+      selectionColor={
+        Platform.OS === 'android' ? `${colors.accent}55` : colors.accent
+      }
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       textAlignVertical={props.multiline ? 'top' : 'center'}

@@ -39,8 +39,12 @@ const GLYPH_PATTERNS = DISH_GLYPHS.flatMap((glyph) => {
     : [{ glyph, pattern: new RegExp(`\\b(?:${keywords})(?:e?s)?\\b`) }]
 })
 
+const findGlyph = (text: string): DishGlyph | undefined =>
+  GLYPH_PATTERNS.find(({ pattern }) => pattern.test(text))?.glyph
+
+/** The words after "with" name a side, which decides only if the rest does not. */
 export const getDishGlyph = (title: string): DishGlyph => {
   const foldedTitle = foldText(title)
-  const match = GLYPH_PATTERNS.find(({ pattern }) => pattern.test(foldedTitle))
-  return match?.glyph ?? DEFAULT_GLYPH
+  const mainDish = foldedTitle.replace(/ with .*/, '')
+  return findGlyph(mainDish) ?? findGlyph(foldedTitle) ?? DEFAULT_GLYPH
 }

@@ -16,7 +16,8 @@ export const useCookSessionResume = (): void => {
     const timeoutId = setTimeout(() => {
       // A link that launched the app has already put its own screen on top.
       if (navigation.isFocused()) {
-        navigation.navigate('CookMode', { recipeId: session.recipeId })
+        const { recipeId, planEntryId } = session
+        navigation.navigate('CookMode', { recipeId, planEntryId })
       }
     })
     return () => clearTimeout(timeoutId)

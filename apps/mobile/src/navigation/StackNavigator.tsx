@@ -62,7 +62,11 @@ const StackNavigator = () => {
           >
             <Stack.Screen name="LogMeal" component={LogMealScreen} />
             <Stack.Screen name="RecipeEditor" component={RecipeEditorScreen} />
-            <Stack.Screen name="CookMode" component={CookModeScreen} />
+            <Stack.Screen
+              name="CookMode"
+              component={CookModeScreen}
+              getId={({ params }) => params.recipeId}
+            />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
           </Stack.Group>
         </>

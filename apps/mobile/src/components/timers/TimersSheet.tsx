@@ -21,7 +21,12 @@ const TimersSheet = ({ recipeId, onClose }: Props) => {
 
   const openRecipe = (timerRecipeId: string): void => {
     onClose()
-    navigation.navigate('CookMode', { recipeId: timerRecipeId })
+    // Returns to that recipe's Cook Mode if it is open, else opens it on top.
+    navigation.navigate(
+      'CookMode',
+      { recipeId: timerRecipeId },
+      { pop: true, merge: true }
+    )
   }
 
   return (

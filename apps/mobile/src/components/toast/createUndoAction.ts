@@ -1,25 +1,16 @@
 import { i18n } from '../../locales/i18n'
-import { showToast, type Toast } from './showToast'
+import { runWriteWithRetry, type StartWrite } from './runWriteWithRetry'
+import type { Toast } from './showToast'
 
-/**
- * Creates a toast's Undo action for a database mutation. A failed undo offers
- * itself again, since nothing else can repeat it.
- */
+/** Creates a toast's Undo action for a database mutation. */
 export const createUndoAction = (
-  startWrite: () => { unwrap(): Promise<unknown> },
+  startWrite: StartWrite,
   successTitle?: string
-): Toast['action'] => {
-  const runUndo = async (): Promise<void> => {
-    try {
-      await startWrite().unwrap()
-      if (successTitle) showToast({ title: successTitle })
-    } catch {
-      showToast({
-        tone: 'error',
-        title: i18n.t('common.undoFailed'),
-        action: { label: i18n.t('common.retry'), onPress: runUndo },
-      })
-    }
-  }
-  return { label: i18n.t('common.undo'), onPress: runUndo }
-}
+): Toast['action'] => ({
+  label: i18n.t('common.undo'),
+  onPress: () =>
+    runWriteWithRetry(startWrite, {
+      failure: i18n.t('common.undoFailed'),
+      success: successTitle,
+    }),
+})

@@ -100,6 +100,16 @@ describe('steps', () => {
     })
   })
 
+  test('a plan entry that was left on the first step is not logged later', async () => {
+    const params = { planEntryId: 'entry' }
+    const app = await openCookMode({ recipe: { steps: ['Serve.'] }, params })
+    await press('Close')
+    await app.navigate('CookMode', { recipeId: CURRY_ID })
+    await press('Finish')
+    await press('Log this meal')
+    expect(mockRenderLogMeal.mock.lastCall[0].planEntryId).toBeUndefined()
+  })
+
   test('a recipe without steps can still be logged', async () => {
     await openCookMode({ recipe: { steps: [] } })
     expect(await findControl('Log this meal')).toBeVisible()

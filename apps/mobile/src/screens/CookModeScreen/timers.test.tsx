@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { createDraft } from '../../../dev/sampleData/sampleRecipes'
 import { findControl, press, touchControl } from '../../../test/actions'
 import { expectText } from '../../../test/assertions'
 import { advanceClock, openCookMode } from '../../../test/cooking'
@@ -6,6 +7,7 @@ import { setAppState } from '../../../test/renderApp'
 import { createTestServices } from '../../../test/testServices'
 import { deleteAllData } from '../../store/deleteAllData'
 import { backupRestored } from '../../store/lifecycle'
+import { recipesApi } from '../../store/recipes'
 
 /** Opens step 2 and starts its 10-minute timer, on a clock that stands still. */
 const startStepTimer = async ({ permission = 'granted' } = {}) => {
@@ -97,6 +99,37 @@ describe('counting down', () => {
     await press(/^Timer, Curry/)
     await press('Open Curry')
     await expectText('Step 2 of 3')
+  })
+})
+
+describe("another recipe's timer", () => {
+  /** Cooks Dal while the timer of Curry runs, then opens and closes Curry. */
+  const visitCurryFromDal = async () => {
+    const app = await startStepTimer()
+    await press('Close')
+    const draft = createDraft({ title: 'Dal', steps: ['Rinse the lentils.'] })
+    await act(() =>
+      app.store.dispatch(
+        recipesApi.endpoints.saveRecipe.initiate({ id: 'dal', draft })
+      )
+    )
+    await app.navigate('CookMode', { recipeId: 'dal' })
+    await expectText('Rinse the lentils.')
+    await press(/^Timer, Curry/)
+    await press('Open Curry')
+    await expectText('Step 2 of 3')
+    await press('Close')
+    return app
+  }
+
+  test('closing its recipe returns to the one being cooked', async () => {
+    await visitCurryFromDal()
+    await expectText('Rinse the lentils.')
+  })
+
+  test('a kill afterwards resumes the one being cooked', async () => {
+    await (await visitCurryFromDal()).restart()
+    await expectText('Rinse the lentils.')
   })
 })
 

@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useState } from 'react'
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback, useMemo, useState } from 'react'
 import {
   resolveStepIndex,
   type CookSession,
@@ -18,8 +19,8 @@ const createSession = (
   options: CookOptions,
   savedSession?: CookSession
 ) => {
-  // Past the first step, the saved amounts are already in use.
-  const lockedServings = savedSession?.stepIndex ? savedSession.servings : null
+  // Past the first step, the saved amounts and plan entry are already in use.
+  const startedSession = savedSession?.stepIndex ? savedSession : undefined
   return {
     recipeId: recipe.id,
     stepIndex: 0,
@@ -27,11 +28,11 @@ const createSession = (
     checkedIngredientKeys: [] as string[],
     ...savedSession,
     servings:
-      lockedServings ??
+      startedSession?.servings ??
       options.servings ??
       savedSession?.servings ??
       recipe.servings,
-    planEntryId: options.planEntryId ?? savedSession?.planEntryId,
+    planEntryId: options.planEntryId ?? startedSession?.planEntryId,
   }
 }
 
@@ -43,9 +44,9 @@ export const useCookSession = (recipe: Recipe, options: CookOptions) => {
   )
   const [hasChangedStep, setHasChangedStep] = useState(false)
 
-  useEffect(() => {
-    dispatch(saveCookSession(session))
-  }, [dispatch, session])
+  useFocusEffect(
+    useCallback(() => dispatch(saveCookSession(session)), [dispatch, session])
+  )
 
   const updateSession = (changes: Partial<typeof session>): void =>
     setSession((current) => ({ ...current, ...changes }))

@@ -3,7 +3,8 @@ import { SPACING } from '../../theme/metrics'
 
 export const styles = StyleSheet.create({
   textArea: { minHeight: 66 },
-  stepText: { minHeight: 132 },
+  // A fixed height scrolls a long step, which would grow under the keyboard.
+  stepText: { height: 132 },
   // Cancels the screen's gap, so that the title sits on the field below it.
   emptyList: { marginBottom: -SPACING.md },
   reorderHint: { marginBottom: SPACING.sm },

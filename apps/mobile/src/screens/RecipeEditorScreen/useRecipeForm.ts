@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { useNavigation } from '@react-navigation/native'
+import { StackActions, useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -19,7 +19,6 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard'
 import { useRecipeFormat } from '../../hooks/useRecipeFormat'
 import { useSaveRecipeMutation } from '../../store/recipes'
 import { createRecipeSchema } from './recipeSchema'
-import { replaceWithDetail } from './replaceWithDetail'
 import { createRows, getRowValues } from './rows'
 
 const hasContent = (draft: RecipeDraft): boolean =>
@@ -91,9 +90,11 @@ export const useRecipeForm = (
       const mutation = saveRecipe({ id: initial.id, draft: editedDraft })
       if (!(await awaitWrite(mutation)) || !navigation.isFocused()) return
       allowLeaving()
-      if (recipeId === undefined)
-        navigation.dispatch(replaceWithDetail(initial.id))
-      else navigation.goBack()
+      navigation.dispatch(
+        recipeId === undefined
+          ? StackActions.replace('RecipeDetail', { recipeId: initial.id })
+          : StackActions.pop()
+      )
     }
   )
 

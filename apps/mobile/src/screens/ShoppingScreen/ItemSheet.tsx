@@ -8,6 +8,10 @@ import Row from '../../components/Row'
 import RowGroup from '../../components/RowGroup'
 import Sheet from '../../components/Sheet'
 import { createUndoAction } from '../../components/toast/createUndoAction'
+import {
+  runWriteWithRetry,
+  type StartWrite,
+} from '../../components/toast/runWriteWithRetry'
 import { awaitWrite, showToast } from '../../components/toast/showToast'
 import { getPricedAmount } from '../../domain/shopping/itemCost'
 import {
@@ -47,15 +51,14 @@ const ItemSheet = ({ item, onChooseAisle, onSetPrice, onClose }: Props) => {
   const saveLineAndLeave = async (leaveSheet: () => void): Promise<void> => {
     const line = collapseWhitespace(typedLineRef.current)
     if (item.source === 'manual' && line !== '') {
-      await awaitWrite(saveManualItem({ ...item.record, line }))
+      await runWriteWithRetry(() => saveManualItem({ ...item.record, line }), {
+        failure: t('common.saveFailed.title'),
+      })
     }
     leaveSheet()
   }
 
-  const closeWithUndo = (
-    title: string,
-    startUndo: Parameters<typeof createUndoAction>[0]
-  ): void => {
+  const closeWithUndo = (title: string, startUndo: StartWrite): void => {
     onClose()
     showToast({ title, action: createUndoAction(startUndo) })
   }

@@ -149,6 +149,16 @@ describe('manual items', () => {
     expect(await findControl('oat milk 1 l')).toBeVisible()
   })
 
+  test('an edit that fails as its sheet closes can be tried again', async () => {
+    const { services } = await openShopping()
+    await press(MILK_OPTIONS)
+    await fillField('Item', '1 l oat milk')
+    services.databaseFile.connection.failWriteAfter()
+    await dragSheetAway()
+    await press('Try again')
+    expect(await findControl('oat milk 1 l')).toBeVisible()
+  })
+
   test('pricing an edited item prices its new line', async () => {
     await openShopping()
     await press(MILK_OPTIONS)
