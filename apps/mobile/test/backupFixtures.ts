@@ -2,9 +2,12 @@ import { createDraft, insertPrices } from '../dev/sampleData/sampleRecipes'
 import { createBackup } from '../src/database/backup/createBackup'
 import { addPlanEntry } from '../src/database/planner/planEntries'
 import { insertRecipes } from '../src/database/recipes/writeRecipes'
-import { getCurrentBook, redeemBook } from '../src/database/savings/stampBooks'
+import {
+  getCurrentBook,
+  redeemBook,
+  startStampBook,
+} from '../src/database/savings/stampBooks'
 import * as schema from '../src/database/schema'
-import { startStampBook } from '../src/database/setup'
 import { addDays } from '../src/domain/calendar'
 import { DEFAULT_PREFERENCES } from '../src/domain/preferences'
 import { getTestNow, logTestMeal } from './mealFixtures'

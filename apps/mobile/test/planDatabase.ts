@@ -1,4 +1,4 @@
-import { startStampBook } from '../src/database/setup'
+import { startStampBook } from '../src/database/savings/stampBooks'
 import { getShoppingList } from '../src/database/shopping/shoppingList'
 import { formatItem } from '../src/domain/shopping/shoppingItem'
 import { getTestNow } from './mealFixtures'

@@ -6,7 +6,7 @@ import { useStore } from 'react-redux'
 import PreviewDialogHost from '../dev/preview/PreviewDialogHost'
 import App from '../src/App'
 import { openDatabase } from '../src/database/database'
-import { startStampBook } from '../src/database/setup'
+import { startStampBook } from '../src/database/savings/stampBooks'
 import { DEFAULT_PREFERENCES } from '../src/domain/preferences'
 import { createTestServices } from './testServices'
 

@@ -4,8 +4,11 @@ import {
   restoreMeal,
   saveMeal,
 } from '../src/database/savings/meals'
-import { getCurrentBook, redeemBook } from '../src/database/savings/stampBooks'
-import { startStampBook } from '../src/database/setup'
+import {
+  getCurrentBook,
+  redeemBook,
+  startStampBook,
+} from '../src/database/savings/stampBooks'
 import { getTestNow, logTestMeal } from './mealFixtures'
 import { openTestDatabase } from './testDatabase'
 

@@ -1,5 +1,5 @@
 import { deleteAllRecords } from '../../src/database/deleteAllRecords'
-import { startStampBook } from '../../src/database/setup'
+import { startStampBook } from '../../src/database/savings/stampBooks'
 import { applyChangedPrices } from '../../src/store/changedPrices'
 import { DATABASE_TAGS, databaseApi } from '../../src/store/databaseApi'
 import { preferencesChanged } from '../../src/store/preferences'

@@ -1,8 +1,8 @@
 import { openSqlJsConnection } from '../../test/sqlJsConnection'
 import { openTestDatabase } from '../../test/testDatabase'
 import { applyMigrations, NewerDatabaseError } from './migrate'
+import { hasStampBook, startStampBook } from './savings/stampBooks'
 import { stampBooks } from './schema'
-import { hasStampBook, startStampBook } from './setup'
 
 const startBook = (transaction) =>
   startStampBook(transaction, { size: 5, treatName: 'Secret' }, new Date())

@@ -4,7 +4,7 @@ import { openTestDatabase } from '../../test/testDatabase'
 import { addDays } from '../domain/calendar'
 import { getScopeRange } from '../domain/savings/insights'
 import { getInsights } from './insights'
-import { startStampBook } from './setup'
+import { startStampBook } from './savings/stampBooks'
 
 const TODAY = '2027-01-13'
 // Meals are logged a day ahead, as before a flight across the date line.

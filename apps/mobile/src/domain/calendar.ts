@@ -73,3 +73,5 @@ export const addMonths = (
 
 export const getMonthEnd = (month: CalendarMonth): CalendarDay =>
   addDays(getMonthStart(addMonths(month, 1)), -1)
+
+export const getDayOfMonth = (day: CalendarDay): number => Number(day.slice(8))

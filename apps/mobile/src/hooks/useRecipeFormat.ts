@@ -1,5 +1,7 @@
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
+import { formatTimerLength } from '../components/timers/timerText'
+import { SECONDS_PER_MINUTE } from '../domain/cooking/durationVocabulary'
 import type { CostTally } from '../domain/prices/ingredientPrice'
 import type { Recipe } from '../domain/recipes/recipe'
 import { isDietaryTag } from '../domain/recipes/tags'
@@ -21,12 +23,8 @@ export const useRecipeFormat = (): RecipeFormatters => {
 
   return useMemo(
     () => ({
-      formatDuration: (totalMinutes) => {
-        const hours = Math.floor(totalMinutes / 60)
-        const minutes = totalMinutes % 60
-        const style = hours === 0 ? 'minutes' : minutes === 0 ? 'hours' : 'both'
-        return t(`recipes.duration.${style}`, { hours, minutes })
-      },
+      formatDuration: (totalMinutes) =>
+        formatTimerLength(totalMinutes * SECONDS_PER_MINUTE),
       formatTag: (tag) =>
         isDietaryTag(tag) ? t(`common.dietaryTags.${tag}`) : tag,
       formatServingCost: ({ cost, servings }) =>

@@ -16,7 +16,7 @@ import PreferencesScreen from '../screens/PreferencesScreen'
 import RecipeDetailScreen from '../screens/RecipeDetailScreen'
 import RecipeEditorScreen from '../screens/RecipeEditorScreen'
 import StampBookScreen from '../screens/StampBookScreen'
-import { useGetIsOnboardedQuery } from '../store/setup'
+import { useGetIsOnboardedQuery } from '../store/onboarding'
 import type { StackParamList } from './routes'
 import TabNavigator from './TabNavigator'
 

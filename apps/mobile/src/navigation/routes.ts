@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 import type { CalendarDay } from '../domain/calendar'
 import type { RecipeDraft } from '../domain/recipes/recipe'
+import type { MealSource } from '../domain/savings/prefill'
 
 export type TabParamList = {
   Home: undefined
@@ -14,16 +15,7 @@ export type TabParamList = {
 export type StackParamList = {
   Onboarding: undefined
   Tabs: NavigatorScreenParams<TabParamList> | undefined
-  /** `mealId` edits a meal; the other parameters prefill a new one. */
-  LogMeal:
-    | {
-        mealId?: string
-        repeatMealId?: string
-        recipeId?: string
-        planEntryId?: string
-        servings?: number
-      }
-    | undefined
+  LogMeal: MealSource | undefined
   History: undefined
   Insights: undefined
   StampBook: undefined

@@ -2,10 +2,10 @@ import {
   getMealPrefill,
   listDishSuggestions,
   type MealPrefill,
-  type MealSource,
 } from '../database/savings/prefill'
 import { getCalendarDay } from '../domain/calendar'
 import type { DishSuggestion } from '../domain/savings/prefill'
+import type { MealSource } from '../domain/savings/prefill'
 import { databaseApi } from './databaseApi'
 
 const mealPrefillApi = databaseApi.injectEndpoints({

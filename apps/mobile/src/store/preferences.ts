@@ -1,6 +1,11 @@
 import { createAction, createReducer } from '@reduxjs/toolkit'
-import type { Weekday } from '../domain/calendar'
+import {
+  getWeekStart,
+  type CalendarDay,
+  type Weekday,
+} from '../domain/calendar'
 import { DEFAULT_PREFERENCES, type Preferences } from '../domain/preferences'
+import { useToday } from './device'
 import { useAppSelector } from './hooks'
 import type { RootState } from './store'
 
@@ -31,3 +36,6 @@ const selectFirstWeekday = (state: RootState): Weekday =>
 
 /** The one definition of the week for Home, Planner and Shopping. */
 export const useFirstWeekday = (): Weekday => useAppSelector(selectFirstWeekday)
+
+export const useCurrentWeekStart = (): CalendarDay =>
+  getWeekStart(useToday(), useFirstWeekday())

@@ -1,11 +1,11 @@
 import { View } from 'react-native'
 import type { CalendarDay } from '../../domain/calendar'
+import { getDayOfMonth } from '../../domain/calendar'
 import { useFormat } from '../../hooks/useFormat'
 import { useToday } from '../../store/device'
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics'
 import { createStyleHook } from '../../theme/theme'
 import Text from '../Text'
-import { getDayOfMonth } from './useWeekLabel'
 
 interface Props {
   day: CalendarDay

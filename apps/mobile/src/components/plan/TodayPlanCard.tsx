@@ -5,6 +5,7 @@ import { isOpenEntry, type PlannedMeal } from '../../domain/planner/planEntry'
 import { useFormat } from '../../hooks/useFormat'
 import { useToday } from '../../store/device'
 import { useGetDayPlanQuery } from '../../store/planner'
+import { useCurrentWeekStart } from '../../store/preferences'
 import { SPACING } from '../../theme/metrics'
 import Button from '../Button'
 import Card from '../Card'
@@ -15,7 +16,6 @@ import RowGroup from '../RowGroup'
 import Text from '../Text'
 import Touchable from '../Touchable'
 import { useEntryNavigation } from './useEntryNavigation'
-import { useCurrentWeekStart } from './useWeekLabel'
 
 interface OpenEntryCardProps {
   entry: PlannedMeal

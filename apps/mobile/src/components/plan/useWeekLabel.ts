@@ -2,25 +2,19 @@ import { useTranslation } from 'react-i18next'
 import {
   countDaysBetween,
   DAYS_PER_WEEK,
+  getDayOfMonth,
   getMonth,
   getWeekEnd,
-  getWeekStart,
   type CalendarDay,
 } from '../../domain/calendar'
 import { useFormat } from '../../hooks/useFormat'
-import { useToday } from '../../store/device'
-import { useFirstWeekday } from '../../store/preferences'
+import { useCurrentWeekStart } from '../../store/preferences'
 
 const WEEK_NAMES = new Map<number, 'previous' | 'current' | 'next'>([
   [-DAYS_PER_WEEK, 'previous'],
   [0, 'current'],
   [DAYS_PER_WEEK, 'next'],
 ])
-
-export const getDayOfMonth = (day: CalendarDay): number => Number(day.slice(8))
-
-export const useCurrentWeekStart = (): CalendarDay =>
-  getWeekStart(useToday(), useFirstWeekday())
 
 /** Returns `range` ("11–17 Jan") and `label` ("This week · 11–17 Jan"). */
 export const useWeekLabel = (

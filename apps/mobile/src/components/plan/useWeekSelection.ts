@@ -1,7 +1,6 @@
 import type { CalendarDay } from '../../domain/calendar'
 import { alignWeekStart } from '../../domain/planner/week'
-import { useFirstWeekday } from '../../store/preferences'
-import { useCurrentWeekStart } from './useWeekLabel'
+import { useCurrentWeekStart, useFirstWeekday } from '../../store/preferences'
 
 export interface WeekSelection {
   weekStart: CalendarDay

@@ -13,7 +13,7 @@ import ChipRow from '../ChipRow'
 import ControlledField from '../ControlledField'
 import FieldRow from '../FieldRow'
 import Text from '../Text'
-import { awaitWrite } from '../toast/showToast'
+import { awaitWrite } from '../toast/awaitWrite'
 import { createPriceSchema, getMeasuredDimension } from './priceSchema'
 
 interface Props {

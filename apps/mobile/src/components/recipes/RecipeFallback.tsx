@@ -11,14 +11,15 @@ interface Props {
   query: ComponentProps<typeof QueryFallback>['query'] & {
     currentData?: unknown
   }
+  exit?: ComponentProps<typeof ScreenHeader>['exit']
 }
 
 /** The screen of a recipe that is loading, failed to load or was deleted. */
-const RecipeFallback = ({ query }: Props) => {
+const RecipeFallback = ({ query, exit }: Props) => {
   const { t } = useTranslation()
   const navigation = useNavigation()
   return (
-    <Screen header={<ScreenHeader />}>
+    <Screen header={<ScreenHeader exit={exit} />}>
       {query.currentData === null ? (
         <EmptyState
           icon="book-outline"

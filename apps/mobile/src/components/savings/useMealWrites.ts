@@ -8,8 +8,9 @@ import {
   useRestoreMealMutation,
   useSaveMealMutation,
 } from '../../store/meals'
+import { awaitWrite } from '../toast/awaitWrite'
 import { createUndoAction } from '../toast/createUndoAction'
-import { awaitWrite, showToast } from '../toast/showToast'
+import { showToast } from '../toast/showToast'
 
 /** Each write reports its result to the cook and resolves to its success. */
 export interface MealWrites {

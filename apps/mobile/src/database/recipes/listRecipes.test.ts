@@ -14,7 +14,7 @@ import {
 } from '../../domain/recipes/recipe'
 import { deletePrices } from '../prices/prices'
 import { deleteMeal } from '../savings/meals'
-import { startStampBook } from '../setup'
+import { startStampBook } from '../savings/stampBooks'
 import { listRecipes, listRecipeTags, RECIPE_PAGE_SIZE } from './listRecipes'
 import { insertRecipes } from './writeRecipes'
 

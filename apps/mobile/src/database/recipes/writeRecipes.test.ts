@@ -11,8 +11,8 @@ import {
 import { openTestDatabase } from '../../../test/testDatabase'
 import { addPlanEntry } from '../planner/planEntries'
 import { deletePrices, listPrices } from '../prices/prices'
+import { startStampBook } from '../savings/stampBooks'
 import { meals, planEntries } from '../schema'
-import { startStampBook } from '../setup'
 import {
   findRecipeBySourceUrl,
   getRecipe,

@@ -8,6 +8,7 @@ import {
   type DishPrefill,
   type DishSuggestion,
   type LinkedRecipe,
+  type MealSource,
 } from '../../domain/savings/prefill'
 import { containsWords } from '../conditions'
 import type { Transaction } from '../database'
@@ -17,15 +18,6 @@ import { findLatestMeal, listRecentDishes } from './history'
 import { findMeal } from './meals'
 
 const SUGGESTION_COUNT = 8
-
-/** `mealId` edits a meal; the other fields prefill a new one. */
-export interface MealSource {
-  mealId?: string
-  repeatMealId?: string
-  recipeId?: string
-  planEntryId?: string
-  servings?: number
-}
 
 export interface MealPrefill extends DishPrefill {
   /** Null for a new meal, and when `mealId` names none. */

@@ -1,8 +1,8 @@
 import { and, desc, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm'
 import type { RedeemedBook, StampBook } from '../../domain/savings/stamps'
 import type { Transaction } from '../database'
+import { generateId } from '../generateId'
 import { meals, stampBooks, stamps } from '../schema'
-import { startStampBook } from '../setup'
 
 export const REDEEMED_BOOK_PAGE_SIZE = 30
 
@@ -16,6 +16,35 @@ const OLDEST_STAMP_FIRST = [stamps.awardedAt, sql`${stamps}.rowid`]
 const BOOK_STAMP_COUNT = sql<number>`(
   select count(*) from ${stamps} where book_id = ${stampBooks}.id
 )`
+
+/** Onboarding is complete once any stamp book exists. */
+export const hasStampBook = async (
+  transaction: Transaction
+): Promise<boolean> => {
+  const book = await transaction
+    .select({ id: stampBooks.id })
+    .from(stampBooks)
+    .limit(1)
+    .get()
+  return book !== undefined
+}
+
+/** Starts an empty book, unless an unredeemed one exists. */
+export const startStampBook = async (
+  transaction: Transaction,
+  book: { size: number; treatName: string },
+  now: Date
+): Promise<void> => {
+  await transaction
+    .insert(stampBooks)
+    .values({
+      ...book,
+      id: generateId(),
+      state: 'filling',
+      startedAt: now.toISOString(),
+    })
+    .onConflictDoNothing()
+}
 
 /** Returns the one unredeemed book, which exists from onboarding on. */
 export const getCurrentBookRow = async (transaction: Transaction) => {

@@ -1,4 +1,5 @@
 import { DIETARY_TAGS } from '../recipes/recipe'
+import { isDietaryTag } from '../recipes/tags'
 import { collapseWhitespace } from '../text'
 
 export interface Diet {
@@ -7,13 +8,10 @@ export interface Diet {
   otherText: string
 }
 
-const isKnownTag = (tag: string): boolean =>
-  DIETARY_TAGS.some((knownTag) => knownTag === tag)
-
 export const splitDiet = (dietaryTags: string[]): Diet => ({
-  knownTags: dietaryTags.filter(isKnownTag),
+  knownTags: dietaryTags.filter(isDietaryTag),
   otherText: dietaryTags
-    .filter((tag) => tag.trim() !== '' && !isKnownTag(tag))
+    .filter((tag) => tag.trim() !== '' && !isDietaryTag(tag))
     .join(', '),
 })
 

@@ -17,6 +17,15 @@ const SLOT_TIMES: Record<MealSlot, string> = {
   dinner: '19:00',
 }
 
+/** `mealId` edits a meal; the other fields prefill a new one. */
+export interface MealSource {
+  mealId?: string
+  repeatMealId?: string
+  recipeId?: string
+  planEntryId?: string
+  servings?: number
+}
+
 export interface LinkedRecipe {
   id: string
   title: string

@@ -1,18 +1,19 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Icon from '../../components/Icon'
+import IngredientText from '../../components/recipes/IngredientText'
 import RowGroup from '../../components/RowGroup'
 import Sheet from '../../components/Sheet'
 import Stepper from '../../components/Stepper'
 import Text from '../../components/Text'
 import Touchable from '../../components/Touchable'
 import { formatIngredientLine } from '../../domain/ingredients/formatIngredient'
+import { groupIngredients } from '../../domain/recipes/groupIngredients'
 import {
   MAX_RECIPE_SERVINGS,
   type IngredientDraft,
 } from '../../domain/recipes/recipe'
 import { styles } from './styles'
-import IngredientText from '../../components/recipes/IngredientText'
 
 interface Props {
   /** Already scaled to `servings`. */
@@ -44,7 +45,6 @@ const IngredientSheet = ({
       isChecked: checkedKeys.includes(key),
     }
   })
-  const groups = [...new Set(items.map(({ group }) => group))]
 
   const toggleKey = (key: string): void =>
     onChange({
@@ -75,30 +75,28 @@ const IngredientSheet = ({
           />
         </View>
       )}
-      {groups.map((group) => (
-        <RowGroup key={group ?? ''} title={group ?? undefined}>
-          {items
-            .filter((item) => item.group === group)
-            .map(({ key, ingredient, isChecked }) => (
-              <Touchable
-                key={key}
-                role="checkbox"
-                aria-checked={isChecked}
-                aria-label={formatIngredientLine(ingredient)}
-                onPress={() => toggleKey(key)}
-                style={styles.ingredientRow}
-              >
-                <Icon
-                  name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
-                  size={26}
-                  color={isChecked ? 'savings' : 'outline'}
-                />
-                <IngredientText
-                  ingredient={ingredient}
-                  isStruckThrough={isChecked}
-                />
-              </Touchable>
-            ))}
+      {groupIngredients(items).map(({ name, lines }, groupIndex) => (
+        <RowGroup key={groupIndex} title={name ?? undefined}>
+          {lines.map(({ key, ingredient, isChecked }) => (
+            <Touchable
+              key={key}
+              role="checkbox"
+              aria-checked={isChecked}
+              aria-label={formatIngredientLine(ingredient)}
+              onPress={() => toggleKey(key)}
+              style={styles.ingredientRow}
+            >
+              <Icon
+                name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+                size={26}
+                color={isChecked ? 'savings' : 'outline'}
+              />
+              <IngredientText
+                ingredient={ingredient}
+                isStruckThrough={isChecked}
+              />
+            </Touchable>
+          ))}
         </RowGroup>
       ))}
     </Sheet>

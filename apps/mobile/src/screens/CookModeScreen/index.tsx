@@ -2,7 +2,7 @@ import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import Button from '../../components/Button'
 import EmptyState from '../../components/EmptyState'
-import QueryFallback from '../../components/QueryFallback'
+import RecipeFallback from '../../components/recipes/RecipeFallback'
 import Screen from '../../components/Screen'
 import ScreenHeader from '../../components/ScreenHeader'
 import type { StackScreenProps } from '../../navigation/routes'
@@ -29,20 +29,17 @@ const CookModeScreen = ({
     [dispatch, navigation, recipeId]
   )
 
-  const closeScreen = (): void => {
-    if (navigation.isFocused()) navigation.goBack()
-  }
-
   const logMeal = (meal: { servings?: number; planEntryId?: string }): void => {
     if (navigation.isFocused()) {
       navigation.replace('LogMeal', { recipeId, ...meal })
     }
   }
 
-  if (recipe && recipe.steps.length > 0) {
+  if (!recipe) return <RecipeFallback query={recipeQuery} exit="close" />
+
+  if (recipe.steps.length > 0) {
     return (
       <CookView
-        key={recipe.id}
         recipe={recipe}
         options={{ servings, planEntryId }}
         onLogMeal={logMeal}
@@ -51,34 +48,22 @@ const CookModeScreen = ({
   }
 
   return (
-    <Screen header={<ScreenHeader exit="close" title={recipe?.title} />}>
-      {recipe === undefined && <QueryFallback query={recipeQuery} />}
-      {recipe === null && (
-        <EmptyState
-          icon="book-outline"
-          title={t('recipes.missing.title')}
-          message={t('recipes.missing.message')}
-        >
-          <Button label={t('recipes.missing.back')} onPress={closeScreen} />
-        </EmptyState>
-      )}
-      {recipe && (
-        <EmptyState
-          icon="list-outline"
-          title={t('cook.noSteps.title')}
-          message={t('cook.noSteps.message')}
-        >
-          <Button
-            label={t('cook.noSteps.edit')}
-            onPress={() => navigation.navigate('RecipeEditor', { recipeId })}
-          />
-          <Button
-            variant="secondary"
-            label={t('cook.logMeal')}
-            onPress={() => logMeal({ servings, planEntryId })}
-          />
-        </EmptyState>
-      )}
+    <Screen header={<ScreenHeader exit="close" title={recipe.title} />}>
+      <EmptyState
+        icon="list-outline"
+        title={t('cook.noSteps.title')}
+        message={t('cook.noSteps.message')}
+      >
+        <Button
+          label={t('cook.noSteps.edit')}
+          onPress={() => navigation.navigate('RecipeEditor', { recipeId })}
+        />
+        <Button
+          variant="secondary"
+          label={t('cook.logMeal')}
+          onPress={() => logMeal({ servings, planEntryId })}
+        />
+      </EmptyState>
     </Screen>
   )
 }

@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next'
 import Button from '../../components/Button'
 import PriceForm from '../../components/recipes/PriceForm'
 import Sheet from '../../components/Sheet'
+import { awaitWrite } from '../../components/toast/awaitWrite'
 import { createUndoAction } from '../../components/toast/createUndoAction'
-import { awaitWrite, showToast } from '../../components/toast/showToast'
+import { showToast } from '../../components/toast/showToast'
 import type { StoredPrice } from '../../database/prices/prices'
 import {
   useDeletePriceMutation,

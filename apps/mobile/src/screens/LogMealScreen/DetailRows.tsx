@@ -1,14 +1,9 @@
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import ControlledField from '../../components/ControlledField'
-import Row from '../../components/Row'
 import RowGroup from '../../components/RowGroup'
-import Stepper from '../../components/Stepper'
-import {
-  MAX_MEAL_SERVINGS,
-  MIN_MEAL_SERVINGS,
-  type Meal,
-} from '../../domain/savings/meal'
+import ServingsRow from '../../components/ServingsRow'
+import { MAX_MEAL_SERVINGS, type Meal } from '../../domain/savings/meal'
 import DateRow from './DateRow'
 import RecipeRow from './RecipeRow'
 import type { MealFormController } from './useMealForm'
@@ -28,17 +23,10 @@ const DetailRows = ({
   const servings = useWatch({ control: form.control, name: 'servings' })
   return (
     <RowGroup>
-      <Row
-        title={t('common.servings')}
-        trailing={
-          <Stepper
-            label={t('common.servings')}
-            value={servings}
-            min={MIN_MEAL_SERVINGS}
-            max={MAX_MEAL_SERVINGS}
-            onChange={changeServings}
-          />
-        }
+      <ServingsRow
+        servings={servings}
+        max={MAX_MEAL_SERVINGS}
+        onChange={changeServings}
       />
       <DateRow form={form} storedMeal={storedMeal} />
       <RecipeRow

@@ -2,8 +2,8 @@ import { useDeferredValue } from 'react'
 import { useTranslation } from 'react-i18next'
 import Chip from '../../components/Chip'
 import ChipRow from '../../components/ChipRow'
-import type { MealSource } from '../../database/savings/prefill'
 import { MAX_MEAL_NAME_LENGTH } from '../../domain/savings/meal'
+import type { MealSource } from '../../domain/savings/prefill'
 import { useGetDishSuggestionsQuery } from '../../store/mealPrefill'
 
 interface Props {

@@ -15,13 +15,13 @@ import TreatNameField, {
   treatNameFormSchema,
 } from '../../components/settings/TreatNameField'
 import Text from '../../components/Text'
-import { awaitWrite } from '../../components/toast/showToast'
+import { awaitWrite } from '../../components/toast/awaitWrite'
 import { useBackupRestore } from '../../hooks/useBackupRestore'
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight'
 import { restoreBackup } from '../../store/backup'
 import { useAppDispatch } from '../../store/hooks'
 import { preferencesChanged, usePreferences } from '../../store/preferences'
-import { useStartFirstBookMutation } from '../../store/setup'
+import { useStartFirstBookMutation } from '../../store/onboarding'
 import { styles } from './styles'
 
 const OnboardingScreen = () => {

@@ -15,7 +15,7 @@ import Row from '../../components/Row'
 import RowGroup from '../../components/RowGroup'
 import SearchField from '../../components/SearchField'
 import Sheet from '../../components/Sheet'
-import { awaitWrite } from '../../components/toast/showToast'
+import { awaitWrite } from '../../components/toast/awaitWrite'
 import { generateId } from '../../database/generateId'
 import {
   DEFAULT_FREE_TEXT_SERVINGS,

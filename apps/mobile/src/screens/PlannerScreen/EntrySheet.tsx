@@ -9,8 +9,9 @@ import { useEntryNavigation } from '../../components/plan/useEntryNavigation'
 import { usePositionLabel } from '../../components/plan/usePositionLabel'
 import RowGroup from '../../components/RowGroup'
 import Sheet from '../../components/Sheet'
+import { awaitWrite } from '../../components/toast/awaitWrite'
 import { createUndoAction } from '../../components/toast/createUndoAction'
-import { awaitWrite, showToast } from '../../components/toast/showToast'
+import { showToast } from '../../components/toast/showToast'
 import { isOpenEntry, type PlannedMeal } from '../../domain/planner/planEntry'
 import {
   useDeletePlanEntriesMutation,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
+import { awaitWrite } from '../../components/toast/awaitWrite'
 import { createUndoAction } from '../../components/toast/createUndoAction'
-import { awaitWrite, showToast } from '../../components/toast/showToast'
+import { showToast } from '../../components/toast/showToast'
 import type { CalendarDay } from '../../domain/calendar'
 import {
   useCopyPreviousWeekMutation,

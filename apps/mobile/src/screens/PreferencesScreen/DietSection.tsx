@@ -8,6 +8,7 @@ import TextField from '../../components/TextField'
 import { MAX_TEXT_LENGTH } from '../../domain/plus/aiRecipe'
 import { joinDiet, splitDiet, type Diet } from '../../domain/plus/diet'
 import { DIETARY_TAGS } from '../../domain/recipes/recipe'
+import { toggleTag } from '../../domain/recipes/tags'
 import { useAppDispatch } from '../../store/hooks'
 import { preferencesChanged, usePreferences } from '../../store/preferences'
 import { SPACING } from '../../theme/metrics'
@@ -25,13 +26,6 @@ const DietSection = () => {
     dispatch(preferencesChanged({ dietaryTags: joinDiet(nextDiet) }))
   }
 
-  const toggleTag = (tag: string): void =>
-    changeDiet({
-      knownTags: diet.knownTags.includes(tag)
-        ? diet.knownTags.filter((knownTag) => knownTag !== tag)
-        : [...diet.knownTags, tag],
-    })
-
   return (
     <View style={styles.section}>
       <Text role="heading" variant="label" color="textMuted">
@@ -43,7 +37,9 @@ const DietSection = () => {
             key={tag}
             label={t(`common.dietaryTags.${tag}`)}
             isSelected={diet.knownTags.includes(tag)}
-            onPress={() => toggleTag(tag)}
+            onPress={() =>
+              changeDiet({ knownTags: toggleTag(diet.knownTags, tag) })
+            }
           />
         ))}
       </ChipRow>

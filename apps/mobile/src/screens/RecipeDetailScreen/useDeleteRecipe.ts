@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { awaitWrite, showToast } from '../../components/toast/showToast'
+import { awaitWrite } from '../../components/toast/awaitWrite'
+import { showToast } from '../../components/toast/showToast'
 import type { Recipe } from '../../domain/recipes/recipe'
 import { useConfirm } from '../../hooks/useConfirm'
 import {

@@ -3,7 +3,7 @@ import { StackActions, useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { awaitWrite } from '../../components/toast/showToast'
+import { awaitWrite } from '../../components/toast/awaitWrite'
 import { generateId } from '../../database/generateId'
 import {
   convertToEntries,

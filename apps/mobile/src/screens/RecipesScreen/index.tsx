@@ -4,18 +4,19 @@ import { View } from 'react-native'
 import Button from '../../components/Button'
 import EmptyState from '../../components/EmptyState'
 import FloatingButton from '../../components/FloatingButton'
+import OptionSheet from '../../components/OptionSheet'
 import Screen from '../../components/Screen'
 import SearchField from '../../components/SearchField'
 import TabHeader from '../../components/TabHeader'
 import {
   DEFAULT_RECIPE_FILTER,
+  RECIPE_SORTS,
   type RecipeFilter,
 } from '../../domain/recipes/recipe'
 import { useListRecipesInfiniteQuery } from '../../store/recipes'
 import AddRecipeSheet from './AddRecipeSheet'
 import FilterChips from './FilterChips'
 import RecipeList from './RecipeList'
-import SortSheet from './SortSheet'
 import { styles } from './styles'
 
 const RecipesScreen = () => {
@@ -101,12 +102,14 @@ const RecipesScreen = () => {
       )}
       {openSheet === 'add' && <AddRecipeSheet onClose={closeSheet} />}
       {openSheet === 'sort' && (
-        <SortSheet
-          sort={filter.sort}
-          onSelect={(sort) => {
-            changeFilter({ sort })
-            closeSheet()
-          }}
+        <OptionSheet
+          title={t('recipes.sort.title')}
+          options={RECIPE_SORTS.map((value) => ({
+            value,
+            label: t(`recipes.sort.${value}`),
+          }))}
+          value={filter.sort}
+          onChange={(sort) => changeFilter({ sort })}
           onClose={closeSheet}
         />
       )}

@@ -9,7 +9,7 @@ import { useFormat } from '../../hooks/useFormat'
 import { useDeviceLocale, useToday } from '../../store/device'
 import { useAppDispatch } from '../../store/hooks'
 import { preferencesChanged, usePreferences } from '../../store/preferences'
-import OptionSheet from './OptionSheet'
+import OptionSheet from '../../components/OptionSheet'
 
 const WEEKDAYS_FROM_MONDAY: Weekday[] = [1, 2, 3, 4, 5, 6, 0]
 

@@ -5,7 +5,7 @@ import Button from '../../components/Button'
 import TreatNameField, {
   treatNameFormSchema,
 } from '../../components/settings/TreatNameField'
-import { awaitWrite } from '../../components/toast/showToast'
+import { awaitWrite } from '../../components/toast/awaitWrite'
 import { useAppDispatch } from '../../store/hooks'
 import { preferencesChanged, usePreferences } from '../../store/preferences'
 import { useRenameCurrentTreatMutation } from '../../store/stamps'

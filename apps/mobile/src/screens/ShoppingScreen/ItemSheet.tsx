@@ -7,12 +7,13 @@ import ActionRow from '../../components/ActionRow'
 import Row from '../../components/Row'
 import RowGroup from '../../components/RowGroup'
 import Sheet from '../../components/Sheet'
+import { awaitWrite } from '../../components/toast/awaitWrite'
 import { createUndoAction } from '../../components/toast/createUndoAction'
 import {
   runWriteWithRetry,
   type StartWrite,
 } from '../../components/toast/runWriteWithRetry'
-import { awaitWrite, showToast } from '../../components/toast/showToast'
+import { showToast } from '../../components/toast/showToast'
 import { getPricedAmount } from '../../domain/shopping/itemCost'
 import {
   formatItem,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import Button from '../../components/Button'
 import TextField from '../../components/TextField'
-import { awaitWrite } from '../../components/toast/showToast'
+import { awaitWrite } from '../../components/toast/awaitWrite'
 import {
   MAX_ITEM_LINE_LENGTH,
   type ManualItemRecord,

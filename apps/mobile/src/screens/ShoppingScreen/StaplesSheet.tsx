@@ -4,7 +4,7 @@ import RowGroup from '../../components/RowGroup'
 import Sheet from '../../components/Sheet'
 import SwitchRow from '../../components/SwitchRow'
 import Text from '../../components/Text'
-import { awaitWrite } from '../../components/toast/showToast'
+import { awaitWrite } from '../../components/toast/awaitWrite'
 import type { Staple } from '../../database/shopping/shoppingList'
 import {
   useAddStapleMutation,

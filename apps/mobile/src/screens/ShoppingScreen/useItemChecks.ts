@@ -1,5 +1,5 @@
 import { useCallback } from 'react'
-import { awaitWrite } from '../../components/toast/showToast'
+import { awaitWrite } from '../../components/toast/awaitWrite'
 import type { CalendarDay } from '../../domain/calendar'
 import type { ShoppingItem } from '../../domain/shopping/shoppingItem'
 import { useServices } from '../../services/ServicesContext'

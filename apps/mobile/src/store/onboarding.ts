@@ -1,7 +1,7 @@
-import { hasStampBook, startStampBook } from '../database/setup'
+import { hasStampBook, startStampBook } from '../database/savings/stampBooks'
 import { databaseApi } from './databaseApi'
 
-const setupApi = databaseApi.injectEndpoints({
+const onboardingApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
     getIsOnboarded: build.query<boolean, void>({
       query: () => hasStampBook,
@@ -17,4 +17,5 @@ const setupApi = databaseApi.injectEndpoints({
   }),
 })
 
-export const { useGetIsOnboardedQuery, useStartFirstBookMutation } = setupApi
+export const { useGetIsOnboardedQuery, useStartFirstBookMutation } =
+  onboardingApi

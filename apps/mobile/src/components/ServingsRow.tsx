@@ -1,15 +1,21 @@
 import { useTranslation } from 'react-i18next'
-import { MAX_RECIPE_SERVINGS } from '../../domain/recipes/recipe'
-import Row from '../Row'
-import Stepper from '../Stepper'
+import { MAX_RECIPE_SERVINGS } from '../domain/recipes/recipe'
+import Row from './Row'
+import Stepper from './Stepper'
 
 interface Props {
   servings: number
+  max?: number
   subtitle?: string
   onChange: (servings: number) => void
 }
 
-const ServingsRow = ({ servings, subtitle, onChange }: Props) => {
+const ServingsRow = ({
+  servings,
+  max = MAX_RECIPE_SERVINGS,
+  subtitle,
+  onChange,
+}: Props) => {
   const { t } = useTranslation()
   const label = t('common.servings')
   return (
@@ -21,7 +27,7 @@ const ServingsRow = ({ servings, subtitle, onChange }: Props) => {
           label={label}
           value={servings}
           min={1}
-          max={MAX_RECIPE_SERVINGS}
+          max={max}
           onChange={onChange}
         />
       }

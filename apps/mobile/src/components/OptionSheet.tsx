@@ -1,6 +1,6 @@
-import ChoiceRow from '../../components/ChoiceRow'
-import RowGroup from '../../components/RowGroup'
-import Sheet from '../../components/Sheet'
+import ChoiceRow from './ChoiceRow'
+import RowGroup from './RowGroup'
+import Sheet from './Sheet'
 
 interface Props<Value> {
   title: string
