@@ -6,7 +6,7 @@ import {
 } from '../src/domain/plus/entitlement'
 import type {
   EntitlementService,
-  PlanOffer,
+  SubscriptionOffer,
   StoreName,
 } from '../src/services/entitlements'
 
@@ -92,8 +92,8 @@ export const createFakeEntitlements = ({
     getEntitlement,
     getOffers: async () => {
       await connect()
-      const solo: PlanOffer = { tier: 'solo', price: prices.solo }
-      const family: PlanOffer = { tier: 'family', price: prices.family }
+      const solo: SubscriptionOffer = { tier: 'solo', price: prices.solo }
+      const family: SubscriptionOffer = { tier: 'family', price: prices.family }
       return storeName === 'appStore' ? [solo, family] : [solo]
     },
     purchase: async (tier) => {

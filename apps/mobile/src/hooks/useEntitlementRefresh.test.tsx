@@ -1,19 +1,21 @@
 import { act, waitFor } from '@testing-library/react-native'
-import { createServicesWithPlan } from '../../test/plans'
+import { createServicesWithSubscription } from '../../test/subscriptions'
 import { renderApp, setAppState, storeSlice } from '../../test/renderApp'
 import {
   createFreeEntitlement,
-  getPlanStatus,
+  getSubscriptionStatus,
 } from '../domain/plus/entitlement'
 import { deleteAllData } from '../store/deleteAllData'
-import { purchasePlan } from '../store/planActions'
+import { purchaseSubscription } from '../store/subscriptionActions'
 
 const EXPIRED_YESTERDAY = { tier: 'solo', expiresAt: '2027-01-12T12:00:00Z' }
 
 const expectPlanState = ({ store, services }, expected) =>
   waitFor(() => {
     const { cached } = store.getState().entitlement
-    expect(getPlanStatus(cached, services.clock.getNow()).state).toBe(expected)
+    expect(getSubscriptionStatus(cached, services.clock.getNow()).state).toBe(
+      expected
+    )
   })
 
 const mockStoreWithoutPurchase = (services) =>
@@ -22,13 +24,13 @@ const mockStoreWithoutPurchase = (services) =>
     .mockResolvedValue(createFreeEntitlement(services.clock.getNow()))
 
 test('a successful check at launch ends the plan without a grace period', async () => {
-  const services = await createServicesWithPlan(EXPIRED_YESTERDAY)
+  const services = await createServicesWithSubscription(EXPIRED_YESTERDAY)
   mockStoreWithoutPurchase(services)
   await expectPlanState(await renderApp({ services }), 'ended')
 })
 
 test('the plan is checked on foreground', async () => {
-  const services = await createServicesWithPlan({ tier: 'solo' })
+  const services = await createServicesWithSubscription({ tier: 'solo' })
   const app = await renderApp({ services })
   mockStoreWithoutPurchase(services)
 
@@ -44,7 +46,7 @@ test('a purchase made outside the app is picked up', async () => {
 })
 
 test('a failed check keeps the cache until 3 days past its expiry', async () => {
-  const services = await createServicesWithPlan(EXPIRED_YESTERDAY)
+  const services = await createServicesWithSubscription(EXPIRED_YESTERDAY)
   services.entitlements.setAvailability('failing')
   const app = await renderApp({ services })
   await expectPlanState(app, 'active')
@@ -56,7 +58,7 @@ test('a failed check keeps the cache until 3 days past its expiry', async () => 
 })
 
 test("offline, the store's local copy does not end the plan", async () => {
-  const services = await createServicesWithPlan(EXPIRED_YESTERDAY)
+  const services = await createServicesWithSubscription(EXPIRED_YESTERDAY)
   services.network.isOnline.mockReturnValue(false)
   mockStoreWithoutPurchase(services)
   const app = await renderApp({ services })
@@ -77,7 +79,7 @@ test('a slow check does not undo a purchase made after it started', async () => 
   )
   await setAppState('active')
 
-  await act(() => store.dispatch(purchasePlan('solo')))
+  await act(() => store.dispatch(purchaseSubscription('solo')))
   await act(async () =>
     finishCheck(createFreeEntitlement(services.clock.getNow()))
   )
@@ -86,13 +88,13 @@ test('a slow check does not undo a purchase made after it started', async () => 
 })
 
 test('a corrupt cache is replaced by a check', async () => {
-  const services = await createServicesWithPlan({ tier: 'solo' })
+  const services = await createServicesWithSubscription({ tier: 'solo' })
   await storeSlice(services, 'entitlement', { cached: { tier: 'gold' } })
   await expectPlanState(await renderApp({ services }), 'active')
 })
 
 test('the subscription continues after deleting all data', async () => {
-  const services = await createServicesWithPlan({ tier: 'solo' })
+  const services = await createServicesWithSubscription({ tier: 'solo' })
   const app = await renderApp({ services })
   await act(() => app.store.dispatch(deleteAllData()))
   await expectPlanState(app, 'active')

@@ -4,7 +4,10 @@ import {
   holdRequests,
   respondWith,
 } from '../../test/aiRecipes'
-import { createServicesWithPlan, goOffline } from '../../test/plans'
+import {
+  createServicesWithSubscription,
+  goOffline,
+} from '../../test/subscriptions'
 import { serverApi } from '../api/generated'
 import { requestAiRecipe, setAiConsent } from './aiRecipe'
 import { openStore } from './openStore'
@@ -13,7 +16,7 @@ import { preferencesChanged } from './preferences'
 const INPUT = { craving: 'Stew', ingredients: ['chickpeas'] }
 
 const openSubscriberStore = async (plan = { tier: 'solo' }) => {
-  const services = await createServicesWithPlan(plan)
+  const services = await createServicesWithSubscription(plan)
   const store = await openStore(services)
   store.dispatch(setAiConsent(true))
   respondWith(services, GENERATED_RECIPE)

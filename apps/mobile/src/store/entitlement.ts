@@ -3,10 +3,10 @@ import { shallowEqual } from 'react-redux'
 import { z } from 'zod'
 import {
   entitlementSchema,
-  getPlanStatus,
+  getSubscriptionStatus,
   mergeCheckResult,
   type Entitlement,
-  type PlanStatus,
+  type SubscriptionStatus,
 } from '../domain/plus/entitlement'
 import { useServices } from '../services/ServicesContext'
 import { useAppSelector } from './hooks'
@@ -61,13 +61,14 @@ export const refreshEntitlement =
 export const useEntitlement = (): Entitlement | null =>
   useAppSelector((state) => state.entitlement.cached)
 
-export const usePlanStatus = (): PlanStatus => {
+export const useSubscriptionStatus = (): SubscriptionStatus => {
   const { clock } = useServices()
   return useAppSelector(
-    (state) => getPlanStatus(state.entitlement.cached, clock.getNow()),
+    (state) => getSubscriptionStatus(state.entitlement.cached, clock.getNow()),
     shallowEqual
   )
 }
 
 /** True while AI recipes and voice cooking are unlocked. */
-export const useHasPlus = (): boolean => usePlanStatus().state === 'active'
+export const useHasPlus = (): boolean =>
+  useSubscriptionStatus().state === 'active'

@@ -4,8 +4,7 @@ import {
   type MealPrefill,
 } from '../database/savings/prefill'
 import { getCalendarDay } from '../domain/calendar'
-import type { DishSuggestion } from '../domain/savings/prefill'
-import type { MealSource } from '../domain/savings/prefill'
+import type { DishSuggestion, MealSource } from '../domain/savings/prefill'
 import { databaseApi } from './databaseApi'
 
 const mealPrefillApi = databaseApi.injectEndpoints({

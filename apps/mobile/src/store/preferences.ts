@@ -28,7 +28,7 @@ export const createPreferencesSlice = (deviceCurrency: string | null) => ({
   ),
 })
 
-export const usePreferences = (): Preferences =>
+export const useStoredPreferences = (): Preferences =>
   useAppSelector((state) => state.preferences)
 
 const selectFirstWeekday = (state: RootState): Weekday =>

@@ -8,7 +8,7 @@ import {
   isTimerDue,
   timerSchema,
   type Timer,
-  type TimerSource,
+  type StepTimerSource,
 } from '../domain/cooking/timer'
 import type { TimerAlertPermission } from '../services/timerAlerts'
 import { useAppSelector } from './hooks'
@@ -58,7 +58,7 @@ export const { timerSaved, timerRemoved } = timersSlice.actions
 export const useCookTimers = (): Timer[] =>
   useAppSelector((state) => state.timers.items)
 
-const readPermission =
+const updatePermission =
   (method: 'getPermission' | 'requestPermission'): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { services }) => {
     const permission = await services.timerAlerts[method]().catch(
@@ -67,11 +67,11 @@ const readPermission =
     dispatch(permissionRead(permission))
   }
 
-export const refreshTimerPermission = () => readPermission('getPermission')
+export const refreshTimerPermission = () => updatePermission('getPermission')
 
 /** Starts the timer for `source`, or resumes it. A running one is unchanged. */
-export const startTimer =
-  (source: TimerSource): AppThunk =>
+export const startStepTimer =
+  (source: StepTimerSource): AppThunk =>
   (dispatch, getState, { services }) => {
     const timerId = getTimerId(source)
     const timer = getState().timers.items.find(({ id }) => id === timerId)
@@ -81,10 +81,10 @@ export const startTimer =
     const remainingMs =
       timer?.status === 'paused' ? timer.remainingMs : undefined
     dispatch(timerSaved(createRunningTimer(source, now, remainingMs)))
-    void dispatch(readPermission('requestPermission'))
+    void dispatch(updatePermission('requestPermission'))
   }
 
-export const pauseTimer =
+export const pauseStepTimer =
   (timer: Timer): AppThunk =>
   (dispatch, _getState, { services }) => {
     const remainingMs = getRemainingMs(timer, services.clock.getNow().getTime())

@@ -2,12 +2,12 @@ import { StatusBar } from 'expo-status-bar'
 import { useEffect, type ReactNode } from 'react'
 import { useColorScheme } from 'react-native'
 import { useServices } from '../services/ServicesContext'
-import { usePreferences } from '../store/preferences'
+import { useStoredPreferences } from '../store/preferences'
 import { THEMES, ThemeContext } from './theme'
 
 const ThemeProvider = ({ children }: { children: ReactNode }) => {
   const { systemAppearance } = useServices()
-  const { appearance } = usePreferences()
+  const { appearance } = useStoredPreferences()
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light'
   const theme = THEMES[appearance === 'system' ? systemScheme : appearance]
 

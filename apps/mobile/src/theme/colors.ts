@@ -40,7 +40,7 @@ export const DARK_COLORS: Colors = {
   fill: '#31302D',
   separator: '#393835',
   outline: '#78746C',
-  text: '#F4F1EB',
+  text: '#F5F0E8',
   textMuted: '#A9A59D',
   accent: '#F5A15F',
   onAccent: '#26160A',

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { fillField, press } from '../actions'
 import { expectText } from '../assertions'
-import { createServicesWithPlan } from '../plans'
+import { createServicesWithSubscription } from '../subscriptions'
 import { renderApp } from '../renderApp'
 
 const tapAiRecipe = async () => {
@@ -20,7 +20,7 @@ test('AC08 on the free tier, AI recipe opens the paywall and sends nothing', asy
 })
 
 test('AC09 declining consent makes no network call', async () => {
-  const services = await createServicesWithPlan({ tier: 'solo' })
+  const services = await createServicesWithSubscription({ tier: 'solo' })
   const { store } = await renderApp({ services })
   await tapAiRecipe()
   await fillField('What are you craving?', 'Something warm and spicy')

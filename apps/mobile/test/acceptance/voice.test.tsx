@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native'
 import { press } from '../actions'
 import { expectText } from '../assertions'
 import { CURRY, openCookMode, sayCommand } from '../cooking'
-import { createServicesWithPlan, goOffline } from '../plans'
+import { createServicesWithSubscription, goOffline } from '../subscriptions'
 
 test('AC10 saying "next step" shows step 2 and reads it aloud', async () => {
-  const services = await createServicesWithPlan({ tier: 'solo' })
+  const services = await createServicesWithSubscription({ tier: 'solo' })
   await openCookMode({ services })
   await press('Cook by voice')
 
@@ -17,7 +17,7 @@ test('AC10 saying "next step" shows step 2 and reads it aloud', async () => {
 })
 
 test('AC12 voice is available in airplane mode with a cached plan', async () => {
-  const services = await createServicesWithPlan({ tier: 'solo' })
+  const services = await createServicesWithSubscription({ tier: 'solo' })
   goOffline(services)
   await openCookMode({ services })
 

@@ -6,7 +6,7 @@ import { GENERATED_RECIPE, getSentRequests, respondWith } from '../aiRecipes'
 import { expectControl, expectNoControl } from '../assertions'
 import { advanceClock, openCookMode } from '../cooking'
 import { typeMeal } from '../mealActions'
-import { createServicesWithPlan } from '../plans'
+import { createServicesWithSubscription } from '../subscriptions'
 import { mountApp, renderApp } from '../renderApp'
 import { createTestServices } from '../testServices'
 import { seedRecords } from './seedRecords'
@@ -138,7 +138,7 @@ test('a double tap on "Start saving" starts one book', async () => {
 })
 
 test('a double tap on Regenerate sends one more request', async () => {
-  const services = await createServicesWithPlan({ tier: 'solo' })
+  const services = await createServicesWithSubscription({ tier: 'solo' })
   respondWith(services, GENERATED_RECIPE)
   const app = await renderApp({ services, preferences: { aiConsent: true } })
   await app.navigate('AiRecipe')
@@ -172,7 +172,7 @@ describe('the recipe editor', () => {
 })
 
 describe('timers', () => {
-  const startTimer = async () => {
+  const startStepTimer = async () => {
     const app = await openCookMode()
     await press('Next')
     await press('Start 10 min timer')
@@ -187,7 +187,7 @@ describe('timers', () => {
   })
 
   test('a double tap on Undo restores a cancelled timer once', async () => {
-    const { services } = await startTimer()
+    const { services } = await startStepTimer()
     await press('Cancel 10 min timer')
     await pressTwice('Undo')
     await waitFor(() =>
@@ -196,7 +196,7 @@ describe('timers', () => {
   })
 
   test('a double tap on "1 more minute" adds one minute', async () => {
-    const { services } = await startTimer()
+    const { services } = await startStepTimer()
     advanceClock(services, 600)
     await pressTwice('1 more minute')
     await expectControl(/^Pause 10 min timer, (1:00|0:\d\d)/)

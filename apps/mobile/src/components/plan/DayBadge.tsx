@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** Seven badges must fit across a phone, whatever the system's text size. */
-const MAX_FONT_SCALE = 1.15
+const MAX_FONT_SIZE_MULTIPLIER = 1.15
 
 /** A weekday above its date. The control around it carries the label. */
 const DayBadge = ({ day, isHighlighted }: Props) => {
@@ -32,14 +32,14 @@ const DayBadge = ({ day, isHighlighted }: Props) => {
         variant="label"
         color={isHighlighted ? 'onAccent' : (todayColor ?? 'textMuted')}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
       >
         {formatDay(day, 'weekdayShort')}
       </Text>
       <Text
         variant="headline"
         color={isHighlighted ? 'onAccent' : todayColor}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
       >
         {getDayOfMonth(day)}
       </Text>

@@ -4,7 +4,7 @@ import { useStoreLabel } from '../../hooks/useStoreLabel'
 import { useServices } from '../../services/ServicesContext'
 import { setAiConsent } from '../../store/aiRecipe'
 import { useAppDispatch } from '../../store/hooks'
-import { usePreferences } from '../../store/preferences'
+import { useStoredPreferences } from '../../store/preferences'
 import Button from '../Button'
 import IconBadge from '../IconBadge'
 import Row from '../Row'
@@ -28,7 +28,7 @@ const ConsentSheet = ({ input, onAgree, onDecline }: Props) => {
   const dispatch = useAppDispatch()
   const provider = useServices().config.aiProviderName
   const store = useStoreLabel()
-  const { currency } = usePreferences()
+  const { currency } = useStoredPreferences()
   const preferenceLabels = usePreferenceLabels()
 
   const ingredientText = input

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { usePlanStatus } from '../../store/entitlement'
+import { useSubscriptionStatus } from '../../store/entitlement'
 import IconBadge from '../IconBadge'
 import Row from '../Row'
 import RowGroup from '../RowGroup'
@@ -9,7 +9,7 @@ import RowGroup from '../RowGroup'
 const PlusSettingsGroup = () => {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const status = usePlanStatus()
+  const status = useSubscriptionStatus()
 
   return (
     <RowGroup title={t('plus.name')}>

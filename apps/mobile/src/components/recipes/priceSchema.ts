@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next'
 import { z } from 'zod'
-import { parseQuantity } from '../../domain/ingredients/quantity'
+import { parseQuantityRange } from '../../domain/ingredients/quantity'
 import {
   canonicalizeUnit,
   getUnitDimension,
@@ -19,7 +19,7 @@ export const getMeasuredDimension = (
 }
 
 const isSingleQuantity = (text: string): boolean =>
-  parseQuantity(text)?.quantityMax === null
+  parseQuantityRange(text)?.quantityMax === null
 
 const parseUnit = (text: string): string =>
   /^(?:items?|each)$/i.test(text) ? '' : canonicalizeUnit(text)

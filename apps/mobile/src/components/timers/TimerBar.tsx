@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native'
 import type { Timer } from '../../domain/cooking/timer'
 import { useAppDispatch } from '../../store/hooks'
 import {
-  pauseTimer,
-  startTimer,
+  pauseStepTimer,
+  startStepTimer,
   timerRemoved,
   timerSaved,
 } from '../../store/timers'
@@ -26,10 +26,10 @@ const TimerBar = ({ timer }: { timer: Timer }) => {
   const isRunning = timer.status === 'running'
 
   const togglePause = (): void => {
-    dispatch(isRunning ? pauseTimer(timer) : startTimer(timer))
+    dispatch(isRunning ? pauseStepTimer(timer) : startStepTimer(timer))
   }
 
-  const cancelTimer = (): void => {
+  const removeTimerWithUndo = (): void => {
     removeTimer()
     showToast({
       title: t('cook.timers.cancelled'),
@@ -70,7 +70,7 @@ const TimerBar = ({ timer }: { timer: Timer }) => {
         isFilled
         icon="close"
         label={t('cook.timers.cancelLabel', { duration })}
-        onPress={cancelTimer}
+        onPress={removeTimerWithUndo}
       />
     </View>
   )

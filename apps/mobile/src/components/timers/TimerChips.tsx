@@ -17,7 +17,7 @@ const STATUS_ICONS = {
   finished: 'alarm',
 } as const
 
-const MAX_FONT_SCALE = 1.3
+const MAX_FONT_SIZE_MULTIPLIER = 1.3
 
 /** A narrower chip puts its label above the countdown. */
 const MIN_INLINE_WIDTH = 240
@@ -51,7 +51,7 @@ const TimerChip = ({ timer, label, width, onPress }: ChipProps) => {
         <Text
           variant={isNarrow ? 'caption' : 'callout'}
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
           style={styles.label}
         >
           {label}
@@ -61,7 +61,7 @@ const TimerChip = ({ timer, label, width, onPress }: ChipProps) => {
           color="accent"
           isTabular
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
         >
           {countdown}
         </Text>

@@ -3,7 +3,7 @@ import type { Duration } from '../../domain/cooking/findDurations'
 import {
   splitSeconds,
   type Timer,
-  type TimerSource,
+  type StepTimerSource,
 } from '../../domain/cooking/timer'
 import { i18n } from '../../locales/i18n'
 
@@ -35,7 +35,7 @@ export const formatDurationRange = ({ seconds, maxSeconds }: Duration) => {
   })
 }
 
-export const formatTimerSource = (source: TimerSource): string =>
+export const formatTimerSource = (source: StepTimerSource): string =>
   i18n.t('cook.timers.source', {
     title: source.recipeTitle,
     step: source.stepIndex + 1,

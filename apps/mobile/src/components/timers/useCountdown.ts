@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react'
 import {
-  formatCountdown,
-  getRemainingSeconds,
+  formatRemainingTime,
+  getCountdownSeconds,
   type Timer,
 } from '../../domain/cooking/timer'
 import { useServices } from '../../services/ServicesContext'
@@ -17,6 +17,6 @@ export const subscribeToTicks = (onTick: () => void): (() => void) => {
 export const useCountdown = (timer: Timer): string => {
   const { clock } = useServices()
   return useSyncExternalStore(subscribeToTicks, () =>
-    formatCountdown(getRemainingSeconds(timer, clock.getNow().getTime()))
+    formatRemainingTime(getCountdownSeconds(timer, clock.getNow().getTime()))
   )
 }

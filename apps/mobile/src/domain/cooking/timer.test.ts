@@ -2,8 +2,8 @@ import fc from 'fast-check'
 import {
   createPausedTimer,
   createRunningTimer,
-  formatCountdown,
-  getRemainingSeconds,
+  formatRemainingTime,
+  getCountdownSeconds,
 } from './timer'
 
 const SOURCE = {
@@ -18,7 +18,7 @@ test('the remaining time depends only on the time since the start', () => {
     fc.property(fc.nat(2 ** 30), fc.nat(1200), (startedAt, elapsedSeconds) => {
       const timer = createRunningTimer(SOURCE, startedAt)
       expect(
-        getRemainingSeconds(timer, startedAt + elapsedSeconds * 1000)
+        getCountdownSeconds(timer, startedAt + elapsedSeconds * 1000)
       ).toBe(Math.max(0, 600 - elapsedSeconds))
     }),
     { seed: 20270113 }
@@ -26,11 +26,11 @@ test('the remaining time depends only on the time since the start', () => {
 })
 
 test('a paused timer does not count down', () => {
-  expect(getRemainingSeconds(createPausedTimer(SOURCE, 90_000), 1e12)).toBe(90)
+  expect(getCountdownSeconds(createPausedTimer(SOURCE, 90_000), 1e12)).toBe(90)
 })
 
 test('the last second shows as 1, not 0', () => {
-  expect(getRemainingSeconds(createRunningTimer(SOURCE, 0), 599_900)).toBe(1)
+  expect(getCountdownSeconds(createRunningTimer(SOURCE, 0), 599_900)).toBe(1)
 })
 
 test.each([
@@ -38,5 +38,5 @@ test.each([
   [768, '12:48'],
   [3900, '1:05:00'],
 ])('formats %d seconds as %s', (seconds, expected) => {
-  expect(formatCountdown(seconds)).toBe(expected)
+  expect(formatRemainingTime(seconds)).toBe(expected)
 })

@@ -28,14 +28,14 @@ export const timerSchema = z.discriminatedUnion('status', [
   }),
 ])
 
-export type TimerSource = z.infer<typeof timerSourceSchema>
+export type StepTimerSource = z.infer<typeof timerSourceSchema>
 export type Timer = z.infer<typeof timerSchema>
 
 /** Each duration of a step has at most one timer. */
-export const getTimerId = (source: TimerSource): string =>
+export const getTimerId = (source: StepTimerSource): string =>
   `${source.recipeId}-${source.stepIndex}-${source.durationSeconds}`
 
-const getTimerBase = (source: TimerSource) => ({
+const getTimerBase = (source: StepTimerSource) => ({
   id: getTimerId(source),
   recipeId: source.recipeId,
   recipeTitle: source.recipeTitle,
@@ -48,11 +48,11 @@ export const getRemainingMs = (timer: Timer, now: number): number => {
   return timer.status === 'finished' ? 0 : Math.max(0, timer.endsAt - now)
 }
 
-export const getRemainingSeconds = (timer: Timer, now: number): number =>
+export const getCountdownSeconds = (timer: Timer, now: number): number =>
   Math.ceil(getRemainingMs(timer, now) / MILLISECONDS_PER_SECOND)
 
 export const createRunningTimer = (
-  source: TimerSource,
+  source: StepTimerSource,
   now: number,
   remainingMs = source.durationSeconds * MILLISECONDS_PER_SECOND
 ): Timer => ({
@@ -62,7 +62,7 @@ export const createRunningTimer = (
 })
 
 export const createPausedTimer = (
-  source: TimerSource,
+  source: StepTimerSource,
   remainingMs: number
 ): Timer => ({ ...getTimerBase(source), status: 'paused', remainingMs })
 
@@ -82,9 +82,8 @@ export const splitSeconds = (totalSeconds: number) => ({
 const padDigits = (value: number): string => String(value).padStart(2, '0')
 
 /** Formats "0:45", "12:48" or "1:05:00". */
-export const formatCountdown = (totalSeconds: number): string => {
+export const formatRemainingTime = (totalSeconds: number): string => {
   const { hours, minutes, seconds } = splitSeconds(totalSeconds)
-  return hours > 0
-    ? `${hours}:${padDigits(minutes)}:${padDigits(seconds)}`
-    : `${minutes}:${padDigits(seconds)}`
+  const clockText = [hours, minutes, seconds].map(padDigits).join(':')
+  return clockText.replace(/^00:/, '').replace(/^0/, '')
 }

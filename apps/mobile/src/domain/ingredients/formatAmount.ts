@@ -3,17 +3,19 @@ import { getPluralUnit } from './units'
 
 const DECIMAL_UNITS = new Set('mg g dkg kg ml cl dl l mm cm'.split(' '))
 const UNITS_BEFORE_QUANTITY = new Set(['大さじ', '小さじ'])
-const FRACTIONS: readonly (readonly [value: number, glyph: string])[] = [
-  [1 / 8, '⅛'],
-  [1 / 4, '¼'],
-  [1 / 3, '⅓'],
-  [3 / 8, '⅜'],
-  [1 / 2, '½'],
-  [5 / 8, '⅝'],
-  [2 / 3, '⅔'],
-  [3 / 4, '¾'],
-  [7 / 8, '⅞'],
-]
+/** Eighths and thirds are both whole numbers of 24ths. */
+const DENOMINATOR = 24
+const GLYPHS_BY_NUMERATOR: Record<number, string> = {
+  3: '⅛',
+  6: '¼',
+  8: '⅓',
+  9: '⅜',
+  12: '½',
+  15: '⅝',
+  16: '⅔',
+  18: '¾',
+  21: '⅞',
+}
 /** Accepts 0.33 as ⅓ and 0.66 as ⅔. */
 const FRACTION_TOLERANCE = 0.011
 
@@ -26,21 +28,22 @@ function formatDecimal(quantity: number): string {
 }
 
 /** Formats metric quantities as decimals and all others as kitchen fractions. */
-export function formatQuantity(quantity: number, unit = ''): string {
+export function formatKitchenNumber(quantity: number, unit = ''): string {
   if (DECIMAL_UNITS.has(unit)) return formatDecimal(quantity)
-  const integer = Math.floor(quantity)
-  const fraction = FRACTIONS.find(
-    ([value]) => Math.abs(quantity - integer - value) < FRACTION_TOLERANCE
-  )
-  return fraction ? `${integer || ''}${fraction[1]}` : formatDecimal(quantity)
+  const numerator = Math.round(quantity * DENOMINATOR)
+  const glyph = GLYPHS_BY_NUMERATOR[numerator % DENOMINATOR]
+  const roundingError = Math.abs(quantity - numerator / DENOMINATOR)
+  if (!glyph || roundingError >= FRACTION_TOLERANCE)
+    return formatDecimal(quantity)
+  return quantity < 1 ? glyph : Math.trunc(quantity) + glyph
 }
 
 export function formatQuantityRange(
   { quantity, quantityMax }: QuantityRange,
   unit = ''
 ): string {
-  const lowerBound = formatQuantity(quantity, unit)
-  const upperBound = formatQuantity(quantityMax ?? quantity, unit)
+  const lowerBound = formatKitchenNumber(quantity, unit)
+  const upperBound = formatKitchenNumber(quantityMax ?? quantity, unit)
   return lowerBound === upperBound ? lowerBound : `${lowerBound}–${upperBound}`
 }
 

@@ -4,7 +4,7 @@ import type { ParsedIngredient } from './ingredient'
 import { isCountUnit } from './units'
 import { SIZE_WORD, UNIT_ADJECTIVE, UNMEASURED_AMOUNT } from './vocabulary'
 
-export { formatAmount, formatQuantity } from './formatAmount'
+export { formatAmount, formatKitchenNumber } from './formatAmount'
 
 const LEADING_ADJECTIVE_PATTERN = new RegExp(
   `^(?:(${SIZE_WORD})|${UNIT_ADJECTIVE}|${UNMEASURED_AMOUNT})(?=$|,| \\()`,

@@ -4,7 +4,7 @@ import {
 } from './ambiguousUnits'
 import {
   formatAmount,
-  formatQuantity,
+  formatKitchenNumber,
   formatQuantityRange,
 } from './formatAmount'
 import type { Match, QuantityRange } from './ingredient'
@@ -84,7 +84,7 @@ function addSecondPart({ value, rest }: Match<Measure>): Match<Measure> | null {
     readMeasureUnit(addend.rest)?.value === SUBUNITS.get(value.unit)
   const sum = value.quantity + converted.value
   // "⅓ cup plus 1 tbsp" can be measured and "0.4 cup" cannot, so it stays apart.
-  const isMeasurable = !formatQuantity(sum, value.unit).includes('.')
+  const isMeasurable = !formatKitchenNumber(sum, value.unit).includes('.')
   if (!isRemainder && !(operator && isMeasurable)) return null
   return {
     value: { ...value, quantity: sum },

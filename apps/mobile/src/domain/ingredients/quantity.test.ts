@@ -1,4 +1,4 @@
-import { parseQuantity } from './quantity'
+import { parseQuantityRange } from './quantity'
 
 test.each([
   [' 2 ', 2, null],
@@ -7,13 +7,13 @@ test.each([
   ['1,5', 1.5, null],
   ['2–3', 2, 3],
   ['½ to 1', 0.5, 1],
-])('parseQuantity reads %j', (text, quantity, quantityMax) => {
-  expect(parseQuantity(text)).toEqual({ quantity, quantityMax })
+])('parseQuantityRange reads %j', (text, quantity, quantityMax) => {
+  expect(parseQuantityRange(text)).toEqual({ quantity, quantityMax })
 })
 
 test.each(['', '0', '-1', '1/0', '3-2', '2 cups', '1e9', 'some'])(
-  'parseQuantity rejects %j',
+  'parseQuantityRange rejects %j',
   (text) => {
-    expect(parseQuantity(text)).toBeNull()
+    expect(parseQuantityRange(text)).toBeNull()
   }
 )

@@ -131,7 +131,7 @@ export function readQuantity(text: string): Match<QuantityRange> | null {
 }
 
 /** Parses a quantity field. Returns null unless `text` is a positive quantity. */
-export function parseQuantity(text: string): QuantityRange | null {
+export function parseQuantityRange(text: string): QuantityRange | null {
   const match = readQuantity(normalizeLine(text))
   return match?.rest === '' && match.value.quantity > 0 ? match.value : null
 }

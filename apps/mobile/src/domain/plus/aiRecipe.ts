@@ -10,14 +10,14 @@ import {
 import { collapseWhitespace, foldText } from '../text'
 
 /** The server's limit for the craving, each ingredient and each dietary tag. */
-export const MAX_TEXT_LENGTH = 200
+export const MAX_AI_TEXT_LENGTH = 200
 export const MAX_INGREDIENT_COUNT = 50
 
 // A comma between two digits is a decimal mark, as in "1,5 kg potatoes".
 const INGREDIENT_SEPARATOR = /(?<!\d),|,(?!\d)|[;\n，、،；]/
 
 /** The on-hand ingredients: those shown as chips, and text still being typed. */
-export interface IngredientEntry {
+export interface OnHandIngredients {
   chips: string[]
   text: string
 }
@@ -32,13 +32,13 @@ const appendIngredients = (chips: string[], names: string[]): string[] => {
 }
 
 /** Returns every ingredient once, the text still being typed included. */
-export const listIngredients = ({ chips, text }: IngredientEntry): string[] =>
+export const listIngredients = ({ chips, text }: OnHandIngredients): string[] =>
   appendIngredients(chips, text.split(INGREDIENT_SEPARATOR))
 
 /** Turns each name that a separator has ended into a chip. */
 export const commitSeparatedNames = (
-  entry: IngredientEntry
-): IngredientEntry => {
+  entry: OnHandIngredients
+): OnHandIngredients => {
   // After "1," the next key decides whether the comma is a decimal mark.
   if (/\d,$/.test(entry.text)) return entry
   const names = entry.text.split(INGREDIENT_SEPARATOR)
@@ -52,17 +52,20 @@ export const aiInputSchema = z.object({
     .string()
     .transform(collapseWhitespace)
     .pipe(
-      z.string().min(1, 'cravingBlank').max(MAX_TEXT_LENGTH, 'cravingTooLong')
+      z
+        .string()
+        .min(1, 'cravingBlank')
+        .max(MAX_AI_TEXT_LENGTH, 'cravingTooLong')
     ),
   ingredients: z
-    .custom<IngredientEntry>()
+    .custom<OnHandIngredients>()
     .transform(listIngredients)
     .refine(
       (names) => names.length <= MAX_INGREDIENT_COUNT,
       'tooManyIngredients'
     )
     .refine(
-      (names) => names.every((name) => name.length <= MAX_TEXT_LENGTH),
+      (names) => names.every((name) => name.length <= MAX_AI_TEXT_LENGTH),
       'ingredientTooLong'
     ),
 })

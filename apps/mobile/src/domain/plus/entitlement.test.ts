@@ -1,7 +1,7 @@
 import { createEntitlement } from '../../../dev/fakeEntitlements'
 import {
   createFreeEntitlement,
-  getPlanStatus,
+  getSubscriptionStatus,
   grantsPlus,
   mergeCheckResult,
 } from './entitlement'
@@ -50,20 +50,20 @@ describe('grantsPlus', () => {
   })
 })
 
-describe('getPlanStatus', () => {
+describe('getSubscriptionStatus', () => {
   test('a check that finds no purchase marks the cached plan as ended', () => {
     const merged = mergeCheckResult(
       createPlan({ tier: 'family' }),
       createFreeEntitlement(CHECKED_AT)
     )
-    expect(getPlanStatus(merged, CHECKED_AT)).toEqual({
+    expect(getSubscriptionStatus(merged, CHECKED_AT)).toEqual({
       state: 'ended',
       tier: 'family',
     })
   })
 
   test('a plan past its grace period is unconfirmed', () => {
-    const status = getPlanStatus(createPlan(), new Date('2027-02-01'))
+    const status = getSubscriptionStatus(createPlan(), new Date('2027-02-01'))
     expect(status).toEqual({ state: 'unconfirmed', tier: 'solo' })
   })
 })

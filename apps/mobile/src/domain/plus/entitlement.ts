@@ -57,15 +57,15 @@ export const mergeCheckResult = (
     ? { ...checked, tier: cached.tier, isFamilyMember: cached.isFamilyMember }
     : checked
 
-export type PlanStatus =
+export type SubscriptionStatus =
   | { state: 'free' }
   /** `unconfirmed`: the offline grace period ran out before a check succeeded. */
   | { state: 'active' | 'ended' | 'unconfirmed'; tier: PaidTier }
 
-export const getPlanStatus = (
+export const getSubscriptionStatus = (
   entitlement: Entitlement | null,
   now: Date
-): PlanStatus => {
+): SubscriptionStatus => {
   if (entitlement === null || entitlement.tier === 'free') {
     return { state: 'free' }
   }

@@ -1,6 +1,6 @@
 import type { QuantityRange } from '../ingredients/ingredient'
 import { normalizeLine } from '../ingredients/normalizeLine'
-import { parseQuantity, readQuantity } from '../ingredients/quantity'
+import { parseQuantityRange, readQuantity } from '../ingredients/quantity'
 
 /**
  * Parses a quantity field whose `unit` is typed in another field. The unit
@@ -10,7 +10,7 @@ export const parseQuantityField = (
   text: string,
   unit: string
 ): QuantityRange | null => {
-  const range = parseQuantity(text)
+  const range = parseQuantityRange(text)
   const match = readQuantity(normalizeLine(`${text} ${unit}`))
   const isWholeText = match?.rest.trim() === normalizeLine(unit)
   return range && isWholeText ? match.value : range

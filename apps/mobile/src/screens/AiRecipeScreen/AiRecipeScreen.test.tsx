@@ -13,7 +13,10 @@ import {
   respondWith,
 } from '../../../test/aiRecipes'
 import { expectDisplayValue, expectText } from '../../../test/assertions'
-import { createServicesWithPlan, goOffline } from '../../../test/plans'
+import {
+  createServicesWithSubscription,
+  goOffline,
+} from '../../../test/subscriptions'
 import { renderApp } from '../../../test/renderApp'
 import { DEFAULT_RECIPE_FILTER } from '../../domain/recipes/recipe'
 import { recipesApi } from '../../store/recipes'
@@ -23,7 +26,7 @@ const INGREDIENTS = 'What do you have? (optional)'
 const GENERATE = 'Generate recipe'
 
 const openFilledForm = async ({ aiConsent = true, tier = 'solo' } = {}) => {
-  const services = await createServicesWithPlan({ tier })
+  const services = await createServicesWithSubscription({ tier })
   respondWith(services, GENERATED_RECIPE)
   const app = await renderApp({ services, preferences: { aiConsent } })
   await app.navigate('AiRecipe')

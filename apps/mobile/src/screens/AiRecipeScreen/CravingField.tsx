@@ -4,7 +4,7 @@ import Chip from '../../components/Chip'
 import ChipRow from '../../components/ChipRow'
 import TextField from '../../components/TextField'
 import {
-  MAX_TEXT_LENGTH,
+  MAX_AI_TEXT_LENGTH,
   type AiFormValues,
   type AiInput,
   type AiInputError,
@@ -28,7 +28,7 @@ const CravingField = ({ control }: Props) => {
   const error = fieldState.error?.message as AiInputError | undefined
   const lengths = {
     length: collapseWhitespace(value).length,
-    maxLength: MAX_TEXT_LENGTH,
+    maxLength: MAX_AI_TEXT_LENGTH,
   }
 
   return (

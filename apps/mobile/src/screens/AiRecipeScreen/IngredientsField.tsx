@@ -8,7 +8,7 @@ import {
   commitSeparatedNames,
   listIngredients,
   MAX_INGREDIENT_COUNT,
-  MAX_TEXT_LENGTH,
+  MAX_AI_TEXT_LENGTH,
   type AiFormValues,
   type AiInput,
   type AiInputError,
@@ -45,7 +45,7 @@ const IngredientsField = ({ control }: Props) => {
           error &&
           t(`plus.ai.inputErrors.${error}`, {
             maxCount: MAX_INGREDIENT_COUNT,
-            maxLength: MAX_TEXT_LENGTH,
+            maxLength: MAX_AI_TEXT_LENGTH,
           })
         }
         value={entry.text}

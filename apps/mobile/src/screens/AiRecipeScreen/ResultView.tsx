@@ -10,10 +10,10 @@ import type { AiFailure } from '../../store/aiRecipe'
 import FailureNotice from './FailureNotice'
 import RecipePreview from './RecipePreview'
 import { styles } from './styles'
-import type { GeneratedRecipe } from './useRecipeGeneration'
+import type { GeneratedDraft } from './useRecipeGeneration'
 
 interface Props {
-  recipe: GeneratedRecipe
+  recipe: GeneratedDraft
   failure: AiFailure | null
   onSave: () => unknown
   onEdit: () => void

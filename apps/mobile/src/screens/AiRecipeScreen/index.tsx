@@ -9,10 +9,7 @@ import type { StackScreenProps } from '../../navigation/routes'
 import { useSaveRecipeMutation } from '../../store/recipes'
 import FormView from './FormView'
 import ResultView from './ResultView'
-import {
-  useRecipeGeneration,
-  type GeneratedRecipe,
-} from './useRecipeGeneration'
+import { useRecipeGeneration, type GeneratedDraft } from './useRecipeGeneration'
 import WaitingView from './WaitingView'
 
 const AiRecipeScreen = ({ navigation }: StackScreenProps<'AiRecipe'>) => {
@@ -30,14 +27,14 @@ const AiRecipeScreen = ({ navigation }: StackScreenProps<'AiRecipe'>) => {
   const saveAndOpenRecipe = async ({
     id,
     draft,
-  }: GeneratedRecipe): Promise<void> => {
+  }: GeneratedDraft): Promise<void> => {
     if (!(await awaitWrite(saveRecipe({ id, draft })))) return
     if (!navigation.isFocused()) return
     allowLeaving()
     navigation.replace('RecipeDetail', { recipeId: id })
   }
 
-  const openEditor = ({ draft }: GeneratedRecipe): void => {
+  const openEditor = ({ draft }: GeneratedDraft): void => {
     if (!navigation.isFocused()) return
     allowLeaving()
     navigation.replace('RecipeEditor', { draft })

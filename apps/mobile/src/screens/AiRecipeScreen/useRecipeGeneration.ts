@@ -11,7 +11,7 @@ import {
 } from '../../store/aiRecipe'
 import { useAppDispatch } from '../../store/hooks'
 
-export interface GeneratedRecipe {
+export interface GeneratedDraft {
   /** Chosen on arrival, so that saving twice stores one recipe. */
   id: string
   draft: RecipeDraft
@@ -20,7 +20,7 @@ export interface GeneratedRecipe {
 
 interface RecipeGeneration {
   /** The latest recipe. It outlives a later request that fails. */
-  recipe: GeneratedRecipe | null
+  recipe: GeneratedDraft | null
   failure: AiFailure | null
   /** The input of the request in flight. */
   pendingInput: AiInput | null
@@ -37,7 +37,7 @@ export const useRecipeGeneration = (
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
   const { haptics } = useServices()
-  const [recipe, setRecipe] = useState<GeneratedRecipe | null>(null)
+  const [recipe, setRecipe] = useState<GeneratedDraft | null>(null)
   const [failure, setFailure] = useState<AiFailure | null>(null)
   const [pendingInput, setPendingInput] = useState<AiInput | null>(null)
   const [consentInput, setConsentInput] = useState<AiInput | null>(null)

@@ -7,8 +7,8 @@ import { formatDurationRange } from '../../components/timers/timerText'
 import { getTimerId } from '../../domain/cooking/timer'
 import { formatIngredientLine } from '../../domain/ingredients/formatIngredient'
 import { useAppDispatch } from '../../store/hooks'
-import { usePreferences } from '../../store/preferences'
-import { startTimer, useCookTimers } from '../../store/timers'
+import { useStoredPreferences } from '../../store/preferences'
+import { startStepTimer, useCookTimers } from '../../store/timers'
 import type { StepDetails } from './describeStep'
 import { styles } from './styles'
 
@@ -34,7 +34,7 @@ const StepPage = ({ step, stepCount }: Props) => {
   const dispatch = useAppDispatch()
   const timers = useCookTimers()
   const { width } = useWindowDimensions()
-  const { cookTextScale } = usePreferences()
+  const { cookTextScale } = useStoredPreferences()
 
   const fontSize = getBaseFontSize(step.text.length, width) * cookTextScale
   const align = step.text.length <= SHORT_STEP_LENGTH ? 'center' : undefined
@@ -78,7 +78,7 @@ const StepPage = ({ step, stepCount }: Props) => {
                 accessibilityLabel={t('cook.timers.startLabel', {
                   duration: length,
                 })}
-                onPress={() => dispatch(startTimer(source))}
+                onPress={() => dispatch(startStepTimer(source))}
               />
             )
           })}

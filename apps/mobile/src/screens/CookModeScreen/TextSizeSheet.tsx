@@ -4,7 +4,10 @@ import RowGroup from '../../components/RowGroup'
 import Sheet from '../../components/Sheet'
 import Stepper from '../../components/Stepper'
 import { useAppDispatch } from '../../store/hooks'
-import { preferencesChanged, usePreferences } from '../../store/preferences'
+import {
+  preferencesChanged,
+  useStoredPreferences,
+} from '../../store/preferences'
 
 /** The scale changes in steps of 20%, from 80% to 180%. */
 const LEVELS_PER_UNIT = 5
@@ -14,7 +17,7 @@ const MAX_LEVEL = 9
 const TextSizeSheet = ({ onClose }: { onClose: () => void }) => {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
-  const { cookTextScale } = usePreferences()
+  const { cookTextScale } = useStoredPreferences()
 
   const setLevel = (level: number): void => {
     dispatch(preferencesChanged({ cookTextScale: level / LEVELS_PER_UNIT }))

@@ -3,14 +3,14 @@ import {
   type Duration,
 } from '../../domain/cooking/findDurations'
 import { findStepIngredients } from '../../domain/cooking/stepIngredients'
-import type { TimerSource } from '../../domain/cooking/timer'
+import type { StepTimerSource } from '../../domain/cooking/timer'
 import type { IngredientDraft, Recipe } from '../../domain/recipes/recipe'
 
 export interface StepDetails {
   index: number
   text: string
   ingredients: IngredientDraft[]
-  timers: { duration: Duration; source: TimerSource }[]
+  timers: { duration: Duration; source: StepTimerSource }[]
 }
 
 /** Returns null for the finish page. `ingredients` are already scaled. */

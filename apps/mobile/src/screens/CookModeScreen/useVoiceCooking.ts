@@ -9,7 +9,7 @@ import type { IngredientDraft } from '../../domain/recipes/recipe'
 import { useAppDispatch } from '../../store/hooks'
 import {
   dismissFinishedTimers,
-  startTimer,
+  startStepTimer,
   useCookTimers,
 } from '../../store/timers'
 import type { StepDetails } from './describeStep'
@@ -61,7 +61,7 @@ export const useVoiceCooking = ({
     const next = candidates.find(({ status }) => status !== 'running')
     if (!next) return speakMessage(t('cook.voice.spoken.timerRunning'))
 
-    dispatch(startTimer(next.source))
+    dispatch(startStepTimer(next.source))
     const { durationSeconds } = next.source
     speakMessage(
       next.status === 'paused'

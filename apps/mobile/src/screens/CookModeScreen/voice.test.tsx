@@ -7,10 +7,10 @@ import {
   openCookMode,
   sayCommand,
 } from '../../../test/cooking'
-import { createServicesWithPlan } from '../../../test/plans'
+import { createServicesWithSubscription } from '../../../test/subscriptions'
 
 const startVoice = async ({ configureSpeech = undefined, ...options } = {}) => {
-  const services = await createServicesWithPlan({ tier: 'solo' })
+  const services = await createServicesWithSubscription({ tier: 'solo' })
   configureSpeech?.(services.speech)
   await openCookMode({ services, ...options })
   await press('Cook by voice')
@@ -120,7 +120,7 @@ describe('session', () => {
   })
 
   test('a double tap starts one session', async () => {
-    const services = await createServicesWithPlan({ tier: 'solo' })
+    const services = await createServicesWithSubscription({ tier: 'solo' })
     await openCookMode({ services })
     await pressTwice('Cook by voice')
     expect(services.speech.isSessionActive()).toBe(true)

@@ -20,14 +20,17 @@ import { useBackupRestore } from '../../hooks/useBackupRestore'
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight'
 import { restoreBackup } from '../../store/backup'
 import { useAppDispatch } from '../../store/hooks'
-import { preferencesChanged, usePreferences } from '../../store/preferences'
+import {
+  preferencesChanged,
+  useStoredPreferences,
+} from '../../store/preferences'
 import { useStartFirstBookMutation } from '../../store/onboarding'
 import { styles } from './styles'
 
 const OnboardingScreen = () => {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
-  const { currency, defaultBookSize, treatName } = usePreferences()
+  const { currency, defaultBookSize, treatName } = useStoredPreferences()
   const [startFirstBook] = useStartFirstBookMutation()
   const isCompactHeight = useIsCompactHeight()
   const [isChoosingCurrency, setIsChoosingCurrency] = useState(false)

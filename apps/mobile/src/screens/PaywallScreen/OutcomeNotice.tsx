@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import Notice from '../../components/Notice'
 import { useStoreLabel } from '../../hooks/useStoreLabel'
-import type { StoreFailure } from '../../store/planActions'
+import type { StoreFailure } from '../../store/subscriptionActions'
 
 const TONES = {
   pending: 'accent',

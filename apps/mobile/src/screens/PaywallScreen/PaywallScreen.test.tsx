@@ -3,7 +3,10 @@ import { Linking } from 'react-native'
 import { createEntitlement } from '../../../dev/fakeEntitlements'
 import { findControl, press, pressTwice } from '../../../test/actions'
 import { expectText } from '../../../test/assertions'
-import { createServicesWithPlan, goOffline } from '../../../test/plans'
+import {
+  createServicesWithSubscription,
+  goOffline,
+} from '../../../test/subscriptions'
 import { renderApp } from '../../../test/renderApp'
 
 const SUBSCRIBE = 'Subscribe for $2.99 a month'
@@ -12,7 +15,7 @@ const openPaywall = async (
   plan = { tier: 'free' },
   configureServices = (_services) => {}
 ) => {
-  const services = await createServicesWithPlan(plan)
+  const services = await createServicesWithSubscription(plan)
   configureServices(services)
   const app = await renderApp({ services })
   await app.navigate('Paywall')

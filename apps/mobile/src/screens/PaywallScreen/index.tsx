@@ -11,16 +11,16 @@ import type { StackScreenProps } from '../../navigation/routes'
 import {
   refreshEntitlement,
   useEntitlement,
-  usePlanStatus,
+  useSubscriptionStatus,
 } from '../../store/entitlement'
 import { useAppDispatch } from '../../store/hooks'
-import { useGetPlanOffersQuery } from '../../store/planOffers'
+import { useGetSubscriptionOffersQuery } from '../../store/subscriptionOffers'
 import FeatureList from './FeatureList'
 import FooterLinks from './FooterLinks'
 import OutcomeNotice from './OutcomeNotice'
-import PlanHero from './PlanHero'
-import PlanNotice from './PlanNotice'
-import PlanPicker from './PlanPicker'
+import SubscriptionHero from './SubscriptionHero'
+import SubscriptionNotice from './SubscriptionNotice'
+import OfferPicker from './OfferPicker'
 import { useStyles } from './styles'
 import { useStoreActions } from './useStoreActions'
 
@@ -29,9 +29,9 @@ const PaywallScreen = ({ navigation, route }: StackScreenProps<'Paywall'>) => {
   const styles = useStyles()
   const dispatch = useAppDispatch()
   const storeLabel = useStoreLabel()
-  const status = usePlanStatus()
+  const status = useSubscriptionStatus()
   const entitlement = useEntitlement()
-  const offersQuery = useGetPlanOffersQuery()
+  const offersQuery = useGetSubscriptionOffersQuery()
   const [chosenTier, setChosenTier] = useState<PaidTier>()
 
   useEffect(() => void dispatch(refreshEntitlement()), [dispatch])
@@ -63,7 +63,7 @@ const PaywallScreen = ({ navigation, route }: StackScreenProps<'Paywall'>) => {
       return (
         <Button
           label={t('plus.paywall.manageSubscription')}
-          onPress={actions.managePlan}
+          onPress={actions.manageSubscription}
         />
       )
     }
@@ -94,11 +94,11 @@ const PaywallScreen = ({ navigation, route }: StackScreenProps<'Paywall'>) => {
 
   return (
     <Screen header={<ScreenHeader exit="close" />}>
-      <PlanHero />
-      <PlanNotice isStoreUnavailable={offersQuery.isError} />
+      <SubscriptionHero />
+      <SubscriptionNotice isStoreUnavailable={offersQuery.isError} />
       <FeatureList />
       {!isFamilyMember && !offersQuery.isError && (
-        <PlanPicker
+        <OfferPicker
           offers={offers}
           selectedTier={offer?.tier}
           activeTier={activeTier}
@@ -115,8 +115,8 @@ const PaywallScreen = ({ navigation, route }: StackScreenProps<'Paywall'>) => {
           </Text>
         )}
         <FooterLinks
-          onRestore={actions.restorePlan}
-          onManage={isSelling ? actions.managePlan : undefined}
+          onRestore={actions.restoreSubscription}
+          onManage={isSelling ? actions.manageSubscription : undefined}
         />
       </View>
     </Screen>

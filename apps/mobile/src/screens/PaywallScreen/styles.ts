@@ -12,7 +12,7 @@ export const useStyles = createStyleHook((colors) => ({
     justifyContent: 'center',
     gap: SPACING.sm,
   },
-  planCard: {
+  offerCard: {
     paddingHorizontal: SPACING.lg - PLAN_BORDER_WIDTH,
     paddingVertical: SPACING.md - PLAN_BORDER_WIDTH,
     flexDirection: 'row',
@@ -23,7 +23,7 @@ export const useStyles = createStyleHook((colors) => ({
     borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
-  selectedPlanCard: { borderColor: colors.accent },
+  selectedOfferCard: { borderColor: colors.accent },
   planText: { flex: 1 },
   planLine: {
     flexDirection: 'row',

@@ -4,21 +4,21 @@ import { showToast } from '../../components/toast/showToast'
 import type { PaidTier } from '../../domain/plus/entitlement'
 import { useSingleFlight } from '../../hooks/useSingleFlight'
 import { useServices } from '../../services/ServicesContext'
-import { useEntitlement, usePlanStatus } from '../../store/entitlement'
+import { useEntitlement, useSubscriptionStatus } from '../../store/entitlement'
 import { useAppDispatch } from '../../store/hooks'
 import {
-  managePlan,
-  purchasePlan,
-  restorePlan,
+  manageSubscription,
+  purchaseSubscription,
+  restoreSubscription,
   type StoreFailure,
   type StoreOutcome,
-} from '../../store/planActions'
+} from '../../store/subscriptionActions'
 import type { AppThunk } from '../../store/store'
 
 interface StoreActions {
   buyPlan(tier: PaidTier): Promise<void>
-  restorePlan(): Promise<void>
-  managePlan(): Promise<void>
+  restoreSubscription(): Promise<void>
+  manageSubscription(): Promise<void>
   /** Why the latest action changed nothing. */
   failure: StoreFailure | null
   isPurchasePending: boolean
@@ -30,7 +30,7 @@ export const useStoreActions = (onUnlock: () => void): StoreActions => {
   const dispatch = useAppDispatch()
   const { haptics } = useServices()
   const entitlement = useEntitlement()
-  const status = usePlanStatus()
+  const status = useSubscriptionStatus()
   const activeTier = status.state === 'active' ? status.tier : null
   const [failure, setFailure] = useState<StoreFailure | null>(null)
   // StoreKit cannot list pending purchases, so only this screen knows of one.
@@ -60,9 +60,9 @@ export const useStoreActions = (onUnlock: () => void): StoreActions => {
   )
 
   return {
-    buyPlan: (tier) => runAction(purchasePlan(tier)),
-    restorePlan: () => runAction(restorePlan()),
-    managePlan: () => runAction(managePlan()),
+    buyPlan: (tier) => runAction(purchaseSubscription(tier)),
+    restoreSubscription: () => runAction(restoreSubscription()),
+    manageSubscription: () => runAction(manageSubscription()),
     failure,
     isPurchasePending:
       !!entitlement?.hasPendingPurchase ||

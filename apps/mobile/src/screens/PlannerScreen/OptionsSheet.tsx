@@ -6,7 +6,10 @@ import Sheet from '../../components/Sheet'
 import SwitchRow from '../../components/SwitchRow'
 import type { CalendarDay } from '../../domain/calendar'
 import { useAppDispatch } from '../../store/hooks'
-import { preferencesChanged, usePreferences } from '../../store/preferences'
+import {
+  preferencesChanged,
+  useStoredPreferences,
+} from '../../store/preferences'
 import { useCopyLastWeek } from './useCopyLastWeek'
 
 interface Props {
@@ -17,7 +20,7 @@ interface Props {
 const OptionsSheet = ({ weekStart, onClose }: Props) => {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
-  const { showsBreakfast, showsLunch } = usePreferences()
+  const { showsBreakfast, showsLunch } = useStoredPreferences()
   const { range } = useWeekLabel(weekStart)
   const copyLastWeek = useCopyLastWeek(weekStart)
 

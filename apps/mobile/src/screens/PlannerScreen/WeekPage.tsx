@@ -6,7 +6,7 @@ import QueryFallback from '../../components/QueryFallback'
 import RowGroup from '../../components/RowGroup'
 import { getWeekDays, type CalendarDay } from '../../domain/calendar'
 import { useGetWeekPlanQuery } from '../../store/planner'
-import DayRow from './DayRow'
+import PlannedDay from './PlannedDay'
 import type { OpenSheet } from './PlannerSheet'
 import { useStyles } from './styles'
 import { useCopyLastWeek } from './useCopyLastWeek'
@@ -30,7 +30,7 @@ const WeekPage = ({ weekStart, isVisible, onOpenSheet }: Props) => {
     <ScrollView contentContainerStyle={styles.page}>
       <RowGroup>
         {getWeekDays(weekStart).map((date) => (
-          <DayRow
+          <PlannedDay
             key={date}
             date={date}
             entries={entries.filter((entry) => entry.date === date)}

@@ -8,7 +8,7 @@ import { useFormat } from '../../hooks/useFormat'
 import { useServices } from '../../services/ServicesContext'
 import { setAiConsent } from '../../store/aiRecipe'
 import { useAppDispatch } from '../../store/hooks'
-import { usePreferences } from '../../store/preferences'
+import { useStoredPreferences } from '../../store/preferences'
 
 /** Revoking takes effect at once; giving consent goes through the sheet. */
 const ConsentSection = () => {
@@ -16,7 +16,7 @@ const ConsentSection = () => {
   const dispatch = useAppDispatch()
   const { formatDay } = useFormat()
   const provider = useServices().config.aiProviderName
-  const { aiConsent, aiConsentAt } = usePreferences()
+  const { aiConsent, aiConsentAt } = useStoredPreferences()
   const [isAsking, setIsAsking] = useState(false)
   const closeSheet = (): void => setIsAsking(false)
 

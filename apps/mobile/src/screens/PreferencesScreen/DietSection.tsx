@@ -5,19 +5,22 @@ import Chip from '../../components/Chip'
 import ChipRow from '../../components/ChipRow'
 import Text from '../../components/Text'
 import TextField from '../../components/TextField'
-import { MAX_TEXT_LENGTH } from '../../domain/plus/aiRecipe'
+import { MAX_AI_TEXT_LENGTH } from '../../domain/plus/aiRecipe'
 import { joinDiet, splitDiet, type Diet } from '../../domain/plus/diet'
 import { DIETARY_TAGS } from '../../domain/recipes/recipe'
 import { toggleTag } from '../../domain/recipes/tags'
 import { useAppDispatch } from '../../store/hooks'
-import { preferencesChanged, usePreferences } from '../../store/preferences'
+import {
+  preferencesChanged,
+  useStoredPreferences,
+} from '../../store/preferences'
 import { SPACING } from '../../theme/metrics'
 
 /** Each change is stored at once, so leaving mid-word loses no allergy. */
 const DietSection = () => {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
-  const { dietaryTags } = usePreferences()
+  const { dietaryTags } = useStoredPreferences()
   const [diet, setDiet] = useState(() => splitDiet(dietaryTags))
 
   const changeDiet = (change: Partial<Diet>): void => {
@@ -47,14 +50,14 @@ const DietSection = () => {
         label={t('plus.preferences.otherNeeds')}
         placeholder={t('plus.preferences.otherNeedsPlaceholder')}
         hint={
-          diet.otherText.length < MAX_TEXT_LENGTH
+          diet.otherText.length < MAX_AI_TEXT_LENGTH
             ? undefined
             : t('plus.preferences.otherNeedsLimit', {
-                maxLength: MAX_TEXT_LENGTH,
+                maxLength: MAX_AI_TEXT_LENGTH,
               })
         }
         value={diet.otherText}
-        maxLength={MAX_TEXT_LENGTH}
+        maxLength={MAX_AI_TEXT_LENGTH}
         multiline
         returnKeyType="done"
         submitBehavior="blurAndSubmit"

@@ -6,14 +6,17 @@ import ScreenHeader from '../../components/ScreenHeader'
 import Text from '../../components/Text'
 import { SKILL_LEVELS } from '../../domain/recipes/recipe'
 import { useAppDispatch } from '../../store/hooks'
-import { preferencesChanged, usePreferences } from '../../store/preferences'
+import {
+  preferencesChanged,
+  useStoredPreferences,
+} from '../../store/preferences'
 import ConsentSection from './ConsentSection'
 import DietSection from './DietSection'
 
 const PreferencesScreen = () => {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
-  const preferences = usePreferences()
+  const preferences = useStoredPreferences()
 
   return (
     <Screen header={<ScreenHeader title={t('plus.preferences.title')} />}>

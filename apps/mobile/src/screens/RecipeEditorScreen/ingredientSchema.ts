@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next'
 import { z } from 'zod'
 import { allowBlank, createAmountSchema } from '../../components/fieldSchemas'
 import { formatQuantityRange } from '../../domain/ingredients/formatAmount'
-import { parseQuantity } from '../../domain/ingredients/quantity'
+import { parseQuantityRange } from '../../domain/ingredients/quantity'
 import { canonicalizeUnit } from '../../domain/ingredients/units'
 import { parseQuantityField } from '../../domain/recipes/quantityField'
 import type { IngredientDraft } from '../../domain/recipes/recipe'
@@ -30,7 +30,8 @@ export const createIngredientSchema = (
         .string()
         .trim()
         .refine(
-          (text) => text === '' || text === initialText || parseQuantity(text),
+          (text) =>
+            text === '' || text === initialText || parseQuantityRange(text),
           t('recipes.editor.errors.quantity')
         ),
       unit: z.string().transform(canonicalizeUnit),

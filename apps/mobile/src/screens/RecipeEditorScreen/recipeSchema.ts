@@ -8,7 +8,7 @@ import {
 } from '../../components/fieldSchemas'
 import { findLink } from '../../domain/imports/link'
 import { getTotalMinutes } from '../../domain/imports/totalTime'
-import { parseQuantity } from '../../domain/ingredients/quantity'
+import { parseQuantityRange } from '../../domain/ingredients/quantity'
 import {
   MAX_RECIPE_SERVINGS,
   SKILL_LEVELS,
@@ -18,7 +18,7 @@ import { collapseWhitespace } from '../../domain/text'
 import type { AmountInput } from '../../hooks/useAmountInput'
 
 const parseServingCount = (text: string): number | undefined => {
-  const count = parseQuantity(text)?.quantity ?? 0
+  const count = parseQuantityRange(text)?.quantity ?? 0
   return Number.isInteger(count) && count >= 1 && count <= MAX_RECIPE_SERVINGS
     ? count
     : undefined

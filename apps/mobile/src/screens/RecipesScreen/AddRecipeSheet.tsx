@@ -12,7 +12,7 @@ import Sheet from '../../components/Sheet'
 import TextField from '../../components/TextField'
 import { useHasPlus } from '../../store/entitlement'
 
-const METHODS = [
+const ADD_OPTIONS = [
   { key: 'import', icon: 'globe-outline', route: 'ImportRecipe' },
   { key: 'manual', icon: 'create-outline', route: 'RecipeEditor' },
   { key: 'text', icon: 'clipboard-outline', route: 'PasteRecipe' },
@@ -64,7 +64,7 @@ const AddRecipeSheet = ({ onClose }: { onClose: () => void }) => {
         }}
       />
       <RowGroup>
-        {METHODS.map(({ key, icon, route }) => {
+        {ADD_OPTIONS.map(({ key, icon, route }) => {
           const title = t(`recipes.add.${key}`)
           const isLocked = key === 'ai' && !hasPlus
           return (

@@ -8,7 +8,7 @@ import QueryFallback from '../../components/QueryFallback'
 import VirtualList from '../../components/VirtualList'
 import type { RecipeFilter, RecipeSummary } from '../../domain/recipes/recipe'
 import { useListRecipesInfiniteQuery } from '../../store/recipes'
-import RecipeCard from './RecipeCard'
+import RecipeListItem from './RecipeListItem'
 import { styles } from './styles'
 
 interface Props {
@@ -17,7 +17,7 @@ interface Props {
 }
 
 const renderCard = ({ item }: { item: RecipeSummary }) => (
-  <RecipeCard recipe={item} />
+  <RecipeListItem recipe={item} />
 )
 
 const RecipeList = ({ filter, onClearFilter }: Props) => {

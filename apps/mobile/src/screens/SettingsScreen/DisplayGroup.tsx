@@ -8,7 +8,10 @@ import { APPEARANCES } from '../../domain/preferences'
 import { useFormat } from '../../hooks/useFormat'
 import { useDeviceLocale, useToday } from '../../store/device'
 import { useAppDispatch } from '../../store/hooks'
-import { preferencesChanged, usePreferences } from '../../store/preferences'
+import {
+  preferencesChanged,
+  useStoredPreferences,
+} from '../../store/preferences'
 import OptionSheet from '../../components/OptionSheet'
 
 const WEEKDAYS_FROM_MONDAY: Weekday[] = [1, 2, 3, 4, 5, 6, 0]
@@ -19,7 +22,7 @@ const DisplayGroup = () => {
   const { formatDay } = useFormat()
   const today = useToday()
   const regionWeekday = useDeviceLocale().firstWeekday
-  const { firstWeekday, appearance } = usePreferences()
+  const { firstWeekday, appearance } = useStoredPreferences()
   const [openSheet, setOpenSheet] = useState<'weekday' | 'appearance'>()
   const closeSheet = (): void => setOpenSheet(undefined)
 

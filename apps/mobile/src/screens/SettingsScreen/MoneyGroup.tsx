@@ -10,14 +10,17 @@ import { useConfirm } from '../../hooks/useConfirm'
 import { useDeviceLocale } from '../../store/device'
 import { useAppDispatch } from '../../store/hooks'
 import { useGetSavingsTotalQuery } from '../../store/meals'
-import { preferencesChanged, usePreferences } from '../../store/preferences'
+import {
+  preferencesChanged,
+  useStoredPreferences,
+} from '../../store/preferences'
 
 const MoneyGroup = () => {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const dispatch = useAppDispatch()
   const confirm = useConfirm()
-  const { currency } = usePreferences()
+  const { currency } = useStoredPreferences()
   const locale = useDeviceLocale()
   const total = useGetSavingsTotalQuery().data?.savings ?? 0
   const [isChoosingCurrency, setIsChoosingCurrency] = useState(false)

@@ -6,13 +6,16 @@ import RowGroup from '../../components/RowGroup'
 import BookSizeRow from '../../components/settings/BookSizeRow'
 import Sheet from '../../components/Sheet'
 import { useAppDispatch } from '../../store/hooks'
-import { preferencesChanged, usePreferences } from '../../store/preferences'
+import {
+  preferencesChanged,
+  useStoredPreferences,
+} from '../../store/preferences'
 import TreatNameForm from './TreatNameForm'
 
 const StampBookGroup = () => {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
-  const { defaultBookSize, treatName } = usePreferences()
+  const { defaultBookSize, treatName } = useStoredPreferences()
   const [isEditingTreat, setIsEditingTreat] = useState(false)
   const closeSheet = (): void => setIsEditingTreat(false)
 

@@ -7,7 +7,10 @@ import TreatNameField, {
 } from '../../components/settings/TreatNameField'
 import { awaitWrite } from '../../components/toast/awaitWrite'
 import { useAppDispatch } from '../../store/hooks'
-import { preferencesChanged, usePreferences } from '../../store/preferences'
+import {
+  preferencesChanged,
+  useStoredPreferences,
+} from '../../store/preferences'
 import { useRenameCurrentTreatMutation } from '../../store/stamps'
 
 const TreatNameForm = ({ onSaved }: { onSaved: () => void }) => {
@@ -16,7 +19,7 @@ const TreatNameForm = ({ onSaved }: { onSaved: () => void }) => {
   const [renameCurrentTreat] = useRenameCurrentTreatMutation()
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(treatNameFormSchema),
-    defaultValues: { treatName: usePreferences().treatName },
+    defaultValues: { treatName: useStoredPreferences().treatName },
   })
 
   const saveTreatName = handleSubmit(async ({ treatName }) => {

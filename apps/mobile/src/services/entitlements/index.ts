@@ -2,7 +2,7 @@ import type { Entitlement, PaidTier } from '../../domain/plus/entitlement'
 
 export type StoreName = 'appStore' | 'googlePlay'
 
-export interface PlanOffer {
+export interface SubscriptionOffer {
   tier: PaidTier
   /** The monthly price as the store formats it, in the store's currency. */
   price: string
@@ -19,7 +19,7 @@ export interface EntitlementService {
   storeName: StoreName
   getEntitlement(): Promise<Entitlement>
   /** Resolves to the plans on sale, in the order of PAID_TIERS. */
-  getOffers(): Promise<PlanOffer[]>
+  getOffers(): Promise<SubscriptionOffer[]>
   purchase(tier: PaidTier): Promise<PurchaseResult>
   /** May prompt for sign-in; resolves to null when that is cancelled. */
   restore(): Promise<Entitlement | null>

@@ -26,7 +26,7 @@ interface Props {
 }
 
 /** A day's entries, then a button for each enabled slot that is empty. */
-const DayRow = ({
+const PlannedDay = ({
   date,
   entries,
   isFocusable,
@@ -110,4 +110,4 @@ const DayRow = ({
   )
 }
 
-export default DayRow
+export default PlannedDay

@@ -3,21 +3,21 @@ import { ActivityIndicator, View } from 'react-native'
 import Card from '../../components/Card'
 import Text from '../../components/Text'
 import type { PaidTier } from '../../domain/plus/entitlement'
-import type { PlanOffer } from '../../services/entitlements'
+import type { SubscriptionOffer } from '../../services/entitlements'
 import { useServices } from '../../services/ServicesContext'
 import { useTheme } from '../../theme/theme'
-import PlanCard from './PlanCard'
+import OfferCard from './OfferCard'
 import { useStyles } from './styles'
 
 interface Props {
   /** Undefined while the store's prices load. */
-  offers: PlanOffer[] | undefined
+  offers: SubscriptionOffer[] | undefined
   selectedTier: PaidTier | undefined
   activeTier: PaidTier | undefined
   onSelect: (tier: PaidTier) => void
 }
 
-const PlanPicker = ({ offers, selectedTier, activeTier, onSelect }: Props) => {
+const OfferPicker = ({ offers, selectedTier, activeTier, onSelect }: Props) => {
   const { t } = useTranslation()
   const styles = useStyles()
   const { colors } = useTheme()
@@ -40,7 +40,7 @@ const PlanPicker = ({ offers, selectedTier, activeTier, onSelect }: Props) => {
         style={styles.plans}
       >
         {offers.map((offer) => (
-          <PlanCard
+          <OfferCard
             key={offer.tier}
             offer={offer}
             isSelected={offer.tier === selectedTier}
@@ -56,4 +56,4 @@ const PlanPicker = ({ offers, selectedTier, activeTier, onSelect }: Props) => {
   )
 }
 
-export default PlanPicker
+export default OfferPicker

@@ -2,7 +2,7 @@ import type { ComponentProps } from 'react'
 import { useTranslation } from 'react-i18next'
 import Notice from '../../components/Notice'
 import { useStoreLabel } from '../../hooks/useStoreLabel'
-import { useEntitlement, usePlanStatus } from '../../store/entitlement'
+import { useEntitlement, useSubscriptionStatus } from '../../store/entitlement'
 import { useExpiryDate } from './useExpiryDate'
 
 const NOTICE_STYLES = {
@@ -18,12 +18,12 @@ interface Props {
 }
 
 /** The most pressing fact about the plan or the store, if there is one. */
-const PlanNotice = ({ isStoreUnavailable }: Props) => {
+const SubscriptionNotice = ({ isStoreUnavailable }: Props) => {
   const { t } = useTranslation()
   const store = useStoreLabel()
   const date = useExpiryDate()
   const entitlement = useEntitlement()
-  const { state } = usePlanStatus()
+  const { state } = useSubscriptionStatus()
 
   const chooseNotice = (): keyof typeof NOTICE_STYLES | null => {
     if (state === 'active') {
@@ -46,4 +46,4 @@ const PlanNotice = ({ isStoreUnavailable }: Props) => {
   )
 }
 
-export default PlanNotice
+export default SubscriptionNotice

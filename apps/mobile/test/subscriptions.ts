@@ -6,7 +6,10 @@ import { createTestServices } from './testServices'
  * Creates the services of a phone whose store holds `plan`, and which cached
  * it at an earlier launch. Pass the result to renderApp.
  */
-export const createServicesWithPlan = async (plan, serviceOptions = {}) => {
+export const createServicesWithSubscription = async (
+  plan,
+  serviceOptions = {}
+) => {
   const services = await createTestServices(serviceOptions)
   const cached = createEntitlement(plan, services.clock.getNow())
   services.entitlements.setPlan(cached)

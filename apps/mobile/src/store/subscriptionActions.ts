@@ -17,7 +17,7 @@ const createFailure = (failure: StoreFailure): StoreOutcome => ({
   failure,
 })
 
-export const purchasePlan =
+export const purchaseSubscription =
   (tier: PaidTier): AppThunk<Promise<StoreOutcome>> =>
   async (dispatch, _getState, { services }) => {
     const result = await services.entitlements.purchase(tier).catch(() => null)
@@ -32,7 +32,7 @@ export const purchasePlan =
   }
 
 /** Resolves to null when the cook cancels the store's sign-in prompt. */
-export const restorePlan =
+export const restoreSubscription =
   (): AppThunk<Promise<StoreOutcome | null>> =>
   async (dispatch, _getState, { services }) => {
     // Offline, the store's local copy could end a plan that has renewed.
@@ -50,7 +50,7 @@ export const restorePlan =
   }
 
 /** Resolves to null once the store's subscription settings have been shown. */
-export const managePlan =
+export const manageSubscription =
   (): AppThunk<Promise<StoreOutcome | null>> =>
   async (dispatch, _getState, { services }) => {
     try {

@@ -1,11 +1,11 @@
 import { baseApi } from '../api/baseApi'
-import type { PlanOffer } from '../services/entitlements'
+import type { SubscriptionOffer } from '../services/entitlements'
 import type { StoreDependencies } from './databaseApi'
 
-const planOffersApi = baseApi.injectEndpoints({
+const subscriptionOffersApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     /** Fails when the store is unreachable or sells none of the plans. */
-    getPlanOffers: build.query<PlanOffer[], void>({
+    getSubscriptionOffers: build.query<SubscriptionOffer[], void>({
       queryFn: async (_argument, { extra }) => {
         const { entitlements } = (extra as StoreDependencies).services
         const offers = await entitlements.getOffers().catch(() => [])
@@ -19,4 +19,4 @@ const planOffersApi = baseApi.injectEndpoints({
   }),
 })
 
-export const { useGetPlanOffersQuery } = planOffersApi
+export const { useGetSubscriptionOffersQuery } = subscriptionOffersApi

@@ -5,16 +5,16 @@ import Tag from '../../components/Tag'
 import Text from '../../components/Text'
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight'
 import { useServices } from '../../services/ServicesContext'
-import { useEntitlement, usePlanStatus } from '../../store/entitlement'
+import { useEntitlement, useSubscriptionStatus } from '../../store/entitlement'
 import { useStyles } from './styles'
 import { useExpiryDate } from './useExpiryDate'
 
 /** The title, the current plan, and when it renews or ends. */
-const PlanHero = () => {
+const SubscriptionHero = () => {
   const { t } = useTranslation()
   const styles = useStyles()
   const { storeName } = useServices().entitlements
-  const status = usePlanStatus()
+  const status = useSubscriptionStatus()
   const renewal = useEntitlement()?.renewal
   const date = useExpiryDate()
   const isCompactHeight = useIsCompactHeight()
@@ -43,4 +43,4 @@ const PlanHero = () => {
   )
 }
 
-export default PlanHero
+export default SubscriptionHero

@@ -3,17 +3,17 @@ import { View } from 'react-native'
 import Icon from '../../components/Icon'
 import Text from '../../components/Text'
 import Touchable from '../../components/Touchable'
-import type { PlanOffer } from '../../services/entitlements'
+import type { SubscriptionOffer } from '../../services/entitlements'
 import { useStyles } from './styles'
 
 interface Props {
-  offer: PlanOffer
+  offer: SubscriptionOffer
   isSelected: boolean
   isCurrent: boolean
   onPress: () => void
 }
 
-const PlanCard = ({ offer, isSelected, isCurrent, onPress }: Props) => {
+const OfferCard = ({ offer, isSelected, isCurrent, onPress }: Props) => {
   const { t } = useTranslation()
   const styles = useStyles()
   const { tier, price } = offer
@@ -28,7 +28,7 @@ const PlanCard = ({ offer, isSelected, isCurrent, onPress }: Props) => {
       aria-checked={isSelected}
       aria-label={t('plus.paywall.planLabel', { name, description, price })}
       onPress={onPress}
-      style={[styles.planCard, isSelected && styles.selectedPlanCard]}
+      style={[styles.offerCard, isSelected && styles.selectedOfferCard]}
     >
       <Icon
         name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
@@ -59,4 +59,4 @@ const PlanCard = ({ offer, isSelected, isCurrent, onPress }: Props) => {
   )
 }
 
-export default PlanCard
+export default OfferCard

@@ -12,7 +12,7 @@ import { useRecipeFormat } from '../../hooks/useRecipeFormat'
 import { RADII, SPACING } from '../../theme/metrics'
 import { createStyleHook } from '../../theme/theme'
 
-const RecipeCard = ({ recipe }: { recipe: RecipeSummary }) => {
+const RecipeListItem = ({ recipe }: { recipe: RecipeSummary }) => {
   const { t } = useTranslation()
   const styles = useStyles()
   const navigation = useNavigation()
@@ -63,7 +63,7 @@ const RecipeCard = ({ recipe }: { recipe: RecipeSummary }) => {
   )
 }
 
-export default memo(RecipeCard)
+export default memo(RecipeListItem)
 
 const useStyles = createStyleHook((colors) => ({
   card: {
