@@ -17,6 +17,8 @@ export interface Database {
   runTransaction<Result>(
     task: (transaction: Transaction) => Promise<Result>
   ): Promise<Result>
+  /** Rewrites the file without its free pages, which hold deleted text. */
+  compactFile(): Promise<void>
 }
 
 /** The default of 2 MB is smaller than the indexes of ten years of records. */
@@ -56,5 +58,6 @@ export const openDatabase = async (
       enqueueTask(() =>
         runAtomically(connection, () => task(transaction))
       ).catch(removeQueryParameters),
+    compactFile: () => enqueueTask(() => connection.executeScript('VACUUM')),
   }
 }

@@ -27,17 +27,19 @@ beforeEach(async () => {
   database = await openTestDatabase()
 })
 
-test('the file keeps no deleted text', async () => {
+test('a compacted file keeps no deleted text', async () => {
   await insertRecords()
   expect(readFile().includes(PRIVATE_TEXT)).toBe(true)
   await database.runTransaction(deleteAllRecords)
+  await database.compactFile()
   expect(readFile().includes(PRIVATE_TEXT)).toBe(false)
 })
 
-test('the file shrinks to its first size', async () => {
+test('a compacted file has its first size', async () => {
   const emptyByteCount = readFile().length
   await insertRecords()
   await database.runTransaction(deleteAllRecords)
+  await database.compactFile()
   expect(readFile()).toHaveLength(emptyByteCount)
 })
 

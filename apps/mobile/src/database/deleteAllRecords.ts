@@ -41,8 +41,6 @@ export const replaceAllRecords = async (
 ): Promise<void> => {
   // Checks references at the commit, so the order of the inserts is free.
   await transaction.run(sql`PRAGMA defer_foreign_keys = ON`)
-  // Clears the pages that are reused. `auto_vacuum` removes the others.
-  await transaction.run(sql`PRAGMA secure_delete = FAST`)
 
   const tableDefinitions = await readDefinitions(transaction, 'table')
   const indexDefinitions = await readDefinitions(transaction, 'index')

@@ -20,12 +20,6 @@ export const applyMigrations = async (
     throw new NewerDatabaseError(storedVersion, scripts.length)
   }
 
-  if (storedVersion === 0) {
-    // Each commit truncates the file by its freed pages. SQLite accepts this
-    // setting only before the first table exists.
-    await connection.executeScript('PRAGMA auto_vacuum = FULL')
-  }
-
   // A generated table rebuild drops the old table, which would cascade to its
   // child rows. The pragma has no effect inside a transaction.
   await connection.executeScript('PRAGMA foreign_keys = OFF')

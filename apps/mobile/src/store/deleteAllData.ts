@@ -17,4 +17,5 @@ export const deleteAllData =
     dispatch(baseApi.util.resetApiState())
     dispatch(databaseApi.util.resetApiState())
     await flushPersistedState()
+    await database.compactFile()
   }
