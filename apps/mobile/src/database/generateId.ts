@@ -1,4 +1,7 @@
 import { nanoid } from 'nanoid/non-secure'
 
-/** Returns a record id. Ids are unique but not secret. */
-export const generateId = (): string => nanoid(16)
+/**
+ * Returns a record id, which is unique but not secret. It starts with the time,
+ * so that an index on ids grows at its end and keeps related rows on one page.
+ */
+export const generateId = (): string => Date.now().toString(36) + nanoid(8)
