@@ -30,6 +30,7 @@ const createClock = (start) => {
   let offset = new Date(start).getTime() - Date.now()
   return {
     getNow: () => new Date(Date.now() + offset),
+    refreshTimeZone: () => {},
     setNow: (instant) => {
       offset = new Date(instant).getTime() - Date.now()
     },

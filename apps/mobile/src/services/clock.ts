@@ -1,5 +1,7 @@
 export interface ClockService {
   getNow(): Date
+  /** Makes the local fields of every `Date` follow the current time zone. */
+  refreshTimeZone(): void
 }
 
 /** Twice the size of the cache, so that the lookups cannot all be hits. */
@@ -12,17 +14,14 @@ const LOOKUP_INTERVAL_MS = 30 * 86_400_000
  * when the zone changes. A cache miss makes Hermes read the zone again, and
  * these lookups also evict every daylight saving entry of the previous zone.
  */
-const evictTimeZoneOffsets = (now: Date): void => {
+const evictTimeZoneOffsets = (): void => {
+  const now = Date.now()
   for (let index = 1; index <= LOOKUP_COUNT; index += 1) {
-    new Date(now.getTime() + index * LOOKUP_INTERVAL_MS).getTimezoneOffset()
+    new Date(now + index * LOOKUP_INTERVAL_MS).getTimezoneOffset()
   }
 }
 
-/** After `getNow`, the local fields of every `Date` follow the current zone. */
 export const clock: ClockService = {
-  getNow: () => {
-    const now = new Date()
-    evictTimeZoneOffsets(now)
-    return now
-  },
+  getNow: () => new Date(),
+  refreshTimeZone: evictTimeZoneOffsets,
 }

@@ -1,8 +1,21 @@
 import { baseApi } from '../api/baseApi'
 import { deleteAllRecords } from '../database/deleteAllRecords'
+import { hasStampBook } from '../database/savings/stampBooks'
 import { databaseApi } from './databaseApi'
 import { allDataDeleted } from './lifecycle'
 import type { AppThunk } from './store'
+
+/**
+ * Removes deleted text from the file of an app that is not onboarded. It never
+ * rejects; each launch calls it again, which also covers a kill.
+ */
+export const compactEmptyDatabase =
+  (): AppThunk<Promise<void>> =>
+  (_dispatch, _getState, { database }) =>
+    database
+      .runTransaction(hasStampBook)
+      .then((isOnboarded) => (isOnboarded ? undefined : database.compactFile()))
+      .catch(() => undefined)
 
 /** Returns the app to its first launch. */
 export const deleteAllData =
@@ -17,5 +30,5 @@ export const deleteAllData =
     dispatch(baseApi.util.resetApiState())
     dispatch(databaseApi.util.resetApiState())
     await flushPersistedState()
-    await database.compactFile()
+    await dispatch(compactEmptyDatabase())
   }

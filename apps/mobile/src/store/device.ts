@@ -9,10 +9,10 @@ export interface DeviceState {
   locale: DeviceLocale
 }
 
-export const readDeviceState = (services: Services): DeviceState => ({
-  today: getCalendarDay(services.clock.getNow()),
-  locale: services.locale.getLocale(),
-})
+export const readDeviceState = ({ clock, locale }: Services): DeviceState => {
+  clock.refreshTimeZone()
+  return { today: getCalendarDay(clock.getNow()), locale: locale.getLocale() }
+}
 
 export const deviceStateRead = createAction<DeviceState>('device/stateRead')
 

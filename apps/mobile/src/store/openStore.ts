@@ -2,6 +2,7 @@ import { openDatabase } from '../database/database'
 import type { Services } from '../services/services'
 import { finishRestore } from './backup'
 import { applyChangedPrices } from './changedPrices'
+import { compactEmptyDatabase } from './deleteAllData'
 import { createStore, rehydrateStore, type AppStore } from './store'
 
 /**
@@ -18,6 +19,7 @@ export const openStore = async (services: Services): Promise<AppStore> => {
     })
     const persistor = await rehydrateStore(store)
     await store.dispatch(finishRestore())
+    await store.dispatch(compactEmptyDatabase())
     void store.dispatch(applyChangedPrices())
     return store
   } catch (error) {

@@ -14,6 +14,7 @@ const startStepTimer = async ({ permission = 'granted' } = {}) => {
   const services = await createTestServices()
   let now = services.clock.getNow()
   services.clock = {
+    ...services.clock,
     getNow: () => now,
     setNow: (instant) => (now = new Date(instant)),
   }

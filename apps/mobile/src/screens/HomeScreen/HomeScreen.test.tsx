@@ -35,7 +35,7 @@ test('a new week starts at midnight with the app open', async () => {
   const services = await createTestServices()
   // The clock stands 100 ms before a full minute, when the app reads it again.
   let now = new Date('2027-01-17T23:59:59.900')
-  services.clock = { getNow: () => now }
+  services.clock.getNow = () => now
   await renderApp({ services, seed: seedMeals([{}]) })
   await expectHome(ONE_MEAL)
 

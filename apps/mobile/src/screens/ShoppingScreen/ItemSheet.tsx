@@ -14,6 +14,7 @@ import {
   type StartWrite,
 } from '../../components/toast/runWriteWithRetry'
 import { showToast } from '../../components/toast/showToast'
+import { isCanUnit } from '../../domain/ingredients/units'
 import { getPricedAmount } from '../../domain/shopping/itemCost'
 import {
   formatItem,
@@ -65,8 +66,15 @@ const ItemSheet = ({ item, onChooseAisle, onSetPrice, onClose }: Props) => {
   }
 
   const markAsStaple = async (): Promise<void> => {
-    if (!(await awaitWrite(addStaple({ nameKey, name })))) return
-    closeWithUndo(t('shopping.staples.added', { name }), () =>
+    // The canned and the fresh form are separate staples with one `name`.
+    const staple = {
+      nameKey,
+      name: isCanUnit(item.unit)
+        ? t('shopping.staples.canned', { name })
+        : name,
+    }
+    if (!(await awaitWrite(addStaple(staple)))) return
+    closeWithUndo(t('shopping.staples.added', { name: staple.name }), () =>
       deleteStaple(nameKey)
     )
   }

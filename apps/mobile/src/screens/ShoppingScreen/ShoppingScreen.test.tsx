@@ -1,5 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
-import { Switch } from 'react-native'
+import { screen } from '@testing-library/react-native'
 import { insertPrices } from '../../../dev/sampleData/sampleRecipes'
 import {
   fillField,
@@ -8,32 +7,14 @@ import {
   press,
   pressTwice,
 } from '../../../test/actions'
-import {
-  expectNoText,
-  expectText,
-  expectTextOutsideSheet,
-} from '../../../test/assertions'
-import { addTestItem, planTestRecipe } from '../../../test/planFixtures'
-import { renderApp } from '../../../test/renderApp'
+import { expectNoText, expectText } from '../../../test/assertions'
 import { dragSheetAway } from '../../../test/sheetActions'
-
-const RICE = /^rice 200 g/
-const RICE_OPTIONS = 'Options for rice 200 g'
-const MILK_OPTIONS = 'Options for milk 2 l'
-
-const seedList = async (transaction) => {
-  await planTestRecipe(transaction, {
-    title: 'Curry',
-    ingredients: ['200 g rice', '1 onion'],
-  })
-  await addTestItem(transaction, '2 l milk')
-}
-
-const openShopping = async (seed = seedList) => {
-  const app = await renderApp({ seed })
-  await press('Shopping')
-  return { ...app, connection: app.services.databaseFile.connection }
-}
+import {
+  MILK_OPTIONS,
+  openShopping,
+  RICE,
+  seedList,
+} from '../../../test/shopping'
 
 const openEmptyList = () => openShopping(async () => {})
 
@@ -184,48 +165,6 @@ describe('manual items', () => {
     await press('Undo')
     expect(await screen.findAllByText('milk 2 l')).toHaveLength(1)
   })
-})
-
-describe('aisles and staples', () => {
-  test('an item moves to the chosen aisle', async () => {
-    await openShopping()
-    await press(RICE_OPTIONS)
-    await press('Aisle, Pantry')
-    await press('Bakery')
-    await expectNoText('Pantry')
-    expect(screen.getByRole('heading', { name: 'Bakery' })).toBeVisible()
-  })
-
-  test('marking a staple can be undone', async () => {
-    await openShopping()
-    await press(RICE_OPTIONS)
-    await press(/^I always have this/)
-    await expectNoText('rice 200 g')
-    await press('Undo')
-    expect(await findControl(RICE)).toBeVisible()
-  })
-
-  test('a staple is switched off later', async () => {
-    await openShopping()
-    await press(RICE_OPTIONS)
-    await press(/^I always have this/)
-    await press('Always have, 1 item')
-    const toggle = await screen.findByLabelText('rice')
-    await act(async () => fireEvent(toggle, 'valueChange', false))
-    await expectTextOutsideSheet('rice 200 g')
-  })
-})
-
-test('a staple stays on when switching it off fails', async () => {
-  const { connection } = await openShopping()
-  await press(RICE_OPTIONS)
-  await press(/^I always have this/)
-  await press('Always have, 1 item')
-  connection.failWriteAfter(0)
-  const toggle = await findField('rice')
-  await act(async () => fireEvent(toggle, 'valueChange', false))
-  await expectTextOutsideSheet("Couldn't save that")
-  expect(screen.UNSAFE_getByType(Switch).props.value).toBe(true)
 })
 
 describe('prices', () => {
