@@ -73,13 +73,20 @@ const PHRASE_REPLACEMENTS: [RegExp, string][] = [
   // The number of "gas mark 4 - 25 minutes" is neither a bound nor an integer part.
   [/(?:^step|\b(?:at gas|gas mark|thermostat)) \d+(?= (?:- )?[\d¼-¾])/g, ''],
   [/\b(?:an?|1) hundred(?: and)? (\d\d)\b/g, '1$1'],
-  [/\b(\d{1,2}):([0-5]\d) ?(?:h|hrs?|hours?|std|stunden?)\b/g, '$1 h $2 min'],
+  // After "at", "18:00 h" is a time of day.
+  [
+    /(?<!\b(?:at|by|until|um|bis) )\b(\d{1,2}):([0-5]\d) ?(?:h|hrs?|hours?|std|stunden?)\b/g,
+    '$1 h $2 min',
+  ],
   [/\b(\d{1,2}):([0-5]\d) ?min\p{L}*/gu, '$1 min $2 sec'],
   // These decimals of an hour are always meant as minutes: "1.30 hrs".
   [/\b(\d)[.,](10|15|20|30|40|45) ?(?:h|hrs?|hours?|std)\b/g, '$1 h $2 min'],
   [/\b(\d), 5(?= (?:std|stunde|heure|hora|uur))/g, '$1.5'],
-  // Nobody times two thirds of a minute, so "2/3 minutes" is a range.
-  [/(?<![\d.,]|\d[ -]|and )([2-9]) ?\/ ?(\d\d?)(?= ?(?:min|mn|sec))/g, '$1-$2'],
+  // "2/3 minutes" is a range, and the singular "3/4 minute" is a fraction.
+  [
+    /(?<![\d.,]|\d[ -]|and )([2-9]) ?\/ ?(\d\d?)(?= ?(?:min(?!ute\b)|mn|sec))/g,
+    '$1-$2',
+  ],
   [
     /(?:\b3\/4|¾|\btrois quarts) d['’]heure\b|\bdreiviertel ?stunde\b/g,
     '45 min',

@@ -37,6 +37,8 @@ const PART_SEPARATOR_PATTERN = /^[.,]? ?(?:(?:and|und|et|y|e|en|och|og|&) )?/
 const RANGE_SEPARATOR_PATTERN = /^\.? ?(?:[-~〜]|(?:to|or|bis|à|a|tot) ) ?/
 /** The minutes of "1h30" and "1 hour 15". */
 const BARE_MINUTES_PATTERN = /^\.? ?([0-5]\d)(?![\d°/]|[.,]\d)/
+const CLAUSE_END_PATTERN =
+  /^(?:$|[.,;!]| ?[()]| (?:at|in|on|or|and|until|then|bei) )/
 /** Follows a point in time: "1 hour, 10 minutes before the end add the peas". */
 const RELATIVE_TIME_PATTERN =
   /^\.? (?:before the end|later|from the end|vor|avant)\b/
@@ -101,8 +103,10 @@ const readRemainder = (
   if (!bareMinutes || unitSeconds !== SECONDS_PER_HOUR) return null
   const textAfter = rest.slice(bareMinutes[0].length)
   // In "1 h 50 g de beurre" and "1 hour 12 muffins" the number counts food.
-  const isUsualMinutes = unitText === 'h' || Number(bareMinutes[1]) % 5 === 0
-  if (!isUsualMinutes || readUnit(textAfter)) return null
+  const isMinutes = /^(?:h|heures?)$/.test(unitText)
+    ? readUnit(textAfter) === null
+    : CLAUSE_END_PATTERN.test(textAfter)
+  if (!isMinutes) return null
   return {
     value: {
       seconds: Number(bareMinutes[1]) * SECONDS_PER_MINUTE,

@@ -33,3 +33,18 @@ test.each([
 ])('%j has no duration', (text) => {
   expect(findMinutes(text)).toEqual([])
 })
+
+test.each(['Bake 1 hour 20% power', 'Chill 1 hour 10-inch pan'])(
+  'the second number of %j is not minutes',
+  (text) => {
+    expect(findMinutes(text)).toEqual([60])
+  }
+)
+
+test('a fraction before a singular minute is not a range', () => {
+  expect(findMinutes('Microwave 3/4 minute')).toEqual([0.75])
+})
+
+test('a time of day is not a duration', () => {
+  expect(findMinutes('Um 18:00 h servieren')).toEqual([])
+})

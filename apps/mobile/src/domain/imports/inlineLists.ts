@@ -1,3 +1,4 @@
+import { readMeasure } from '../ingredients/measure'
 import { removeStepMarker } from './stepLines'
 
 /** Splits "2 eggs, 1 cup milk, salt", but not "2 eggs, beaten". */
@@ -15,9 +16,10 @@ export function splitInlineList(
   for (const item of items.flatMap((part) => part.split(/ and (?=\d)/))) {
     const isNote =
       lines.length > 0 &&
-      /^(?:\w+ly |(?!(?:red|dried|mixed) )\w+ed$|beaten|to taste|for )/.test(
-        item
-      )
+      (readMeasure(item)?.rest === '' ||
+        /^(?:\w+ly |(?!(?:red|dried|mixed) )\w+ed$|beaten|to taste|for )/.test(
+          item
+        ))
     lines.push(isNote ? `${lines.pop()}, ${item}` : item.replace(/^and /, ''))
   }
   return lines

@@ -82,10 +82,12 @@ export function joinIngredientCells(lines: readonly string[]): string[] {
   if (firstIndex < 0) return cells
 
   const cellAbove = cells[firstIndex - 1] ?? ''
-  // "Flour:" is a heading unless the list also ends with an amount.
+  // "Flour:" is a heading unless the list also ends with a label and an amount.
+  const endsWithLabelledAmount =
+    units.at(-1) !== null && readGroupHeading(cells.at(-2) ?? '') !== null
   const isNameFirst =
     /^\D+$/.test(cellAbove) &&
-    (readGroupHeading(cellAbove) === null || units.at(-1) !== null)
+    (readGroupHeading(cellAbove) === null || endsWithLabelledAmount)
   const rows: string[] = []
   cells.forEach((cell, index) => {
     const isFractionPart =

@@ -3,7 +3,7 @@ import { readGroupHeading } from '../ingredients/groupHeading'
 import { normalizeLine, removeListMarker } from '../ingredients/normalizeLine'
 import { parseIngredientLine } from '../ingredients/parseIngredient'
 import { removeStepMarker } from './stepLines'
-import type { RecipeTimes } from './totalTime'
+import { parseMinutes, type RecipeTimes } from './totalTime'
 
 export type Section = 'ingredients' | 'steps' | 'notes'
 
@@ -46,7 +46,7 @@ const DETAIL_PATTERNS: readonly (readonly [keyof RecipeDetails, RegExp])[] = [
   [
     'servings',
     new RegExp(
-      `^(?:serves|feeds|yields?|makes|${PEOPLE}):? ${COUNT}\\.?$|^serves \\w+$`,
+      `^(?!portion:? \\d+ \\D)(?:serves|feeds|yields?|makes|${PEOPLE}):? ${COUNT}\\.?$|^serves \\w+$`,
       'i'
     ),
   ],
@@ -88,6 +88,10 @@ const DETAIL_PATTERNS: readonly (readonly [keyof RecipeDetails, RegExp])[] = [
 ]
 const DETAIL_SEPARATOR_PATTERN =
   / ?[|·•] ?|[,;] | (?=(?:prep|cook|total)(?: time\b|: \d)|(?:servings|serves|yield):? \d)/i
+
+const TEMPERATURE_PATTERN = /°|\b\d{3} ?(?:[cf]|degrees|for)\b|\bat (?:\d|gas)/i
+/** Among the steps, only these labels state a time of the whole recipe. */
+const RECIPE_TIME_LABEL_PATTERN = /\b(?:time|prep|total|ready in|serves)/i
 
 const COOKING_VERBS =
   `add allow arrange bake beat blend blitz boil bring brown\\s(?:the|off)
@@ -131,6 +135,17 @@ export function readSectionHeading(
   return null
 }
 
+function isTimeField(field: string): boolean {
+  return field !== 'servings' && field !== 'link'
+}
+
+/** False for "Prep: 2 onions" and "Bake: 180C for 30 min", which are steps. */
+function isTimeDetail(part: string, value: string): boolean {
+  if (/time:? (?:about )?\d/i.test(part)) return true
+  const hasDuration = parseMinutes(value) > 0 || value.startsWith('0')
+  return hasDuration && !TEMPERATURE_PATTERN.test(value)
+}
+
 /** Reads a line of only details, such as "Serves 4 | Prep: 10 min". */
 export function readDetails(line: string): Partial<RecipeDetails> | null {
   const details: Partial<RecipeDetails> = {}
@@ -146,9 +161,20 @@ export function readDetails(line: string): Partial<RecipeDetails> | null {
     const detail = DETAIL_PATTERNS.find(([, pattern]) => pattern.test(part))
     if (!detail) return null
     const [field, pattern] = detail
-    details[field] = pattern.exec(part)?.[1] ?? part
+    const value = pattern.exec(part)?.[1] ?? part
+    if (isTimeField(field) && !isTimeDetail(part, value)) return null
+    details[field] = value
   }
   return details
+}
+
+/** Like `readDetails`, but returns null for the time of a step: "Bake - 30 min". */
+export function readDetailsAmongSteps(
+  line: string
+): Partial<RecipeDetails> | null {
+  const details = readDetails(line)
+  const hasTime = Object.keys(details ?? {}).some(isTimeField)
+  return hasTime && !RECIPE_TIME_LABEL_PATTERN.test(line) ? null : details
 }
 
 export function classifyLine(line: string): LineKind {

@@ -1,8 +1,6 @@
+import { removeLineNumbers } from '../ingredients/lineNumbers'
+import { removeListMarker } from '../ingredients/normalizeLine'
 import { parseIngredientLines } from '../ingredients/parseIngredient'
-import {
-  removeLineNumbers,
-  removeListMarker,
-} from '../ingredients/normalizeLine'
 import { EMPTY_RECIPE_DRAFT, type RecipeDraft } from '../recipes/recipe'
 import { splitInlineList, splitParagraph } from './inlineLists'
 import { findLink } from './link'
@@ -11,6 +9,7 @@ import {
   classifyLine,
   type LineKind,
   readDetails,
+  readDetailsAmongSteps,
   readSectionHeading,
   type RecipeDetails,
   type Section,
@@ -29,8 +28,6 @@ export const MAX_PASTED_TEXT_LENGTH = 50_000
 
 const MAX_TITLE_LENGTH = 100
 const HASHTAGS_PATTERN = /^#\S+(?: #\S+)+$/
-/** Among the steps, "10 minutes" and "Bake: 1 hour" are not the recipe's times. */
-const STEP_TIME_PATTERN = /^(?:(?:cook|bake): )?\d+ ?(?:h|min)/i
 /** "450 kcal | 30g protein" and "Carbs: 50g" look like ingredients. */
 const NUTRITION_PATTERN =
   /^(?:\d+ ?(?:kcal|calories)(?! [a-z]{4,} [a-z])|(?:calories|kcal):? \d|(?:protein|carbs|carbohydrates|fat|fib(?:re|er)|sodium):? [\d.]+ ?m?g(?:$| ?[|,]))/i
@@ -46,6 +43,10 @@ interface Line {
   followsBlankLine: boolean
 }
 
+function isStepLike(line: Line | undefined): boolean {
+  return line?.kind === 'instruction' || line?.kind === 'prose'
+}
+
 /** Splits `text` into lines, and takes out its headings and details. */
 function readLines(text: string): { lines: Line[]; details: RecipeDetails } {
   const details = {
@@ -58,17 +59,22 @@ function readLines(text: string): { lines: Line[]; details: RecipeDetails } {
   const lines: Line[] = []
   let section: Section | null = null
   let followsBlankLine = false
+  let hasIngredient = false
 
   for (const rawLine of splitPastedText(text)) {
     // Below a section heading, a bold line names a group.
     const isGroup = section !== null && BOLD_LINE_PATTERN.test(rawLine)
     const line = removeMarkdown(rawLine) + (isGroup ? ':' : '')
-    const isStepTime = section === 'steps' && STEP_TIME_PATTERN.test(line)
+    const followsStep = hasIngredient && isStepLike(lines.at(-1))
+    const lineDetails =
+      section === 'steps' || (section !== 'notes' && followsStep)
+        ? readDetailsAmongSteps(line)
+        : readDetails(line)
     // A later "Makes 2 jars" does not replace "Serves 4".
     const isSecondYield =
-      details.servings !== '' && /^(?:makes|yields?)\b.{0,10}\d/i.test(line)
-    const lineDetails = isStepTime || isSecondYield ? null : readDetails(line)
-    if (lineDetails || !/[\p{L}\p{N}]/u.test(line)) {
+      details.servings !== '' &&
+      /^(?:makes|yields?)\b/i.test(lineDetails?.servings ?? '')
+    if ((lineDetails && !isSecondYield) || !/[\p{L}\p{N}]/u.test(line)) {
       Object.assign(details, lineDetails)
       followsBlankLine = true
       continue
@@ -96,9 +102,12 @@ function readLines(text: string): { lines: Line[]; details: RecipeDetails } {
           : [heading.content]
     }
     for (const lineText of texts.filter(Boolean)) {
+      const kind = classifyLine(lineText)
+      // The first line may be a title such as "3 bean chilli".
+      hasIngredient ||= kind === 'ingredient' && lines.length > 0
       lines.push({
         text: lineText,
-        kind: classifyLine(lineText),
+        kind,
         section: lineSection,
         followsBlankLine,
       })
@@ -151,8 +160,7 @@ function inferSection(
   [previousLine, nextLine]: (Line | undefined)[],
   currentSection: Section | null
 ): Section {
-  const precedesStep =
-    nextLine?.kind === 'instruction' || nextLine?.kind === 'prose'
+  const precedesStep = isStepLike(nextLine)
   switch (line.kind) {
     case 'ingredient':
       // "5 more minutes, then serve" continues the steps; a new list stands apart.

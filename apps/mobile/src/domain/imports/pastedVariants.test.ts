@@ -58,3 +58,51 @@ test('reads short numbered lines below the ingredients as steps', () => {
   const text = 'Tacos\n\n- 1 lb beef\n\n1) Brown beef\n2) Fill'
   expect(parsePastedRecipe(text).steps).toEqual(['Brown beef', 'Fill'])
 })
+
+describe.each([
+  ['below a heading', 'Cake\nIngredients\n2 eggs\nMethod'],
+  ['without headings', 'Cake\n\n2 eggs\n'],
+])('among steps %s', (_layout, precedingText) => {
+  test.each([
+    'Bake - 180C for 30 min',
+    'Bake- 350 for 25 mins',
+    'Bake - 30 min',
+    'Cook - 20 minutes',
+    'Cuisson : 45 min',
+    'Prep - 2 onions',
+    'Portion - 2 scoops each',
+  ])('%j is a step', (line) => {
+    expect(parsePastedRecipe(`${precedingText}\nMix.\n${line}`)).toMatchObject({
+      steps: ['Mix.', line],
+      totalMinutes: null,
+    })
+  })
+
+  test('a labelled total is the time of the recipe', () => {
+    const text = `${precedingText}\nMix.\nTotal time - 40 min`
+    expect(parsePastedRecipe(text).totalMinutes).toBe(40)
+  })
+})
+
+test('keeps a first step that has a temperature and a time', () => {
+  const step = 'Bake - 180C for 30 min'
+  expect(parsePastedRecipe(`Cake\n\n2 eggs\n\n${step}`).steps).toEqual([step])
+})
+
+test('keeps a sentence that starts with "Makes" among the steps', () => {
+  const step = 'Makes 2 layers, so divide the batter.'
+  const text = `Cake\nServes 8\n2 eggs\nMethod\n${step}`
+  expect(parsePastedRecipe(text).steps).toEqual([step])
+})
+
+test('does not split an ingredient from its equivalent amounts', () => {
+  expect(listIngredients('Cake\n\n1 cup flour • 120 g • 4 oz')).toHaveLength(1)
+})
+
+test('does not read a group heading as the name of the amount below it', () => {
+  const text = 'Stew\nIngredients\nSauce:\n200 g\nflour\n4 cloves'
+  expect(listIngredients(text)).toEqual([
+    [200, 'flour'],
+    [4, 'cloves'],
+  ])
+})

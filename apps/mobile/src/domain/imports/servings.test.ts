@@ -30,3 +30,10 @@ test.each(['4/6', '4 à 6 personnes', '1 Kuchen (4 Portionen)'])(
     expect(parseServings(text)).toBe(4)
   }
 )
+
+test.each(['4 in total', '4 x 10cm tarts', '4 x 1 cup'])(
+  '%j is a count and not a pan size',
+  (text) => {
+    expect(parseServings(text)).toBe(4)
+  }
+)

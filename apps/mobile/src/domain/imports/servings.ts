@@ -7,6 +7,15 @@ const MAX_YIELD_LENGTH = 100
 const STATED_SERVINGS_PATTERN =
   /(?:serves|feeds):? (?:about )?(\d+)|(\d+)(?: ?(?:[-/àa]|to|bis|ou|or|o) ?\d+)? (?:servings|portion|people|person|porci|porzi|porç)/i
 
+/** True for "9-inch pie" and "9x13 pan", but not "2 x 20cm cakes" or "4 in total". */
+function isPanSize(text: string): boolean {
+  if (/^\d+ in (?:total|all|an?|the)\b/i.test(text)) return false
+  const itemText = /^\d+ ?[x×] ?(\d.*)/.exec(text)?.[1]
+  if (itemText === undefined) return readLength(text) !== null
+  const isPlural = /(?<!inche)s$/i.test(itemText)
+  return !isPlural && readMeasure(itemText) === null
+}
+
 /**
  * Reads a yield such as "Serves 4-6" as its lower bound. Returns null when
  * `yieldText` gives a weight, a volume, a pan size, a fraction or no number.
@@ -17,10 +26,7 @@ export function parseServings(yieldText: string): number | null {
     STATED_SERVINGS_PATTERN.exec(text)?.slice(1).join('') ??
     text.replace(/^(?:serves|makes) |^\D+(?=\d)/i, '')
   const count = readQuantity(countText)
-  const isPanSize =
-    readLength(countText) !== null ||
-    /^\d+ ?[x×] ?\d+(?! ?[\dgm])/.test(countText)
-  if (!count || isPanSize || readMeasure(countText)) return null
+  if (!count || isPanSize(countText) || readMeasure(countText)) return null
   const servings = count.value.quantity * (/^ dozen/i.test(count.rest) ? 12 : 1)
   return Number.isInteger(servings) && servings >= 1 && servings <= MAX_YIELD
     ? servings

@@ -14,3 +14,17 @@ test.each([
     expected
   )
 })
+
+test.each([
+  ['1+ hour', 60],
+  ['2+ hours', 120],
+  ['8+ hrs', 480],
+  ['2-3 days', 2880],
+  ['8 hours or up to 2 days', 480],
+  ['1 hour (20 min + 40 min)', 60],
+  ['30 min (keeps 3 days)', 30],
+])('only the first duration of %j counts', (total, expected) => {
+  expect(getTotalMinutes({ total, preparation: '', cooking: '' })).toBe(
+    expected
+  )
+})

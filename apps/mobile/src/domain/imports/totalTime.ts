@@ -12,7 +12,7 @@ const MINUTES_PER_DAY = 24 * 60
 const COMPACT_TIME_PATTERN =
   /^(?:PT)?(?:(\d{1,4}) ?[h:] ?)?(?:(\d{1,4}) ?(?:m|min)?)?(?::00)?$/i
 const DAYS_PATTERN =
-  /(?<![\d.,/])(\d{1,2}) ?(?:d|days?|tage?|jours?|días?|dias?|giorn[oi])\b/i
+  /^\D*(\d{1,2})(?: ?(?:[–-]|to) ?\d+)?\+? ?(?:d|days?|tage?|jours?|días?|dias?|giorn[oi])\b/i
 
 /** Reads "1 hr 20 mins", "1:20", "PT1H20M" or a bare number of minutes. */
 function parseTerm(text: string): number {
@@ -25,15 +25,18 @@ function parseTerm(text: string): number {
   return days * MINUTES_PER_DAY + Math.round(seconds / 60)
 }
 
-/** Adds the terms of "20 min + 1 hr chilling". */
-function parseMinutes(timeText: string): number {
+/** Adds the terms of "20 min + 1 hr chilling". Returns 0 without a duration. */
+export function parseMinutes(timeText: string): number {
   return (
     timeText
       .trim()
       .slice(0, MAX_TIME_LENGTH)
       // Pages repeat a unit for screen readers: "1 hour hour 30 minutes minutes".
       .replace(/\b(hour|minute)(s?) (?:hour|hr|minute|min)s?\b/gi, '$1$2')
-      .split(/\+| plus /i)
+      // A remark is not a term: "1 hour (20 min + 40 min)".
+      .replace(/(\d[^(]*)\(.*/, '$1')
+      // A plus sign directly after a number does not end a term: "2+ hours".
+      .split(/(?<=[\p{L}.,] ?)\+| plus /iu)
       .reduce((sum, term) => sum + parseTerm(term), 0)
   )
 }

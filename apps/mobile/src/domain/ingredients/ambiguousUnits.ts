@@ -23,7 +23,10 @@ export function startsWithLargeAbbreviation(
   const nextUnit = readUnit(name)?.value
   // "1 gr. Dose" and "1 gr. EL" are sizes, and "7 gr. sachet" is a weight.
   if (nextUnit) return !isCountUnit(nextUnit) || /^\p{Lu}/u.test(nextUnit)
-  return LARGE_FOOD_PATTERN.test(name)
+  const food = LARGE_FOOD_PATTERN.exec(name)?.[0]
+  if (!food) return false
+  // Unless it is a German noun, the food must end the name: "10 gr orange zest".
+  return /\p{Lu}/u.test(food) || !/^ \p{L}/u.test(name.slice(food.length))
 }
 
 /** Reads the "cc" of "1 cc de sel" (cuillère à café), but not of "200 cc". */

@@ -45,7 +45,7 @@ const ADJECTIVE_BEFORE_NUMBER_PATTERN = new RegExp(
 )
 /** Foods whose name starts with a unit. */
 const UNIT_LIKE_NAME_PATTERN =
-  /^(?:rib (?:eye|roast|chop|steak)|(?:strip|cube) (?:steak|loin)|stem ginger|leaf (?:lettuce|gelatin)|pound cake|sheet (?:pan|cake)|st\.? louis|glass noodle|bar sugar|brick pastry|gram (?:flour|dal)|pot (?:roast|barley|sticker))/i
+  /^(?:rib (?:eye|roast|chop|steak)|(?:strip|cube) (?:steak|loin)|stem ginger|leaf (?:lettuce|gelatin)|pound cake|sheet (?:pan|cake)|st\.? louis|glass noodle|bar sugar|brick pastry|gram (?:flour|dal)|pot (?:roast|barley|sticker|cheese|liquor)|bottle gourd)/i
 /** Follows a number that is part of a name: "2% milk", "7-Up", "five spice". */
 const NUMBER_IN_NAME_PATTERN = /^(?: ?%|-\p{L}|:\d| (?:and|&) half| spice)/iu
 const COUNT_SUFFIX_PATTERN =
@@ -57,14 +57,18 @@ const LENGTH_MEASURED_PATTERN = new RegExp(LENGTH_MEASURED_FOOD, 'i')
 /** Joins a count and a size: "2-14 oz cans", "half a 400 g tin". */
 const COUNT_SEPARATOR_PATTERN = /^ ?(?:- ?|a )/
 /** A wider range is a count and a size: "2-14 oz cans", "2 - 200 g steaks". */
-const MAX_RANGE_RATIOS = { container: 2, imperialWeight: 2.5, other: 20 }
+const MAX_RANGE_RATIOS = { container: 2, imperialWeight: 3, other: 20 }
+
+function readUnitBeforeName(text: string): Match<string> | null {
+  return UNIT_LIKE_NAME_PATTERN.test(text) ? null : readUnit(text)
+}
 
 function readDescribedUnit(
   text: string
 ): Match<Pick<AmountWithNotes, 'unit' | 'unitAdjective'>> | null {
   const adjectives = UNIT_ADJECTIVES_PATTERN.exec(text)?.[0] ?? ''
   const unitText = text.slice(adjectives.length)
-  const unit = UNIT_LIKE_NAME_PATTERN.test(unitText) ? null : readUnit(unitText)
+  const unit = readUnitBeforeName(unitText)
   if (!unit) return null
   return {
     value: { unit: unit.value, unitAdjective: adjectives.trim() || null },
@@ -105,9 +109,14 @@ function addEquivalent(amount: Match<AmountWithNotes>): Match<AmountWithNotes> {
 
 function isCountAndSize(
   { quantity, quantityMax, unit }: Measure,
+  separator: string,
   isContainer: boolean
 ): boolean {
-  const unitKind = /^(?:oz|lb)$/.test(unit) ? 'imperialWeight' : 'other'
+  // "1/2-2 lb" is a range, unlike "half a 2 lb squash".
+  const isFractionalBound =
+    !Number.isInteger(quantity) && separator.includes('-')
+  const unitKind =
+    /^(?:oz|lb)$/.test(unit) && !isFractionalBound ? 'imperialWeight' : 'other'
   const maxRatio = MAX_RANGE_RATIOS[isContainer ? 'container' : unitKind]
   return quantityMax !== null && quantityMax > quantity * maxRatio
 }
@@ -120,18 +129,19 @@ function readMeasuredAmount(
     value: { ...NO_AMOUNT, ...measure.value },
     rest: measure.rest,
   })
-  const nextUnit = readUnit(amount.rest)
+  const nextUnit = readUnitBeforeName(amount.rest)
   // Some sites repeat the unit in the name: "500 g g tomatoes".
-  if (
-    nextUnit?.value === measure.value.unit &&
-    !UNIT_LIKE_NAME_PATTERN.test(amount.rest)
-  ) {
+  if (nextUnit?.value === measure.value.unit) {
     return { value: amount.value, rest: nextUnit.rest }
   }
   const isContainer = nextUnit !== null && isContainerUnit(nextUnit.value)
   const count = readNumber(text)
   const separator = COUNT_SEPARATOR_PATTERN.exec(count?.rest ?? '')?.[0]
-  if (count && separator && isCountAndSize(measure.value, isContainer)) {
+  if (
+    count &&
+    separator &&
+    isCountAndSize(measure.value, separator, isContainer)
+  ) {
     const sizeText = count.rest.slice(separator.length)
     return readAfterCount({ quantity: count.value }, sizeText)
   }

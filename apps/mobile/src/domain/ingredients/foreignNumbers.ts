@@ -18,9 +18,9 @@ const NUMBER_PATTERNS = NUMBER_WORDS.map(
       new RegExp(`^(?:${words})${value < 1 ? '[ -]' : ' '}(?=\\p{L})`, 'iu'),
     ] as const
 )
-/** After an article, these words mean "a little" or "a few". */
-const VAGUE_AMOUNT_PATTERN =
-  /^(?:peu|poco|poquito|par|po|paio|pouco|pouquinho|paar|wenig|bisschen|beetje|(?:klein |petit )(?:wenig|beetje|peu))(?!\p{L})/iu
+/** These words change the number before them: "a few", "a quarter", "about 20". */
+const NUMBER_MODIFIER_PATTERN =
+  /^(?:peu|poco|poquito|par|po|paio|pouco|pouquinho|paar|wenig|bisschen|beetje|viertel|kwart|[cq]uarto?s?|tiers|tercios?|(?:diz|quinz|vingt|trent)aines?|(?:klein |petit )(?:wenig|beetje|peu))(?!\p{L})/iu
 
 /** Reads "zwei", "une" or "ein halber" from the start of normalised `text`. */
 export function readForeignNumber(text: string): Match<number> | null {
@@ -28,7 +28,7 @@ export function readForeignNumber(text: string): Match<number> | null {
     const word = pattern.exec(text)?.[0]
     if (!word) continue
     const rest = text.slice(word.length)
-    return VAGUE_AMOUNT_PATTERN.test(rest) ? null : { value, rest }
+    return NUMBER_MODIFIER_PATTERN.test(rest) ? null : { value, rest }
   }
   return null
 }

@@ -6,6 +6,7 @@ import { readPackageSize } from './measure'
 import { normalizeLine } from './normalizeLine'
 import { isCanUnit } from './units'
 import {
+  LIQUID_FOOD,
   PRODUCT_STATE,
   PRODUCT_VARIETY,
   removeOptionalPlurals,
@@ -25,6 +26,7 @@ const TRAILING_VARIETY_PATTERN = new RegExp(
   `^(.+)(?:, | \\()(${PRODUCT_VARIETY})\\)?$`,
   'i'
 )
+const LIQUID_FOOD_PATTERN = new RegExp(`(?:^| )${LIQUID_FOOD}$`, 'i')
 const TAP_WATER_PATTERN =
   /^(?:(?:very|fresh|freshly|just|room temperature|cold|cool|warm|lukewarm|tepid|hot|boiling|boiled|ice|iced|filtered|tap|pasta|cooking|kaltes|warmes|lauwarmes|heisses|kochendes) )*(?:water|wasser|eau|agua|acqua|vatten|vand|vann|woda|voda|viz|su|вода|水)$/
 
@@ -77,6 +79,11 @@ const analyzeName = memoizeByText((name) => {
   }
 })
 
+/** True when `name` alone would mean the fresh or dry form of a canned food. */
+export function needsCannedPrefix(name: string): boolean {
+  return !/canned|tinned/i.test(name) && !LIQUID_FOOD_PATTERN.test(name)
+}
+
 /**
  * Identifies what is bought. Case, accents, English plural endings and notes
  * do not change the key; words such as "dried", a can as the `unit` and the
@@ -93,7 +100,7 @@ export function getIngredientKey({
 }): string {
   const words = analyzeName(name).nameKey
   const nameKey =
-    unit !== '' && isCanUnit(unit) && !words.startsWith('canned ')
+    unit !== '' && isCanUnit(unit) && needsCannedPrefix(words)
       ? `canned ${words}`
       : words
   if (!packageSize) return nameKey

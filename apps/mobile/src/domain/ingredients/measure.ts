@@ -15,14 +15,16 @@ import {
   isCountUnit,
   readUnit,
 } from './units'
-import { APPROXIMATION } from './vocabulary'
+import { APPROXIMATION, LENGTH_UNIT } from './vocabulary'
 
 /** A weight or a volume. */
 export type Measure = QuantityRange & { unit: string }
 
 const APPROXIMATION_PATTERN = new RegExp(`^${APPROXIMATION}`, 'i')
-const LENGTH_UNIT_PATTERN =
-  /^[ -]{0,2}(?:(cm|mm)\b|inch(?:es)?\b|in\b\.?|["”″]|'')(?:-(?:long|thick|wide|diameter))?/i
+const LENGTH_UNIT_PATTERN = new RegExp(
+  `^${LENGTH_UNIT}(?:-(?:long|thick|wide|diameter))?`,
+  'i'
+)
 const BRACKETED_PATTERN = /^(?:\( ?([^()]+?) ?\)|\[([^[\]]+)\]) ?/
 /** Units that are written side by side as one amount: "1 lb 2 oz". */
 const SUBUNITS = new Map([

@@ -1,8 +1,6 @@
 // Word copies its bullets as U+F0A7, U+F0B7 and the letter "o".
 const LIST_MARKER_PATTERN =
   /^(?:[-–—*+>＊•·・‣⁃\u2190-\u21ff\u25a0-\u27bf\uf0a7\uf0b7\ufe0f]|o(?=\t| \d)|\p{Extended_Pictographic}|\[[ x]?\]|\s)+/u
-const LINE_NUMBER_PATTERN = /^(\d{1,2})(?:[.)]\s*|\s+(?=\d+(?![\d/])))/
-const MIN_NUMBERED_LINE_COUNT = 3
 
 export function splitLines(text: string): string[] {
   return text.split(/\r\n|[\r\n\u2028\u2029]/)
@@ -11,20 +9,6 @@ export function splitLines(text: string): string[] {
 /** Removes leading bullets, check boxes, quote marks of mail and emoji. */
 export function removeListMarker(line: string): string {
   return line.replace(LIST_MARKER_PATTERN, '')
-}
-
-/**
- * Removes the numbers of a list that counts from 1. Only the sequence shows
- * that "3.100 g sugar" and "3 100 g sugar" are line 3.
- */
-export function removeLineNumbers(lines: readonly string[]): string[] {
-  const matches = lines.map((line) => LINE_NUMBER_PATTERN.exec(line))
-  const isNumbered =
-    lines.length >= MIN_NUMBERED_LINE_COUNT &&
-    matches.every((match, index) => Number(match?.[1]) === index + 1)
-  return lines.map((line) =>
-    isNumbered ? line.replace(LINE_NUMBER_PATTERN, '') : line
-  )
 }
 
 /** Maps the digits, punctuation and spaces of any keyboard to ASCII. */

@@ -12,14 +12,11 @@ import {
 import { joinNotes } from './formatIngredient'
 import { readGroupHeading } from './groupHeading'
 import type { GroupedIngredient, Match, ParsedIngredient } from './ingredient'
+import { needsCannedPrefix } from './ingredientKey'
 import { readLeadingNote } from './leadingNote'
+import { removeLineNumbers } from './lineNumbers'
 import { readPackageSize, removeApproximation } from './measure'
-import {
-  normalizeLine,
-  removeLineNumbers,
-  removeListMarker,
-  splitLines,
-} from './normalizeLine'
+import { normalizeLine, removeListMarker, splitLines } from './normalizeLine'
 import { readQuantity } from './quantity'
 import { findTrailingAmount } from './trailingAmount'
 import {
@@ -43,6 +40,8 @@ const MULTIPLIER_PATTERN =
 /** A remark that the food comes from a can: "(1 tin)", "from a 14 oz can". */
 const CAN_REMARK_PATTERN =
   /(?:^|\(|, )(?:(?:about|from|in) )?(?:an?|one|two|[\d¼-¾/]+) (?:x ?)?(?:\(?[\d.]+[ -]?(?:g|oz|ounce)\.?\)? )?(?:can|tin)s?(?=$|[),])|(?:\(|, )(?:canned|tinned)(?=$|[),])/i
+/** Makes the can one choice of several: "corn (fresh, canned, or frozen)". */
+const ALTERNATIVE_PATTERN = /[(,] ?(?:fresh|frozen|or)\b/i
 /** By weight these are sold in cans; by count or by cup the cook cuts them. */
 const CANNED_BY_WEIGHT_PATTERN = /^(?:chopped|diced|peeled) (?:plum )?tomato/i
 
@@ -52,6 +51,7 @@ function describeAmount(amount: AmountWithNotes, text: string): LineParts {
   const description = text.replace(CONNECTOR_PATTERN, '').trim()
   const isFromCan =
     !isContainerUnit(amount.unit) &&
+    !ALTERNATIVE_PATTERN.test(description) &&
     [description, amount.equivalent ?? ''].some((part) =>
       CAN_REMARK_PATTERN.test(part)
     )
@@ -62,7 +62,7 @@ function describeAmount(amount: AmountWithNotes, text: string): LineParts {
       CANNED_BY_WEIGHT_PATTERN.test(description))
   const { name, size, notes } = splitDescription(description, isPackaged)
   // The matching key is made from the name, so the name must state the can.
-  const needsState = isFromCan && name !== '' && !/canned|tinned/i.test(name)
+  const needsState = isFromCan && name !== '' && needsCannedPrefix(name)
   return {
     amount: countLengthAsPiece(amount, name),
     name: needsState ? `canned ${name}` : name,
@@ -89,6 +89,8 @@ function splitPrefixedLine(text: string): LineParts | null {
   const prefix = readLeadingNote(text)
   const leading = prefix && readLeadingAmount(prefix.rest)
   if (!prefix || !leading) return null
+  // In "Dressing: 2 tbsp, optional" only a note follows the amount.
+  if (/^,|^\([^()]*\)$/.test(leading.rest)) return null
   const parts = describeLeadingAmount(leading)
   // In "Sauce: 200 ml" the prefix is the food, and "Marinade: 2 hours" has none.
   return parts.name && !TIME_UNIT_PATTERN.test(parts.name)

@@ -1,6 +1,10 @@
 import type { Match, QuantityRange } from './ingredient'
 import { normalizeLine } from './normalizeLine'
-import { readGroupedInteger, readSpacedDecimal } from './separatedNumber'
+import {
+  readGroupedInteger,
+  readSpacedDecimal,
+  startsWithItemSizeUnit,
+} from './separatedNumber'
 import { isCountUnit, readUnit } from './units'
 
 const NUMBER_WORDS =
@@ -10,10 +14,12 @@ const DENOMINATORS: Record<string, number> = { half: 2, third: 3, quarter: 4 }
 const VULGAR_FRACTION = '[¼-¾⅐-⅞]'
 const FRACTION = String.raw`(?:${VULGAR_FRACTION}|\d{1,2} ?/ ?[1-9]\d?(?![\d.]))`
 const MIXED_NUMBER_PATTERN = new RegExp(
-  String.raw`^(?:(\d{1,4})(?: (?:and|e|y|et|und) | ?[&-] ?|[ と.,]|(?=${VULGAR_FRACTION})))?(${FRACTION})`
+  String.raw`^(?:(\d{1,4})(?: (?:and|e|y|et|und) | ?& ?|[ と-]|(?=${VULGAR_FRACTION})))?(${FRACTION})`
 )
-/** "11/2" is "1 1/2" that lost its space. */
-const JOINED_MIXED_NUMBER_PATTERN = /^([1-9])(1\/[2348]|2\/3|3\/4)(?![\d.])/
+/** "11/2" and "1.1/2" are "1 1/2" that lost its space. */
+const JOINED_MIXED_NUMBER_PATTERN =
+  /^([1-9])[.,]?(1\/[2348]|2\/3|3\/4)(?![\d.])/
+const DASHED_MIXED_NUMBER_PATTERN = new RegExp(`^([1-9]) ?- ?(${FRACTION})`)
 const SLASHED_NUMBERS_PATTERN = /^(\d{1,4}) ?\/ ?(\d{1,4})(?![\d.])/
 const DECIMAL_PATTERN = /^(?:\d{1,7}(?:[.,'’]\d+)?|[.,]\d+)(?!\d)/
 const NUMBER_WORD_PATTERN = /^[a-z]+(?= |-and-|$)/i
@@ -61,6 +67,14 @@ function readSlashedRange(text: string): Match<QuantityRange> | null {
   return isFraction ? null : { value: { quantity, quantityMax }, rest }
 }
 
+/** Matches "1 - 1/2 cups", but not the count and size of "4 - 1/2 inch chops". */
+function matchDashedMixedNumber(text: string): RegExpExecArray | null {
+  const match = DASHED_MIXED_NUMBER_PATTERN.exec(text)
+  if (!match) return null
+  const rest = text.slice(match[0].length)
+  return startsWithItemSizeUnit(Number(match[1]), rest) ? null : match
+}
+
 /** Reads one number, in digits or in English words. */
 export function readNumber(text: string): Match<number> | null {
   const createMatch = (matchedText: string, value: number): Match<number> => ({
@@ -69,7 +83,9 @@ export function readNumber(text: string): Match<number> | null {
   })
 
   const mixedNumber =
-    JOINED_MIXED_NUMBER_PATTERN.exec(text) ?? MIXED_NUMBER_PATTERN.exec(text)
+    JOINED_MIXED_NUMBER_PATTERN.exec(text) ??
+    MIXED_NUMBER_PATTERN.exec(text) ??
+    matchDashedMixedNumber(text)
   if (mixedNumber) {
     const [matchedText, integer = '0', fraction = ''] = mixedNumber
     return createMatch(

@@ -1,6 +1,6 @@
 import type { Match } from './ingredient'
 import { convertToBaseQuantity, isCountUnit, readUnit } from './units'
-import { PORTION_NOUN, SIZE_WORD } from './vocabulary'
+import { LENGTH_UNIT, PORTION_NOUN, SIZE_WORD } from './vocabulary'
 
 const GROUPED_PATTERN = /^([1-9]\d{0,2})([.,'’ ])(\d{3})(?![.,]?\d)/
 const SPACED_DECIMAL_PATTERN = /^(?:0[.,] \d+|\d, (?:5|25|75))(?![\d.,/])/
@@ -11,7 +11,8 @@ const BEFORE_CONTAINER_PATTERN = new RegExp(
   String.raw`^(?:/ ?[\d¼-¾ ]+(?:fl )?\p{L}+\.? |\([^()]*\) )?(?:${SIZE_WORD} )?`,
   'iu'
 )
-const PARTITIVE_PATTERN = /^(?:d[ei] |d['’]|of )/i
+const PARTITIVE_PATTERN = /^(?:d[ei] |d['’])/i
+const LENGTH_UNIT_PATTERN = new RegExp(`^${LENGTH_UNIT}`, 'i')
 const PORTION_PATTERN = new RegExp(
   String.raw`^(?:canned |tinned |(?:[\p{L}-]+ ){0,3}${PORTION_NOUN}(s?)(?!\p{L}))`,
   'iu'
@@ -34,6 +35,13 @@ function readMeasureUnitAfterRange(text: string): Match<string> | null {
   return unit && !isCountUnit(unit.value) ? unit : null
 }
 
+/** True when `text`, which follows a number, makes it the size of `count` items. */
+export function startsWithItemSizeUnit(count: number, text: string): boolean {
+  if (LENGTH_UNIT_PATTERN.test(text)) return true
+  const unit = readMeasureUnitAfterRange(text.replace(/^-/, ''))
+  return unit !== null && namesCountedItems(count, unit.rest)
+}
+
 /** Decides whether the separator in `match` of GROUPED_PATTERN groups digits. */
 function isThousandsSeparator(match: RegExpExecArray, rest: string): boolean {
   const [, thousands = '', separator, units = ''] = match
@@ -43,12 +51,12 @@ function isThousandsSeparator(match: RegExpExecArray, rest: string): boolean {
     // In "farine T 55 500 g" the first number is a grade.
     if (!unit || thousands.length > 1) return false
     const count = Number(thousands)
-    // A total of this size is a round number, unlike "2 125 g mozzarella".
-    const isRound = Number(units) % (count < 3 ? 50 : 500) === 0
-    return (
-      PARTITIVE_PATTERN.test(unit.rest) ||
-      (isRound && !namesCountedItems(count, unit.rest))
-    )
+    if (count === 1 && PARTITIVE_PATTERN.test(unit.rest)) return true
+    // A total is a round number, unlike "2 250 g mozzarella", and has a space
+    // before its unit too, unlike "1 500g pasta".
+    const isRound = Number(units) % (count === 1 ? 50 : 500) === 0
+    const isUnitAttached = /^\p{L}/u.test(rest)
+    return isRound && !isUnitAttached && !namesCountedItems(count, unit.rest)
   }
   // Only grams and millilitres come in thousands: "1,500 kg" is 1.5 kg.
   return unit ? convertToBaseQuantity(1, unit.value) <= 1 : separator !== '.'

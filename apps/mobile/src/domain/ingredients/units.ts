@@ -12,7 +12,8 @@ const UNIT_WORD_PATTERN = new RegExp(
 )
 
 /** The "T" of "T bone" is no spoon, and the "c." of "c. de sucre" is no cup. */
-const UNIT_LIKE_WORD_PATTERN = /^ ?(?:t bone|c\.? (?:à |de |d['’])|c\/)/i
+const UNIT_LIKE_WORD_PATTERN =
+  /^ ?(?:t bone(?! broth)|c\.? (?:à |de |d['’])|c\/)/i
 
 function getLookupKey(spelling: string): string {
   return removeOptionalPlurals(spelling.toLowerCase())

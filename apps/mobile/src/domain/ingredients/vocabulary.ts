@@ -64,6 +64,15 @@ export const LARGE_COUNTED_FOOD = joinAlternatives(String.raw`
   \p{L}*(?:zwiebel|kartoffel|tomate|möhre|karotte|gurke|rübe|schote|zehe|knolle|aubergine|schalotte|zitrone|limette|orange|banane|birne|[aä]pfel|appel|wortel|zucchini|avocado|mango|kohlrabi|kohl|kürbis|kopf|lauch(?<!(?:knob|schnitt|bär)lauch)|porree|champignon|brokkoli|brust|filet|schnitzel|hähnchen|brötchen)(?:e?n|s)?
 `)
 
+/** The unit after a number: "cm", "-inch" or an inch mark. Captures a metric one. */
+export const LENGTH_UNIT = String.raw`[ -]{0,2}(?:(cm|mm)\b|inch(?:es)?\b|in\b\.?|["”″]|'')`
+
+/** Liquids and pastes, which are the same product in a can or another package. */
+export const LIQUID_FOOD = joinAlternatives(String.raw`
+  milk cream broth stock soup sauce paste pur[eé]e passata juice beer cider cola
+  coke soda
+`)
+
 /** Foods that are measured by length: "2 inch ginger". */
 export const LENGTH_MEASURED_FOOD = joinAlternatives(String.raw`
   ginger galangal turmeric cinnamon lemon\s?grass horseradish kombu daikon

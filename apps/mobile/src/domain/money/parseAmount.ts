@@ -26,12 +26,11 @@ const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966]
 
 // The cent sign is excluded: "50¢" is not 50 units.
 const CURRENCY_SYMBOL = '[a-z]{0,3}(?!¢)\\p{Sc}(?:us|ca|au)?'
-const CURRENCY_NAMES = `usd eur gbp cad aud nzd jpy chf sek nok dkk pln czk huf
-  inr brl mxn ron zar euros? dollars? pounds? yen won lei kr zł kč ft rp rs rm fr
-  tl руб грн лв`
-const CURRENCY_ABBREVIATION = `(?:${CURRENCY_NAMES.split(/\s+/).join('|')})\\.?|s/|[r円元원]`
-/** Only capitals make any three letters a code: "5 mil" and "50 cts" are not 5 and 50. */
-const CURRENCY_CODE = /^[A-Z]{3}(?=[ \d])|(?<=[ \d])[A-Z]{3}$/
+/** Any three letters, except multipliers: "5 mil" and "50 cts" are not 5 and 50. */
+const CURRENCY_CODE = '(?!mil|mio|mln|mrd|bil|tsd|lac|cts)[a-z]{3}'
+const CURRENCY_NAME =
+  'euros?|dollars?|pounds?|руб|грн|лв|kr|zł|kč|ft|rp|rs|rm|fr|tl'
+const CURRENCY_ABBREVIATION = `(?:${CURRENCY_CODE}(?![a-z])|${CURRENCY_NAME})\\.?|s/|[r円元원]`
 const CURRENCY_MARK = `(?:${CURRENCY_SYMBOL}|${CURRENCY_ABBREVIATION})`
 const LEADING_CURRENCY = new RegExp(`^${CURRENCY_MARK}\\s*`, 'iu')
 const TRAILING_CURRENCY = new RegExp(`\\s*${CURRENCY_MARK}$`, 'iu')
@@ -54,7 +53,6 @@ const normalizeNumberText = (text: string): string =>
     .replace(/\p{Nd}/gu, convertDigit)
     .replace(/[٬’]/g, "'")
     .trim()
-    .replace(CURRENCY_CODE, '¤')
     .replace(/^(\d+) ?€ ?(\d\d)$/, '$1.$2')
     .replace(LEADING_CURRENCY, '')
     .replace(TRAILING_CURRENCY, '')
